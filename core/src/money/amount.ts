@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** An exact amount as records and the API hold it: "105.00". */
+export type Amount = string;
+/** A whole number of hundredths, in which all arithmetic is done. */
+export type Hundredths = number;
+
+export const MAX_AMOUNT: Hundredths = 999_999_999;
+
+export function toHundredths(amount: Amount): Hundredths {
+  // Exact: up to MAX_AMOUNT and far beyond, a double is out by much less than half a hundredth.
+  return Math.round(Number(amount) * 100) + 0;
+}
+
+export function toAmount(hundredths: Hundredths): Amount {
+  if (!Number.isSafeInteger(hundredths)) throw new RangeError(`${hundredths} is not whole`);
+  const digits = String(Math.abs(hundredths)).padStart(3, '0');
+  return `${hundredths < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+/** hundredths × numerator ÷ denominator, with halves rounded up. */
+export function prorate(
+  hundredths: Hundredths,
+  numerator: number,
+  denominator: number,
+): Hundredths {
+  return Math.floor((2 * hundredths * numerator + denominator) / (2 * denominator));
+}
+
+export const signedAmountSchema = z
+  .string({ error: 'Give the amount as text, such as "37.50".' })
+  .regex(/^-?\d+(\.\d{1,2})?$/, {
+    error: 'Enter an amount such as 37.50, with at most two decimal places.',
+    abort: true,
+  })
+  .refine((amount) => Math.abs(toHundredths(amount)) <= MAX_AMOUNT, {
+    error: 'The largest amount is 9,999,999.99.',
+    abort: true,
+  })
+  .overwrite((amount) => toAmount(toHundredths(amount)));
+
+export const amountSchema = signedAmountSchema.refine(
+  (amount) => toHundredths(amount) >= 0,
+  'The amount cannot be negative.',
+);
+
+/** A sum in a reply, which may pass the limit on a single amount. */
+export const totalSchema = z.string().regex(/^-?\d+\.\d\d$/);

@@ -1,0 +1,97 @@
+import { deriveId } from '../ids';
+import { invalid } from '../refusal';
+import type { Amount } from '../money/amount';
+import { addDays, addMinutes, daysBetween, minutesBetween, type Day } from '../time/days';
+import { formatLongDate } from '../time/format';
+import type { Span } from '../time/periods';
+import { instantAt, wallClockOf } from '../time/zones';
+import { checkShape } from './checks';
+import { priceOf, type Price, type Priceable, type PriceList } from './pricing';
+import { MAX_SERIES_LENGTH, UNBILLED, type Session, type SessionInput } from './session';
+
+const UNTOUCHED = {
+  status: 'scheduled',
+  headcount: null,
+  cancellationFee: null,
+  paidDirectlyOn: null,
+  moved: false,
+  timeOffId: null,
+} as const;
+
+/** The typed rate, else the price list's. A class that ends up with none is refused. */
+export function requirePrice(
+  session: Priceable,
+  typedRate: Amount | null | undefined,
+  prices: PriceList,
+): Price {
+  if (typeof typedRate === 'string') return { rate: typedRate, rateSource: 'typed' };
+  const price = priceOf(session, prices);
+  if (!price) throw invalid('rate', 'Enter a rate. There is no studio or default rate to use.');
+  return price;
+}
+
+export function lastPossibleDate(firstDay: Day): Day {
+  return addDays(firstDay, (MAX_SERIES_LENGTH - 1) * 7);
+}
+
+function countWeeks(firstDay: Day, untilDate: Day): number {
+  if (untilDate < firstDay) throw invalid('untilDate', 'The series cannot end before it starts.');
+  const weeks = Math.floor(daysBetween(firstDay, untilDate) / 7) + 1;
+  if (weeks > MAX_SERIES_LENGTH) {
+    const last = formatLongDate(lastPossibleDate(firstDay));
+    throw invalid(
+      'untilDate',
+      `A series has at most ${MAX_SERIES_LENGTH} classes. The last possible date is ${last}.`,
+    );
+  }
+  return weeks;
+}
+
+/** The same wall-clock start and length, some weeks on. */
+export function weeksLater(session: Span & { timeZone: string }, weeks: number): Span {
+  const { day, minutes } = wallClockOf(session.start, session.timeZone);
+  const start = instantAt(addDays(day, weeks * 7), minutes, session.timeZone);
+  return { start, end: addMinutes(start, minutesBetween(session.start, session.end)) };
+}
+
+/** A fresh class in a series, some weeks after one of its others. */
+export function nextInSeries(model: Session, weeks: number, prices: PriceList): Session {
+  const seriesIndex = (model.seriesIndex ?? 0) + weeks;
+  const next = {
+    ...model,
+    ...UNTOUCHED,
+    ...UNBILLED,
+    ...weeksLater(model, weeks),
+    id: deriveId(model.seriesId ?? model.id, seriesIndex),
+    seriesIndex,
+  };
+  return model.rateSource === 'typed' ? next : { ...next, ...priceOf(next, prices) };
+}
+
+/** One class, or every class of a weekly series. The first has the input's id. */
+export function createSessions(
+  { repeat, rate, ...input }: SessionInput & { id: string; timeZone: string },
+  prices: PriceList,
+): Session[] {
+  const isSeries = repeat?.rule === 'weekly';
+  const unpriced = {
+    ...UNTOUCHED,
+    ...UNBILLED,
+    studioId: null,
+    discipline: '',
+    coveredFor: null,
+    clientName: null,
+    isPublic: false,
+    notes: '',
+    seriesId: isSeries ? deriveId(input.id, 'series') : null,
+    seriesIndex: isSeries ? 0 : null,
+    ...input,
+  };
+  checkShape(unpriced);
+  const first: Session = { ...unpriced, ...requirePrice(unpriced, rate, prices) };
+  if (!isSeries) return [first];
+  const weeks = countWeeks(wallClockOf(first.start, first.timeZone).day, repeat.untilDate);
+  return Array.from({ length: weeks }, (_, week) =>
+    week === 0 ? first : nextInSeries(first, week, prices),
+  );
+}

@@ -1,0 +1,62 @@
+import { sumBy } from '../collections';
+import { MAX_AMOUNT, toAmount, type Amount } from '../money/amount';
+import { payUnder, ruleOn } from '../studios/payRule';
+import type { Studio } from '../studios/studio';
+import { minutesBetween, weekdayOf } from '../time/days';
+import { dayOf, wallClockOf } from '../time/zones';
+import { byStart, type Session } from './session';
+
+/** What a class's rate is worked out from. */
+export interface PriceList {
+  studios: readonly Studio[];
+  defaultRate: Amount | null;
+  /** Recent classes, whose headcounts give estimates. */
+  history: readonly Session[];
+}
+
+export type Price = Pick<Session, 'rate' | 'rateSource'>;
+export type Priceable = Pick<
+  Session,
+  'type' | 'studioId' | 'start' | 'end' | 'timeZone' | 'headcount'
+>;
+
+/** How far back a price list’s history goes. */
+export const ESTIMATE_HISTORY_DAYS = 56;
+const HEADCOUNTS_AVERAGED = 6;
+
+function slotOf({ start, timeZone }: Priceable): string {
+  const { day, minutes } = wallClockOf(start, timeZone);
+  return `${weekdayOf(day)} ${minutes}`;
+}
+
+/** The recent average at that weekday and time, or at the studio when the slot is new. */
+function likelyHeadcount(session: Priceable, history: readonly Session[]): number {
+  const counted = history.filter(
+    (past) =>
+      past.studioId === session.studioId && past.status === 'taught' && past.headcount !== null,
+  );
+  const slot = slotOf(session);
+  const sameSlot = counted.filter((past) => slotOf(past) === slot);
+  const recent = (sameSlot.length ? sameSlot : counted).sort(byStart).slice(-HEADCOUNTS_AVERAGED);
+  return Math.round(sumBy(recent, (past) => past.headcount ?? 0) / Math.max(1, recent.length));
+}
+
+/** The studio's pay on that date, else the instructor's default, else null. */
+export function priceOf(session: Priceable, prices: PriceList): Price | null {
+  const studio = prices.studios.find(({ id }) => id === session.studioId);
+  const rule = ruleOn(studio?.payRules ?? [], dayOf(session.start, session.timeZone));
+  if (!rule) {
+    const rate = studio?.defaultRate ?? prices.defaultRate;
+    return rate === null ? null : { rate, rateSource: 'rule' };
+  }
+  if (session.type === 'cover' && rule.coverRate !== null) {
+    return { rate: rule.coverRate, rateSource: 'rule' };
+  }
+  const isEstimate = rule.kind === 'perHead' && session.headcount === null;
+  const headcount = isEstimate ? likelyHeadcount(session, prices.history) : session.headcount;
+  const pay = payUnder(rule, minutesBetween(session.start, session.end), headcount ?? 0);
+  return {
+    rate: toAmount(Math.min(pay, MAX_AMOUNT)),
+    rateSource: isEstimate ? 'estimate' : 'rule',
+  };
+}

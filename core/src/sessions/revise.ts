@@ -1,0 +1,91 @@
+import { changedFields, remove, update, type Change } from '../edits/change';
+import { addDays, addMinutes, daysBetween, minutesBetween } from '../time/days';
+import type { Span } from '../time/periods';
+import { instantAt, wallClockOf } from '../time/zones';
+import { requirePrice } from './create';
+import { priceOf, type PriceList } from './pricing';
+import { isSettled, type Session, type SessionPatch } from './session';
+
+export type Scope = 'this' | 'later' | 'series';
+
+export interface Reach {
+  scope: Scope;
+  /** Every class of the target's series. */
+  series: readonly Session[];
+  /** Whether taught, invoiced and booked classes are changed too. */
+  includeSettled?: boolean;
+}
+
+/** A class with a patch applied, and its rate brought into line. */
+export function revised(session: Session, patch: SessionPatch, prices: PriceList): Session {
+  const { rate, ...details } = patch;
+  const next = { ...session, ...details };
+  if (next.status !== session.status && next.status !== 'cancelled') {
+    next.cancellationFee = null;
+    next.timeOffId = null;
+  }
+  if (next.status === 'scheduled' && session.status !== 'scheduled') next.paidDirectlyOn = null;
+  if (rate !== undefined) return { ...next, ...requirePrice(next, rate, prices) };
+  if (session.rateSource === 'typed') return next;
+  // A copied rate stands unless this very change alters what the studio would pay.
+  const [was, now] = [priceOf(session, prices), priceOf(next, prices)];
+  const isUnaffected = was?.rate === now?.rate && was?.rateSource === now?.rateSource;
+  const gainsHeadcount = session.rateSource === 'estimate' && next.headcount !== null;
+  return isUnaffected && !gainsHeadcount ? next : { ...next, ...now };
+}
+
+/** The classes that a scope covers, before settled ones are left out. */
+export function inScope(target: Session, { scope, series }: Reach): Session[] {
+  if (scope === 'this' || target.seriesId === null) return [target];
+  const firstIndex = scope === 'later' ? (target.seriesIndex ?? 0) : 0;
+  return series.filter((session) => (session.seriesIndex ?? 0) >= firstIndex);
+}
+
+function reached(target: Session, reach: Reach): Session[] {
+  const isSingle = reach.scope === 'this' || target.seriesId === null;
+  return inScope(target, reach).filter(
+    (session) => isSingle || reach.includeSettled || !isSettled(session),
+  );
+}
+
+/** Gives a later class the same change of weekday, time of day and length as the target had. */
+function followTimes(session: Session, before: Session, after: Session): Span {
+  const was = wallClockOf(before.start, before.timeZone);
+  const now = wallClockOf(after.start, after.timeZone);
+  const own = wallClockOf(session.start, session.timeZone);
+  const day = addDays(own.day, daysBetween(was.day, now.day));
+  const minutes = was.minutes === now.minutes ? own.minutes : now.minutes;
+  const start = session.moved ? session.start : instantAt(day, minutes, after.timeZone);
+  const length = minutesBetween(after.start, after.end);
+  const keepsLength = length === minutesBetween(before.start, before.end);
+  const ownLength = minutesBetween(session.start, session.end);
+  return { start, end: addMinutes(start, keepsLength ? ownLength : length) };
+}
+
+/** Changes one class, or it and the later ones of its series. Only what differs is passed on. */
+export function planUpdate(
+  target: Session,
+  patch: SessionPatch,
+  reach: Reach,
+  prices: PriceList,
+): Change<Session>[] {
+  const changed = changedFields<SessionPatch>(target, patch);
+  // Typing an estimate's own figure makes it a real rate.
+  if (target.rateSource === 'estimate' && patch.rate !== undefined) changed.rate = patch.rate;
+  const { start, end, headcount, paidDirectlyOn, ...shared } = changed;
+  const after = revised(target, changed, prices);
+  const isRetimed = start !== undefined || end !== undefined;
+  const isOneOffMove = reach.scope === 'this' && target.seriesId !== null && start !== undefined;
+
+  return reached(target, reach).flatMap((session) => {
+    if (session.id === target.id) {
+      return update(session, isOneOffMove ? { ...after, moved: true } : after);
+    }
+    const times = isRetimed ? followTimes(session, target, after) : {};
+    return update(session, revised(session, { ...shared, ...times }, prices));
+  });
+}
+
+export function planRemoval(target: Session, reach: Reach): Change<Session>[] {
+  return reached(target, reach).map(remove);
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { compareText } from '../collections';
+import { idSchema, line, paragraph } from '../fields';
+import { amountSchema } from '../money/amount';
+import { headcountSchema } from '../studios/payRule';
+import { daySchema, instantSchema, type Instant } from '../time/days';
+import { zoneSchema } from '../time/zones';
+
+export const MAX_SERIES_LENGTH = 104;
+
+export const sessionTypeSchema = z.enum(['studio', 'cover', 'private']);
+export type SessionType = z.infer<typeof sessionTypeSchema>;
+
+export const sessionStatusSchema = z.enum(['scheduled', 'taught', 'cancelled']);
+
+/** What an instructor types or chooses. */
+const detailsSchema = z.object({
+  type: sessionTypeSchema,
+  studioId: idSchema.nullable(),
+  title: line(120).min(1, 'Enter a title.'),
+  discipline: line(60),
+  start: instantSchema,
+  end: instantSchema,
+  /** The zone in which a series keeps its wall-clock time. */
+  timeZone: zoneSchema,
+  rate: amountSchema,
+  headcount: headcountSchema.nullable(),
+  status: sessionStatusSchema,
+  coveredFor: line(120).nullable(),
+  clientName: line(120).nullable(),
+  isPublic: z.boolean(),
+  notes: paragraph(2000),
+  cancellationFee: amountSchema.nullable(),
+  /** Set when it was paid without an invoice: cash, payroll, an old system. */
+  paidDirectlyOn: daySchema.nullable(),
+});
+
+/** Everything that an edit can change. */
+export const sessionFieldsSchema = detailsSchema.extend({
+  rateSource: z.enum(['typed', 'rule', 'estimate']),
+  seriesId: idSchema.nullable(),
+  /** Its week in the series, from 0. */
+  seriesIndex: z.int().min(0).lt(MAX_SERIES_LENGTH).nullable(),
+  /** Moved on its own, so that a change to the series' time leaves it where it is. */
+  moved: z.boolean(),
+  /** The time off that cancelled it. */
+  timeOffId: idSchema.nullable(),
+});
+export type SessionFields = z.infer<typeof sessionFieldsSchema>;
+
+/** What invoices and bookings add. Only the server sets these. */
+const billingSchema = z.object({
+  invoiceId: idSchema.nullable(),
+  invoiceLineId: idSchema.nullable(),
+  invoicedAmount: z.string().nullable(),
+  /** How much of its line is covered; null until the invoice is sent. */
+  invoicedPaid: z.string().nullable(),
+  bookingId: idSchema.nullable(),
+  /** What a client paid for it online. */
+  bookedAmount: z.string().nullable(),
+});
+
+export const UNBILLED: z.infer<typeof billingSchema> = {
+  invoiceId: null,
+  invoiceLineId: null,
+  invoicedAmount: null,
+  invoicedPaid: null,
+  bookingId: null,
+  bookedAmount: null,
+};
+
+export const sessionSchema = sessionFieldsSchema.extend({ id: idSchema, ...billingSchema.shape });
+export type Session = z.infer<typeof sessionSchema>;
+
+/** A null rate asks for the studio's pay rule, or else the instructor's default. */
+export const sessionPatchSchema = detailsSchema.extend({ rate: amountSchema.nullable() }).partial();
+export type SessionPatch = z.infer<typeof sessionPatchSchema>;
+
+const repeatSchema = z.discriminatedUnion('rule', [
+  z.object({ rule: z.literal('none') }),
+  z.object({ rule: z.literal('weekly'), untilDate: daySchema }),
+]);
+
+export const sessionInputSchema = sessionPatchSchema
+  .required({ type: true, title: true, start: true, end: true })
+  .extend({ id: idSchema.optional(), repeat: repeatSchema.nullish() });
+export type SessionInput = z.infer<typeof sessionInputSchema>;
+
+export function byStart(a: Session, b: Session): number {
+  return compareText(a.start, b.start) || compareText(a.id, b.id);
+}
+
+export function needsConfirming(session: Session, now: Instant): boolean {
+  return session.status === 'scheduled' && session.start <= now;
+}
+
+/** Taught, or cancelled for a fee, and not yet invoiced or paid any other way. */
+export function isBillable(session: Session): boolean {
+  const isOwed =
+    session.status === 'taught' ||
+    (session.status === 'cancelled' && session.cancellationFee !== null);
+  const isAccountedFor =
+    session.invoiceId !== null || session.paidDirectlyOn !== null || session.bookedAmount !== null;
+  return isOwed && !isAccountedFor;
+}
+
+/** Taught, invoiced or booked: a change to its series leaves it alone unless asked. */
+export function isSettled(session: Session): boolean {
+  return session.status === 'taught' || session.invoiceId !== null || session.bookingId !== null;
+}

@@ -1,0 +1,124 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.isolation.ts', '**/testing/**', 'e2e/**'];
+
+const ban = (group, message) => ({ group, message });
+const OTHER_SIDE = ban(
+  ['**/server/src/**', '**/mobile/src/**'],
+  'The app and the server share code only through @classbook/core.',
+);
+const APP_WIDE = [
+  OTHER_SIDE,
+  {
+    regex: '^(phosphor-react-native|@expo-google-fonts/[a-z]+)$',
+    allowTypeImports: true,
+    message: 'Its index adds megabytes. Import the one icon or weight by its own path.',
+  },
+];
+const RAW_DATA = ban(
+  ['axios', '@tanstack/*', '@react-native-async-storage/*', '**/data/client/*'],
+  'Screens reach data through a repository in data/.',
+);
+
+const forbid = (files, patterns, ignores = []) => ({
+  files,
+  ignores: [...TESTS, ...ignores],
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+export default defineConfig(
+  globalIgnores(['dist', 'test-results', '**/.expo']),
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      // The type checker and the bundlers do these, much faster.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  forbid(
+    ['core/**/*.ts'],
+    [OTHER_SIDE, ban(['node:*', 'react*', 'expo*'], 'core is pure: take this as an argument.')],
+  ),
+  forbid(['server/**/*.ts'], [OTHER_SIDE]),
+  forbid(
+    ['server/src/features/**/*[rR]outes.ts'],
+    [OTHER_SIDE, ban(['kysely'], 'Routes hold no SQL: put it in the feature’s store.')],
+  ),
+  forbid(['mobile/**/*.{ts,tsx}'], APP_WIDE),
+  forbid(['mobile/src/screens/**'], [...APP_WIDE, RAW_DATA]),
+  forbid(
+    ['mobile/src/components/**'],
+    [
+      ...APP_WIDE,
+      RAW_DATA,
+      ban(['**/screens/**', '**/data/**'], 'Components take what they show as props.'),
+    ],
+  ),
+  {
+    files: ['server/src/features/**/*[rR]outes.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/]',
+          message: 'Routes hold no SQL: put it in the feature’s store.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'core is pure: take the time as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', ...TESTS],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['window', 'document', 'localStorage', 'navigator', 'location'].map((name) => ({
+          name,
+          message: 'Phones do not have this. Put it in a .web.ts twin.',
+        })),
+      ],
+    },
+  },
+);

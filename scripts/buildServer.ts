@@ -1,0 +1,17 @@
+import { rmSync } from 'node:fs';
+import { build } from 'esbuild';
+
+export async function buildServer(): Promise<void> {
+  rmSync('dist/server', { recursive: true, force: true });
+  await build({
+    entryPoints: { main: 'server/src/main.ts', standIn: 'server/src/stand-in/main.ts' },
+    outdir: 'dist/server',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    packages: 'external',
+    alias: { '@classbook/core': './core/src' },
+  });
+}

@@ -1,0 +1,45 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { EXPO_ENV, run } from './run';
+
+const OUTPUT = 'dist/web';
+const STAMP = 'dist/web.stamp';
+
+function filesIn(folder: string): string[] {
+  return readdirSync(folder)
+    .filter((name) => name !== 'node_modules' && !name.startsWith('.'))
+    .map((name) => join(folder, name))
+    .flatMap((path) => (statSync(path).isDirectory() ? filesIn(path) : [path]));
+}
+
+function digestOfSources(): string {
+  const sources = [
+    'package-lock.json',
+    'scripts/buildWeb.ts',
+    ...filesIn('core'),
+    ...filesIn('mobile'),
+  ];
+  const hash = createHash('sha256');
+  for (const path of sources.filter((source) => !/\.test\.|testing/.test(source))) {
+    hash.update(path).update(readFileSync(path));
+  }
+  return hash.digest('hex');
+}
+
+/** Exports the app for browsers, unless the last export was of the same sources. */
+export async function buildWeb(): Promise<void> {
+  const digest = digestOfSources();
+  const isCurrent =
+    existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest;
+  if (isCurrent) return;
+
+  console.log('Building the app. This takes a minute or so.');
+  writeFileSync(STAMP, '');
+  run(`expo export --platform web --output-dir ../${OUTPUT}`, { cwd: 'mobile', env: EXPO_ENV });
+  for (const path of filesIn(OUTPUT).filter((file) => /\.(js|ttf)$/.test(file))) {
+    writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+  }
+  writeFileSync(STAMP, digest);
+}

@@ -1,0 +1,38 @@
+import { toAmount, toHundredths, type Amount } from '@classbook/core/money/amount';
+import type { ColumnDefinitionBuilder, CreateTableBuilder, Kysely } from 'kysely';
+
+/** SQLite has no booleans, so both databases store 0 or 1. */
+export type Flag = number;
+
+export const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
+  column.notNull();
+
+/** A table whose rows belong to an instructor and go when she does. */
+export function instructorsTable(
+  db: Kysely<unknown>,
+  name: string,
+): CreateTableBuilder<string, string> {
+  return db.schema
+    .createTable(name)
+    .addColumn('instructorId', 'text', (column) =>
+      column.notNull().references('instructors.id').onDelete('cascade'),
+    );
+}
+
+/** The same, keyed by instructor and id, so that one account's ids mean nothing in another. */
+export function recordsTable(
+  db: Kysely<unknown>,
+  name: string,
+): CreateTableBuilder<string, string> {
+  return instructorsTable(db, name)
+    .addColumn('id', 'text', required)
+    .addPrimaryKeyConstraint(`${name}_key`, ['instructorId', 'id']);
+}
+
+export function amountOrNull(hundredths: number | null): Amount | null {
+  return hundredths === null ? null : toAmount(hundredths);
+}
+
+export function hundredthsOrNull(amount: Amount | null): number | null {
+  return amount === null ? null : toHundredths(amount);
+}

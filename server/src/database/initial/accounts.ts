@@ -1,0 +1,91 @@
+import type { Kysely } from 'kysely';
+import { instructorsTable, required, type Flag } from '../columns';
+
+export interface AccountTables {
+  instructors: {
+    id: string;
+    email: string;
+    emailConfirmed: Flag;
+    passwordHash: string | null;
+    createdAt: string;
+    displayName: string;
+    currency: string;
+    currencyLocked: Flag;
+    timeZone: string;
+    defaultRate: number | null;
+    onboarded: Flag;
+    taxYearStart: string;
+    invoicePrefix: string;
+    nextInvoiceNo: number;
+    tradingName: string;
+    businessDetails: string;
+    bankDetails: string;
+    handle: string | null;
+    published: Flag;
+    bio: string;
+    disciplines: string;
+    photoUrl: string | null;
+    paymentAccountId: string | null;
+    sessionMinutes: number;
+    sessionPrice: number;
+    clientsPayDirectly: Flag;
+    availability: string;
+  };
+  tokens: { instructorId: string; hash: string; expiresAt: string };
+  attempts: { key: string; count: number; resetsAt: string };
+  receipts: { instructorId: string; key: string; fingerprint: string; answer: string };
+}
+
+export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('instructors')
+    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('email', 'text', (column) => column.notNull().unique())
+    .addColumn('emailConfirmed', 'integer', required)
+    .addColumn('passwordHash', 'text')
+    .addColumn('createdAt', 'text', required)
+    .addColumn('displayName', 'text', required)
+    .addColumn('currency', 'text', required)
+    .addColumn('currencyLocked', 'integer', required)
+    .addColumn('timeZone', 'text', required)
+    .addColumn('defaultRate', 'bigint')
+    .addColumn('onboarded', 'integer', required)
+    .addColumn('taxYearStart', 'text', required)
+    .addColumn('invoicePrefix', 'text', required)
+    .addColumn('nextInvoiceNo', 'integer', required)
+    .addColumn('tradingName', 'text', required)
+    .addColumn('businessDetails', 'text', required)
+    .addColumn('bankDetails', 'text', required)
+    .addColumn('handle', 'text', (column) => column.unique())
+    .addColumn('published', 'integer', required)
+    .addColumn('bio', 'text', required)
+    .addColumn('disciplines', 'text', required)
+    .addColumn('photoUrl', 'text')
+    .addColumn('paymentAccountId', 'text')
+    .addColumn('sessionMinutes', 'integer', required)
+    .addColumn('sessionPrice', 'bigint', required)
+    .addColumn('clientsPayDirectly', 'integer', required)
+    .addColumn('availability', 'text', required)
+    .execute();
+
+  await instructorsTable(db, 'tokens')
+    .addColumn('hash', 'text', (column) => column.primaryKey())
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('tokens_by_instructor').on('tokens').column('instructorId').execute();
+
+  await db.schema
+    .createTable('attempts')
+    .addColumn('key', 'text', (column) => column.primaryKey())
+    .addColumn('count', 'integer', required)
+    .addColumn('resetsAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('attempts_by_reset').on('attempts').column('resetsAt').execute();
+
+  await instructorsTable(db, 'receipts')
+    .addColumn('key', 'text', required)
+    .addColumn('fingerprint', 'text', required)
+    .addColumn('answer', 'text', required)
+    .addPrimaryKeyConstraint('receipts_key', ['instructorId', 'key'])
+    .execute();
+}

@@ -1,0 +1,33 @@
+import {
+  accountFieldsSchema,
+  type Account,
+  type AccountPatch,
+} from '@classbook/core/account/account';
+import { conflict, invalid } from '@classbook/core/refusal';
+import type { Scope } from '../../database/scope';
+import { getAccount, ownerOfHandle, saveAccount } from './store';
+
+export async function updateAccount(scope: Scope, patch: AccountPatch): Promise<Account> {
+  const before = await getAccount(scope);
+  const after = { ...before, ...patch };
+  if (before.currencyLocked && after.currency !== before.currency) {
+    const message = 'The currency is fixed once there is an invoice or a priced booking.';
+    throw conflict('currency_fixed', message, 'currency');
+  }
+  if (after.nextInvoiceNo < before.nextInvoiceNo) {
+    const message = `Invoice numbers only rise. The next is ${before.nextInvoiceNo} or more.`;
+    throw conflict('number_used', message, 'nextInvoiceNo');
+  }
+  if (after.published && after.handle === null) {
+    throw invalid('handle', 'Choose a handle before publishing.');
+  }
+  if (
+    after.handle &&
+    after.handle !== before.handle &&
+    (await ownerOfHandle(scope.db, after.handle))
+  ) {
+    throw conflict('handle_taken', 'That handle is taken. Choose another.', 'handle');
+  }
+  await saveAccount(scope, accountFieldsSchema.parse(after));
+  return after;
+}

@@ -1,0 +1,62 @@
+import { idSchema, line, type Page } from '@classbook/core/fields';
+import { invalid } from '@classbook/core/refusal';
+import { searchKey } from '@classbook/core/sessions/search';
+import { sessionTypeSchema, type Session } from '@classbook/core/sessions/session';
+import { addDays, daySchema } from '@classbook/core/time/days';
+import { instantAt, zoneSchema } from '@classbook/core/time/zones';
+import { z } from 'zod';
+import type { Scope } from '../../database/scope';
+import { pageQuery, readCursor, toPage } from '../../http/schemas';
+import { getAccount } from '../account/store';
+import { getStudio, listStudios } from '../studios/store';
+import { findSessions, type SessionFilter } from './store';
+
+export const sessionQuery = pageQuery.extend({
+  from: daySchema.optional(),
+  to: daySchema.optional(),
+  timeZone: zoneSchema.optional(),
+  studioId: idSchema.optional(),
+  seriesId: idSchema.optional(),
+  type: sessionTypeSchema.optional(),
+  only: z
+    .enum(['billable', 'outstanding'])
+    .optional()
+    .describe('billable: owed and not yet invoiced. outstanding: that, or needing confirming'),
+  search: line(120).optional().describe('Text in the title, studio, client or instructor covered'),
+  order: z.enum(['oldest', 'newest']).optional(),
+});
+export type SessionQuery = z.infer<typeof sessionQuery>;
+
+async function boundsOf(
+  scope: Scope,
+  { from, to, timeZone }: SessionQuery,
+): Promise<SessionFilter> {
+  if (!from && !to) return {};
+  if (from && to && to < from) throw invalid('to', 'The range cannot end before it starts.');
+  const zone = timeZone ?? (await getAccount(scope)).timeZone;
+  return { start: from && instantAt(from, 0, zone), end: to && instantAt(addDays(to, 1), 0, zone) };
+}
+
+async function searchFor(scope: Scope, text: string): Promise<SessionFilter['search']> {
+  const studios = await listStudios(scope);
+  const named = studios.filter(({ name }) => searchKey(name).includes(searchKey(text)));
+  return { text, studioIds: named.map(({ id }) => id) };
+}
+
+export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<Session>> {
+  const { studioId, seriesId, type, only, search, cursor, limit } = query;
+  if (studioId) await getStudio(scope, studioId);
+  const [, start, id] = cursor ? readCursor(cursor, /^([\dT:.Z-]{24}) ([\da-f-]{36})$/) : [];
+  const sessions = await findSessions(scope, {
+    ...(await boundsOf(scope, query)),
+    studioId,
+    seriesId,
+    type,
+    only,
+    search: search ? await searchFor(scope, search) : undefined,
+    newestFirst: query.order === 'newest',
+    after: start && id ? { start, id } : undefined,
+    limit: limit + 1,
+  });
+  return toPage(sessions, limit, (last) => `${last.start} ${last.id}`);
+}

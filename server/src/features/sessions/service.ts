@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { add, mergeChange } from '@classbook/core/edits/change';
+import { SESSION_KIND } from '@classbook/core/edits/edit';
+import { createSessions } from '@classbook/core/sessions/create';
+import { ESTIMATE_HISTORY_DAYS, type PriceList } from '@classbook/core/sessions/pricing';
+import { planRemoval, planUpdate, type Reach } from '@classbook/core/sessions/revise';
+import type {
+  Session,
+  SessionFields,
+  SessionInput,
+  SessionPatch,
+} from '@classbook/core/sessions/session';
+import { addMinutes, MINUTES_PER_DAY } from '@classbook/core/time/days';
+import type { Scope } from '../../database/scope';
+import { getAccount } from '../account/store';
+import { applyEdit } from '../edits/service';
+import { getStudio, listStudios } from '../studios/store';
+import { findSessions, getSession } from './store';
+
+export async function loadPriceList(scope: Scope): Promise<PriceList> {
+  const studios = await listStudios(scope);
+  const paysPerHead = studios.some(({ payRules }) =>
+    payRules.some(({ kind }) => kind === 'perHead'),
+  );
+  const start = addMinutes(scope.now, -ESTIMATE_HISTORY_DAYS * MINUTES_PER_DAY);
+  return {
+    studios,
+    defaultRate: (await getAccount(scope)).defaultRate,
+    history: paysPerHead ? await findSessions(scope, { start, end: scope.now }) : [],
+  };
+}
+
+export async function addSessions(scope: Scope, input: SessionInput): Promise<Session[]> {
+  if (input.studioId) await getStudio(scope, input.studioId);
+  const timeZone = input.timeZone ?? (await getAccount(scope)).timeZone;
+  const id = input.id ?? randomUUID();
+  const sessions = createSessions({ ...input, id, timeZone }, await loadPriceList(scope));
+  await applyEdit(scope, { sessions: sessions.map(add) });
+  return sessions;
+}
+
+type Extent = Omit<Reach, 'series'>;
+
+async function reachOf(scope: Scope, { seriesId }: Session, extent: Extent): Promise<Reach> {
+  const needsSeries = seriesId !== null && extent.scope !== 'this';
+  return { ...extent, series: needsSeries ? await findSessions(scope, { seriesId }) : [] };
+}
+
+export async function updateSessions(
+  scope: Scope,
+  id: string,
+  { base, ...patch }: SessionPatch & { base?: Partial<SessionFields> },
+  extent: Extent,
+): Promise<Session[]> {
+  const target = await getSession(scope, id);
+  // Only for its refusal: a field that has moved on from `base` must not be overwritten.
+  const asSeen = { ...target, ...base };
+  mergeChange(
+    target,
+    { op: 'update', record: asSeen, set: patch as Partial<Session> },
+    SESSION_KIND,
+  );
+
+  const reach = await reachOf(scope, target, extent);
+  const changes = planUpdate(target, patch, reach, await loadPriceList(scope));
+  await applyEdit(scope, { sessions: changes });
+  const ids = changes.map(({ record }) => record.id);
+  return findSessions(scope, { ids: ids.length > 0 ? ids : [id] });
+}
+
+export async function removeSessions(scope: Scope, id: string, extent: Extent): Promise<void> {
+  const target = await getSession(scope, id);
+  await applyEdit(scope, { sessions: planRemoval(target, await reachOf(scope, target, extent)) });
+}

@@ -1,0 +1,45 @@
+import { missing } from '@classbook/core/refusal';
+import type { PayRule } from '@classbook/core/studios/payRule';
+import { byName, type Studio } from '@classbook/core/studios/studio';
+import { amountOrNull, hundredthsOrNull } from '../../database/columns';
+import type { Scope } from '../../database/scope';
+import type { Tables } from '../../database/tables';
+
+function toStudio({ instructorId, ...row }: Tables['studios']): Studio {
+  return {
+    ...row,
+    defaultRate: amountOrNull(row.defaultRate),
+    payRules: JSON.parse(row.payRules) as PayRule[],
+    archived: row.archived === 1,
+  };
+}
+
+export async function listStudios({ db, instructorId }: Scope): Promise<Studio[]> {
+  const query = db.selectFrom('studios').selectAll().where('instructorId', '=', instructorId);
+  return (await query.execute()).map(toStudio).sort(byName);
+}
+
+export async function getStudio({ db, instructorId }: Scope, id: string): Promise<Studio> {
+  const row = await db
+    .selectFrom('studios')
+    .selectAll()
+    .where('instructorId', '=', instructorId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => missing('studio'));
+  return toStudio(row);
+}
+
+export async function saveStudio({ db, instructorId }: Scope, studio: Studio): Promise<void> {
+  const { id, ...fields } = studio;
+  const columns = {
+    ...fields,
+    defaultRate: hundredthsOrNull(studio.defaultRate),
+    payRules: JSON.stringify(studio.payRules),
+    archived: Number(studio.archived),
+  };
+  await db
+    .insertInto('studios')
+    .values({ instructorId, id, ...columns })
+    .onConflict((clash) => clash.columns(['instructorId', 'id']).doUpdateSet(columns))
+    .execute();
+}

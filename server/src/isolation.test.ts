@@ -1,0 +1,59 @@
+import { describe, expect, it } from 'vitest';
+import { rowsOf } from './testing/database';
+import { startServer } from './testing/server';
+
+/*
+ * Each feature's *.isolation.ts exports `seed`, which gives an instructor some records and returns
+ * them, and `probes`: for each route, the requests by which one instructor might reach another's.
+ * A probe is [path, body, status]; the status is 404 unless given. Seeds put `mark` in their text.
+ */
+const features = Object.values(import.meta.glob('./features/**/*.isolation.ts', { eager: true }));
+const probes = Object.assign({}, ...features.map((feature) => feature.probes));
+
+const server = await startServer();
+const nameOf = ({ method, url }) => `${method} ${url}`;
+const routes = server.routes.filter(
+  ({ method, url }) => method !== 'HEAD' && !url.startsWith('/stand-in/'),
+);
+const guarded = routes.filter(({ schema }) => schema?.security);
+
+async function instructorWithRecords(mark) {
+  const client = await server.signUp({ displayName: mark, businessDetails: mark });
+  const records = {};
+  for (const { seed } of features) Object.assign(records, await seed?.(client, mark, server));
+  return { client, records };
+}
+
+const victim = await instructorWithRecords('victims-own');
+
+it('leaves a route open only where a feature says so', () => {
+  const declared = ['GET /health', 'GET /openapi.json', ...features.flatMap((f) => f.open ?? [])];
+  const open = routes.filter((route) => !guarded.includes(route)).map(nameOf);
+  expect(open.sort()).toEqual(declared.sort());
+});
+
+it('has probes for every signed-in route, and for no other', () => {
+  expect(Object.keys(probes).sort()).toEqual(guarded.map(nameOf).sort());
+});
+
+describe.each(guarded.map((route) => [nameOf(route), route]))('%s', (name, { method, url }) => {
+  it('needs a token', async () => {
+    const path = url.replace(/:\w+/g, victim.client.id);
+    expect((await server.visitor.send(method, path)).status).toBe(401);
+  });
+
+  it('cannot read, change or refer to another instructor’s records', async () => {
+    const intruder = await instructorWithRecords('intruders-own');
+    const before = await rowsOf(server.db, victim.client.id);
+    const requests = probes[name](victim.records, intruder.records);
+    expect(requests).not.toHaveLength(0);
+
+    for (const [path, body, status = 404, headers] of requests) {
+      const reply = await intruder.client.send(method, path, body, headers);
+      const text = Buffer.isBuffer(reply.body) ? reply.body.toString() : JSON.stringify(reply.body);
+      expect(reply.status, `${path} ${text.slice(0, 200)}`).toBe(status);
+      expect(text).not.toMatch(/victims-own/);
+    }
+    expect(await rowsOf(server.db, victim.client.id)).toEqual(before);
+  });
+});
