@@ -1,0 +1,35 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { restoreSignIn } from './src/data/auth';
+import { queryClient } from './src/data/client/cache';
+import { keepInSync } from './src/data/outbox/triggers';
+import { AppFrame } from './src/navigation/AppFrame';
+import { FONT_FILES } from './src/theme/fonts';
+import { ThemeProvider } from './src/theme/ThemeProvider';
+
+export function App(): ReactNode {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  useEffect(() => {
+    void restoreSignIn();
+    return keepInSync();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider>{(hasFonts || fontError) && <AppFrame />}</ThemeProvider>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,48 @@
+import type { Page } from '@classbook/core/fields';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { SERVER_URL } from '../../device/addresses';
+import { dropGrant, useGrantStore } from './grant';
+
+const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
+
+async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  const { grant } = useGrantStore.getState();
+  const headers = { ...request.headers, ...(grant && { Authorization: `Bearer ${grant.token}` }) };
+  try {
+    return (await http.request<Reply>({ ...request, headers })).data;
+  } catch (error) {
+    const isSignedOut = isAxiosError(error) && error.response?.status === 401;
+    if (isSignedOut && grant && grant === useGrantStore.getState().grant) await dropGrant();
+    throw error;
+  }
+}
+
+export const api = {
+  get: <Reply>(url: string, params?: object): Promise<Reply> => send({ url, params }),
+
+  post: <Reply>(url: string, data?: unknown, idempotencyKey?: string): Promise<Reply> =>
+    send({
+      method: 'post',
+      url,
+      data,
+      headers: idempotencyKey ? { 'Idempotency-Key': idempotencyKey } : {},
+    }),
+
+  patch: <Reply>(url: string, data?: unknown): Promise<Reply> =>
+    send({ method: 'patch', url, data }),
+
+  /** Follows a list's pages to its end, or until it has `atLeast` items. */
+  async getAll<Item>(url: string, params?: object, atLeast: number = Infinity): Promise<Item[]> {
+    const items: Item[] = [];
+    let cursor: string | null = null;
+    do {
+      const page: Page<Item> = await send({ url, params: { ...params, cursor } });
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor && items.length < atLeast);
+    return items;
+  },
+
+  getBytes: async (url: string, params?: object): Promise<Uint8Array<ArrayBuffer>> =>
+    new Uint8Array(await send<ArrayBuffer>({ url, params, responseType: 'arraybuffer' })),
+};

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Loadable } from '../../loadable';
+import { describeProblem } from '../problems';
+import { ownKey, queryClient } from './cache';
+
+/** Cached data at once, from memory or disk, then the server's. */
+export function useRead<Data>(key: readonly unknown[], fetch: () => Promise<Data>): Loadable<Data> {
+  const { data, error, refetch } = useQuery({ queryKey: ownKey(key), queryFn: fetch });
+  return { data, problem: error && describeProblem(error).message, retry: refetch };
+}
+
+/** Fetches again whatever is cached under these nouns. */
+export async function refresh(...nouns: string[]): Promise<void> {
+  await Promise.all(
+    nouns.map((noun) => queryClient.invalidateQueries({ queryKey: ownKey([noun]) })),
+  );
+}

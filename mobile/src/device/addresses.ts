@@ -1,0 +1,4 @@
+export const SERVER_URL: string = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
+
+/** What comes before a screen's path in a link. */
+export const LINK_ROOT: string | undefined = undefined;

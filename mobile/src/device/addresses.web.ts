@@ -1,0 +1,3 @@
+export const SERVER_URL: string = location.origin;
+
+export const LINK_ROOT: string | undefined = 'app';

@@ -1,0 +1,34 @@
+import { useRef, useState } from 'react';
+import { describeProblem } from '../data/problems';
+
+export interface Action {
+  /** Resolves to whether it worked. A second press while it runs is ignored. */
+  run: (work: () => Promise<unknown>) => Promise<boolean>;
+  busy: boolean;
+  problem: string | null;
+}
+
+export function useAction(): Action {
+  const isRunning = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  async function run(work: () => Promise<unknown>): Promise<boolean> {
+    if (isRunning.current) return false;
+    isRunning.current = true;
+    setBusy(true);
+    setProblem(null);
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      setProblem(describeProblem(error).message);
+      return false;
+    } finally {
+      isRunning.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy, problem };
+}

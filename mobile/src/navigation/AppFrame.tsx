@@ -1,0 +1,40 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Loaded } from '../components/common/Loaded';
+import { AccountContext, useAccountLoad } from '../data/account';
+import { useAccountId } from '../data/auth';
+import { RefusedEdits } from '../screens/Sync/RefusedEdits';
+import { useTheme } from '../theme/useTheme';
+import { AppNavigator } from './AppNavigator';
+
+function SignedIn(): ReactNode {
+  const state = useAccountLoad();
+  if (!state.data) return <Loaded state={state}>{() => null}</Loaded>;
+  return (
+    <AccountContext value={state.data}>
+      <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'} />
+      <RefusedEdits />
+    </AccountContext>
+  );
+}
+
+/** The app as a centred column, showing what suits whoever is signed in. */
+export function AppFrame(): ReactNode {
+  const { isDark, colours } = useTheme();
+  const accountId = useAccountId();
+  return (
+    <View style={[styles.page, { backgroundColor: colours.page }]}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <View style={styles.column}>
+        {accountId === null && <AppNavigator stage="signedOut" />}
+        {accountId ? <SignedIn key={accountId} /> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: 560, justifyContent: 'center', overflow: 'hidden' },
+});
