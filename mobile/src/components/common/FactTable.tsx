@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Card } from './Card';
+import { Text } from './Text';
+
+export interface Fact {
+  label: string;
+  value: ReactNode;
+}
+
+export function FactTable({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const { colours } = useTheme();
+  return (
+    <Card style={styles.table}>
+      {facts.map(({ label, value }, index) => (
+        <View
+          key={label}
+          style={[styles.row, index > 0 && { borderTopWidth: 1, borderColor: colours.outline }]}
+        >
+          <Text variant="label" tone="secondary" style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.value}>
+            {typeof value === 'string' || typeof value === 'number' ? <Text>{value}</Text> : value}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: 0, paddingVertical: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  label: { width: 88 },
+  value: { flex: 1 },
+});

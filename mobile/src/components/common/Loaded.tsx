@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import type { Loadable } from '../../loadable';
+import { space } from '../../theme/metrics';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+
+interface Props<Data> {
+  state: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows its children only once there is data, so that a failed load never looks like zero. */
+export function Loaded<Data>({ state, children }: Props<Data>): ReactElement {
+  const { data, problem } = state;
+  const retry = { label: 'Retry', onPress: () => void state.retry() };
+  if (data === undefined) {
+    return problem === null ? (
+      <ActivityIndicator aria-label="Loading" style={styles.spinner} />
+    ) : (
+      <EmptyState icon="offline" title="This could not be loaded" hint={problem} action={retry} />
+    );
+  }
+  return (
+    <>
+      {problem !== null && (
+        <Notice message={`${problem} Showing the copy saved on this device.`} action={retry} />
+      )}
+      {children(data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: space.xxl },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { fonts } from '../../theme/fonts';
+import type { Tone } from '../../theme/palettes';
+import { useTheme } from '../../theme/useTheme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof styles;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
+  const { colours } = useTheme();
+  return <NativeText style={[styles[variant], { color: colours[tone] }, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  figure: { fontFamily: fonts.display, fontSize: 32, lineHeight: 42 },
+  title: { fontFamily: fonts.display, fontSize: 24, lineHeight: 32 },
+  heading: { fontFamily: fonts.heading, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: fonts.heading, fontSize: 13, lineHeight: 18 },
+  body: { fontFamily: fonts.prose, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: fonts.prose, fontSize: 13, lineHeight: 18 },
+});
