@@ -1,0 +1,50 @@
+import { formatMoney } from '@classbook/core/money/currency';
+import { isBillable, type Session } from '@classbook/core/sessions/session';
+import type { Studio } from '@classbook/core/studios/studio';
+import { minutesBetween } from '@classbook/core/time/days';
+import {
+  formatClock,
+  formatDate,
+  formatDuration,
+  formatLongDay,
+} from '@classbook/core/time/format';
+import { wallClockOf } from '@classbook/core/time/zones';
+import { deviceZone } from '../../../device/clock';
+import { uses24Hours } from '../../../device/locale';
+
+interface Fact {
+  label: string;
+  value: string;
+}
+
+function billingOf(session: Session, currency: string): string | null {
+  if (session.paidDirectlyOn) return `Paid directly on ${formatDate(session.paidDirectlyOn)}`;
+  if (session.bookedAmount) return `${formatMoney(session.bookedAmount, currency)} paid online`;
+  if (session.invoicedAmount) return `Invoiced at ${formatMoney(session.invoicedAmount, currency)}`;
+  return isBillable(session) ? 'Not invoiced yet' : null;
+}
+
+/** The rows of a class's fact table, without those that it has no value for. */
+export function classFacts(session: Session, studio: Studio | undefined, currency: string): Fact[] {
+  const start = wallClockOf(session.start, deviceZone());
+  const end = wallClockOf(session.end, deviceZone());
+  const times = [start, end].map(({ minutes }) => formatClock(minutes, uses24Hours)).join(' – ');
+  const rate = formatMoney(session.rate, currency);
+  const rows: [string, string | null | undefined][] = [
+    ['Date', formatLongDay(start.day)],
+    ['Time', end.day === start.day ? times : `${times} the next day`],
+    ['Length', formatDuration(minutesBetween(session.start, session.end))],
+    ['Studio', studio?.name],
+    ['Covering', session.coveredFor],
+    ['Client', session.clientName],
+    ['Discipline', session.discipline],
+    ['Rate', session.rateSource === 'estimate' ? `${rate} (estimate)` : rate],
+    ['Headcount', session.headcount?.toString()],
+    ['Late fee', session.cancellationFee && formatMoney(session.cancellationFee, currency)],
+    ['Billing', billingOf(session, currency)],
+    ['Repeats', session.seriesId && 'Weekly'],
+    ['Public', session.type === 'private' ? null : session.isPublic ? 'Yes' : 'No'],
+    ['Notes', session.notes],
+  ];
+  return rows.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
