@@ -4,7 +4,6 @@ import { formatLongDay } from '@classbook/core/time/format';
 import { countClasses } from '@classbook/core/words';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { inkOn } from '../../theme/contrast';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
@@ -54,9 +53,8 @@ export function DayCell({
       >
         <Text
           variant="label"
-          tone={isToday ? 'accentText' : 'text'}
+          tone={isSelected ? 'onAccent' : isToday ? 'accentText' : 'text'}
           maxFontSizeMultiplier={1.2}
-          style={isSelected && { color: inkOn(colours.accent) }}
         >
           {partsOf(day).date}
         </Text>

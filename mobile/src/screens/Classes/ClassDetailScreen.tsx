@@ -20,7 +20,7 @@ import { StatusActions } from './detail/StatusActions';
 
 export function ClassDetailScreen({ route, navigation }: ScreenProps<'ClassDetail'>): ReactElement {
   const { id } = route.params;
-  const navigate = useNavigate();
+  const { navigate } = useNavigate();
   const [isDeleting, setIsDeleting] = useState(false);
   const state = allOf({ session: useSession(id), studios: useStudios() });
   const shown = state.data?.session;
@@ -77,7 +77,7 @@ function ClassSummary({
   session: Session;
   studio: Studio | undefined;
 }): ReactElement {
-  const navigate = useNavigate();
+  const { navigate } = useNavigate();
   const { currency } = useAccount();
   const { invoiceId } = session;
   return (

@@ -47,7 +47,7 @@ export function ConfirmRow({ session, studio, currency, checked, onChange }: Pro
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   dot: { width: 10, height: 10, borderRadius: 5 },
   words: { flex: 1 },
 });

@@ -28,7 +28,7 @@ const HELP =
   'These classes have started but are not yet marked taught. Untick any that you did not teach: they stay here, so that you can mark them cancelled. Only taught classes count as actual income.';
 
 export function ConfirmScreen({ navigation }: ScreenProps<'Confirm'>): ReactElement {
-  const navigate = useNavigate();
+  const { navigate } = useNavigate();
   const { currency } = useAccount();
   const now = useNow();
   const pendingIds = usePendingIds();

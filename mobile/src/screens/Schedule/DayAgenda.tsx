@@ -20,7 +20,7 @@ interface Props {
 
 /** One day's heading and its classes. */
 export function DayAgenda({ day, sessions, studios }: Props): ReactElement {
-  const navigate = useNavigate();
+  const { navigate } = useNavigate();
   const { currency } = useAccount();
   const pendingIds = usePendingIds();
   const now = useNow();

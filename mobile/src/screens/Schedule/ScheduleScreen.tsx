@@ -28,7 +28,7 @@ const HELP =
   'Every class is a block in its studio’s colour. C marks a cover and P a private session. Tap a day to list its classes, then a class to open it. The totals leave out cancelled classes.';
 
 export function ScheduleScreen(props: ScreenProps<'Schedule'>): ReactElement {
-  const navigate = useNavigate();
+  const { navigate } = useNavigate();
   const today = useToday();
   const [kind, setKind] = useState<PeriodKind>('month');
   const [selected, select] = useSelectedDay(props);

@@ -16,7 +16,6 @@ const SCOPES: { value: Scope; label: string }[] = [
   { value: 'this', label: 'This class' },
   { value: 'series', label: 'Whole series' },
 ];
-const INCLUDE_SETTLED = 'Also delete taught and invoiced classes';
 
 async function deleteClasses(
   session: Session,
@@ -68,9 +67,11 @@ export function DeleteDialog({ session, onClose, onDeleted }: Props): ReactEleme
           : 'Its classes leave your schedule for good. Taught and invoiced ones stay unless you tick the box. Invoices do not change.'}
       </Text>
       {scope === 'series' && (
-        <TickRow label={INCLUDE_SETTLED} checked={includeSettled} onChange={setIncludeSettled}>
-          <Text>{INCLUDE_SETTLED}</Text>
-        </TickRow>
+        <TickRow
+          label="Also delete taught and invoiced classes"
+          checked={includeSettled}
+          onChange={setIncludeSettled}
+        />
       )}
       {scope === 'this' && session.invoiceId !== null && (
         <Notice message="This class is on an invoice. Deleting it does not change the invoice." />
