@@ -54,6 +54,10 @@ export async function rewriteCached<Data>(
 
 export async function clearCache(): Promise<void> {
   queryClient.clear();
+  await freeCacheStorage();
+}
+
+export async function freeCacheStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
 }

@@ -2,6 +2,7 @@ import { editSchema } from '@classbook/core/edits/edit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { freeCacheStorage } from '../client/cache';
 
 const commandSchema = z.object({
   version: z.literal(1),
@@ -39,9 +40,13 @@ export async function openOutbox(accountId: string): Promise<void> {
 
 /** On the disk first: nothing shows as saved that a restart would lose. */
 export async function keepCommand(command: Command): Promise<void> {
-  await AsyncStorage.setItem(keyOf(command), JSON.stringify(command)).catch(() => {
-    throw new Error('This could not be saved. The device’s storage may be full.');
-  });
+  const write = (): Promise<void> => AsyncStorage.setItem(keyOf(command), JSON.stringify(command));
+  // What is cached can be fetched again, so it gives way to an edit.
+  await write()
+    .catch(() => freeCacheStorage().then(write))
+    .catch(() => {
+      throw new Error('This could not be saved. The device’s storage may be full.');
+    });
   useOutbox.setState({ commands: [...allBut(command), command].sort(byPosition) });
 }
 
