@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Text } from '../../components/common/Text';
+
+export function ProblemText({
+  problem,
+}: {
+  problem: string | null | undefined;
+}): ReactElement | null {
+  if (!problem) return null;
+  return (
+    <Text variant="body" tone="destructive" role="alert">
+      {problem}
+    </Text>
+  );
+}
