@@ -1,0 +1,49 @@
+import { add, update } from '@classbook/core/edits/change';
+import {
+  freeColour,
+  newStudio,
+  studioFieldsSchema,
+  type Studio,
+} from '@classbook/core/studios/studio';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { ColourField } from '../../../components/form/ColourField';
+import { TextField } from '../../../components/form/TextField';
+import { saveEdit } from '../../../data/edits';
+import { newId } from '../../../device/newId';
+import { StepPage, type StepProps } from './StepPage';
+
+const schema = studioFieldsSchema.pick({ name: true, colour: true });
+
+export function StudioStep({ progress }: StepProps): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: '', colour: freeColour([]) },
+  });
+  // Finishing can fail offline after the studio is queued; trying again must not add a second.
+  const [saved, setSaved] = useState<Studio | null>(null);
+
+  const next = handleSubmit((fields) =>
+    progress.advance(async () => {
+      const studio = newStudio({ ...fields, id: saved?.id ?? newId() }, []);
+      await saveEdit(`Add ${studio.name}`, {
+        studios: saved ? update(saved, fields) : [add(studio)],
+      });
+      setSaved(studio);
+    }),
+  );
+
+  return (
+    <StepPage
+      progress={progress}
+      icon="studio"
+      title="Where do you teach?"
+      text="Start with one studio. Its classes take this colour in your calendar."
+      onNext={next}
+    >
+      <TextField control={control} name="name" label="Studio name" autoCapitalize="words" />
+      <ColourField control={control} name="colour" label="Colour" />
+    </StepPage>
+  );
+}
