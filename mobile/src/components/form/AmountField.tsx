@@ -1,0 +1,20 @@
+import { symbolOf } from '@classbook/core/money/currency';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { TextInput } from 'react-native-paper';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** Holds the text as typed; the form's schema reads it with `typedAmount`. */
+export function AmountField<Values extends FieldValues, Parsed>({
+  currency,
+  ...props
+}: TextFieldProps<Values, Parsed> & { currency: string }): ReactElement {
+  return (
+    <TextField
+      inputMode="decimal"
+      autoCorrect={false}
+      left={<TextInput.Affix text={symbolOf(currency)} />}
+      {...props}
+    />
+  );
+}

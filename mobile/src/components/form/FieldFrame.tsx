@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/metrics';
+import { Text } from '../common/Text';
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label above an input, and its error or hint beneath. */
+export function FieldFrame({ label, hint, error, children }: Props): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <Text variant="label" tone="secondary">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text variant="caption" tone="destructive" role="alert">
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="caption" tone="faint">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.xs },
+});

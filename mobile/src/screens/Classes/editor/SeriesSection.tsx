@@ -1,0 +1,36 @@
+import { isSettled, type Session } from '@classbook/core/sessions/session';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormSection } from '../../../components/form/FormSection';
+import { SegmentsField } from '../../../components/form/SegmentsField';
+import { SwitchField } from '../../../components/form/SwitchField';
+import type { ClassFormHandle } from './classForm';
+
+const SCOPES = [
+  { value: 'this', label: 'This class' },
+  { value: 'later', label: 'This and later' },
+];
+
+interface Props {
+  form: ClassFormHandle;
+  session: Session;
+}
+
+/** How far through its series an edit reaches. */
+export function SeriesSection({ form: { control }, session }: Props): ReactElement {
+  const [scope, includeSettled] = useWatch({ control, name: ['scope', 'includeSettled'] });
+  const leftAlone = `They stay as they are${isSettled(session) ? ', this one included' : ''}.`;
+  return (
+    <FormSection title="Weekly series">
+      <SegmentsField control={control} name="scope" label="Apply changes to" options={SCOPES} />
+      {scope === 'later' && (
+        <SwitchField
+          control={control}
+          name="includeSettled"
+          label="Include taught, invoiced and booked classes"
+          hint={includeSettled ? 'They change too. Their invoices do not.' : leftAlone}
+        />
+      )}
+    </FormSection>
+  );
+}

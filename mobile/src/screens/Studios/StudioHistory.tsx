@@ -1,0 +1,71 @@
+import type { Studio } from '@classbook/core/studios/studio';
+import { useState, type ReactElement } from 'react';
+import { ClassRow } from '../../components/classes/ClassRow';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Loaded } from '../../components/common/Loaded';
+import { TickRow } from '../../components/form/TickRow';
+import { useAccount } from '../../data/account';
+import { usePendingIds } from '../../data/edits';
+import { useStudioHistory } from '../../data/sessions';
+import { deviceZone, useNow } from '../../device/clock';
+import { useNavigate } from '../../navigation/routes';
+
+const PAGE_SIZE = 20;
+
+export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
+  const navigation = useNavigate();
+  const { currency } = useAccount();
+  const now = useNow();
+  const pendingIds = usePendingIds();
+  const [coversOnly, setCoversOnly] = useState(false);
+  const [shown, setShown] = useState(PAGE_SIZE);
+  // One more than is shown tells whether there is another page.
+  const history = useStudioHistory(studio.id, { coversOnly, limit: shown + 1 });
+
+  return (
+    <>
+      <TickRow
+        label="Covers only"
+        checked={coversOnly}
+        onChange={(checked) => {
+          setCoversOnly(checked);
+          setShown(PAGE_SIZE);
+        }}
+      />
+      <Loaded state={history}>
+        {(sessions) => (
+          <>
+            {sessions.length === 0 && (
+              <EmptyState
+                icon="schedule"
+                title={coversOnly ? 'No covers here yet' : 'No classes here yet'}
+                hint="Add them in Schedule, and this studio’s history builds up here."
+              />
+            )}
+            {sessions.slice(0, shown).map((session) => (
+              <ClassRow
+                key={session.id}
+                session={session}
+                studio={studio}
+                now={now}
+                isPending={pendingIds.has(session.id)}
+                currency={currency}
+                zone={deviceZone()}
+                showDate
+                onPress={() => navigation.navigate('ClassDetail', { id: session.id })}
+              />
+            ))}
+            {sessions.length > shown && (
+              <Button
+                label="Show earlier classes"
+                kind="outlined"
+                onPress={() => setShown(shown + PAGE_SIZE)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </>
+  );
+}

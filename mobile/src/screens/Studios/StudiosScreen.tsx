@@ -1,0 +1,64 @@
+import { byName, type Studio } from '@classbook/core/studios/studio';
+import type { ReactElement } from 'react';
+import { AddButton } from '../../components/common/AddButton';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Loaded } from '../../components/common/Loaded';
+import { Screen } from '../../components/common/Screen';
+import { SectionLabel } from '../../components/common/SectionLabel';
+import { useAccount } from '../../data/account';
+import { usePendingIds } from '../../data/edits';
+import { useStudios } from '../../data/studios';
+import type { ScreenProps } from '../../navigation/routes';
+import { StudioRow } from './StudioRow';
+
+export function StudiosScreen({ navigation }: ScreenProps<'Studios'>): ReactElement {
+  const state = useStudios();
+  const pendingIds = usePendingIds();
+  const { currency } = useAccount();
+
+  function rowsOf(studios: Studio[]): ReactElement[] {
+    return studios
+      .sort(byName)
+      .map((studio) => (
+        <StudioRow
+          key={studio.id}
+          studio={studio}
+          currency={currency}
+          isPending={pendingIds.has(studio.id)}
+          onPress={() => navigation.navigate('StudioDetail', { id: studio.id })}
+        />
+      ));
+  }
+
+  return (
+    <Screen
+      title="Studios"
+      help="Each studio has its own colour in your schedule, its own rate and its own invoices. Archive one you no longer teach at: its history stays."
+      onBack={navigation.goBack}
+      onRefresh={state.retry}
+      floating={
+        <AddButton label="Add studio" onPress={() => navigation.navigate('StudioEditor', {})} />
+      }
+    >
+      <Loaded state={state}>
+        {(studios) => {
+          const archived = studios.filter((studio) => studio.archived);
+          return (
+            <>
+              {studios.length === 0 && (
+                <EmptyState
+                  icon="studio"
+                  title="Add your first studio"
+                  hint="Tap + to add a place where you teach."
+                />
+              )}
+              {rowsOf(studios.filter((studio) => !studio.archived))}
+              {archived.length > 0 && <SectionLabel title="Archived" />}
+              {rowsOf(archived)}
+            </>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}
