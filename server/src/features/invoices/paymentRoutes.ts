@@ -1,0 +1,28 @@
+import { idSchema } from '@classbook/core/fields';
+import { paymentInputSchema, paymentSchema } from '@classbook/core/invoices/invoice';
+import type { App } from '../../http/feature';
+import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
+import { listPayments, recordPayment, reversePayment } from './payments';
+
+const paymentQuery = pageQuery.extend({ invoiceId: idSchema.optional() });
+
+export function addPaymentRoutes(app: App): void {
+  app.get(
+    '/payments',
+    { schema: { querystring: paymentQuery, response: { 200: pageSchema(paymentSchema) } } },
+    async ({ scope, query }) => pageOf(await listPayments(scope, query.invoiceId), query),
+  );
+  app.post(
+    '/payments',
+    { schema: { body: paymentInputSchema, response: { 201: paymentSchema } } },
+    async (request, reply) => {
+      const payment = await request.write((scope) => recordPayment(scope, request.body));
+      return reply.code(201).send(payment);
+    },
+  );
+  app.post(
+    '/payments/:id/reverse',
+    { schema: { params: idParams, response: { 200: paymentSchema } } },
+    (request) => request.write((scope) => reversePayment(scope, request.params.id)),
+  );
+}
