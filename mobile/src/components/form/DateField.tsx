@@ -55,7 +55,7 @@ export function DateField<Values extends FieldValues, Parsed>({
           <Suspense fallback={<ActivityIndicator aria-label="Loading the calendar" />}>
             <DayCalendar
               selected={day}
-              opensAt={day ?? opensAt}
+              opensAt={day ?? opensAt ?? new Date().toISOString().slice(0, 10)}
               onPick={(picked) => {
                 onChange(picked);
                 close();

@@ -1,43 +1,64 @@
-import type { Day } from '@classbook/core/time/days';
-import type { ReactElement } from 'react';
+import { addMonths, type Day } from '@classbook/core/time/days';
+import { formatPeriod } from '@classbook/core/time/format';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
-import { useTheme } from '../../theme/useTheme';
 import { inkOn } from '../../theme/contrast';
-import { Icon } from '../common/Icon';
+import { fonts } from '../../theme/fonts';
+import { useTheme } from '../../theme/useTheme';
+import { PeriodPager } from '../common/PeriodPager';
+
+// Replaces the library's 32-point day, which is too small for a thumb.
+const THUMB_SIZED_DAYS = {
+  weekVerticalMargin: 0,
+  'stylesheet.day.basic': {
+    base: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  },
+  textDayStyle: { marginTop: 0 },
+};
 
 interface Props {
   selected: Day | undefined;
   /** A day in the month to show first. */
-  opensAt: Day | undefined;
+  opensAt: Day;
   onPick: (day: Day) => void;
 }
 
 export function DayCalendar({ selected, opensAt, onPick }: Props): ReactElement {
   const { colours, isDark } = useTheme();
+  const [shown, setShown] = useState(opensAt);
   return (
-    <Calendar
-      // The library reads its theme only once.
-      key={isDark ? 'dark' : 'light'}
-      testID="calendar"
-      initialDate={opensAt}
-      firstDay={1}
-      showSixWeeks
-      enableSwipeMonths
-      markedDates={selected ? { [selected]: { selected: true } } : undefined}
-      onDayPress={({ dateString }) => onPick(dateString)}
-      renderArrow={(direction) => (
-        <Icon name={direction === 'left' ? 'previous' : 'next'} colour={colours.accentText} />
-      )}
-      theme={{
-        calendarBackground: 'transparent',
-        monthTextColor: colours.text,
-        dayTextColor: colours.text,
-        textSectionTitleColor: colours.faint,
-        textDisabledColor: colours.faint,
-        todayTextColor: colours.accentText,
-        selectedDayBackgroundColor: colours.accent,
-        selectedDayTextColor: inkOn(colours.accent),
-      }}
-    />
+    <View>
+      {/* Stands in for the library's header, whose arrows have no accessible names. */}
+      <PeriodPager
+        title={formatPeriod('month', shown)}
+        onPrevious={() => setShown(addMonths(shown, -1))}
+        onNext={() => setShown(addMonths(shown, 1))}
+      />
+      <Calendar
+        // The library reads its theme only once.
+        key={isDark ? 'dark' : 'light'}
+        testID="calendar"
+        initialDate={shown}
+        firstDay={1}
+        showSixWeeks
+        hideArrows
+        renderHeader={() => null}
+        markedDates={selected ? { [selected]: { selected: true } } : undefined}
+        onDayPress={({ dateString }) => onPick(dateString)}
+        theme={{
+          ...THUMB_SIZED_DAYS,
+          calendarBackground: 'transparent',
+          dayTextColor: colours.text,
+          textSectionTitleColor: colours.faint,
+          textDisabledColor: colours.faint,
+          todayTextColor: colours.accentText,
+          selectedDayBackgroundColor: colours.accent,
+          selectedDayTextColor: inkOn(colours.accent),
+          textDayFontFamily: fonts.prose,
+          textDayHeaderFontFamily: fonts.prose,
+        }}
+      />
+    </View>
   );
 }

@@ -3,10 +3,10 @@ import { newStudio, type Studio } from '@classbook/core/studios/studio';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { Screen } from '../../components/common/Screen';
 import { AmountField } from '../../components/form/AmountField';
 import { ColourField } from '../../components/form/ColourField';
-import { DiscardDialog } from '../../components/form/DiscardDialog';
 import { FormActions } from '../../components/form/FormActions';
 import { FormSection } from '../../components/form/FormSection';
 import { TextField } from '../../components/form/TextField';
@@ -15,9 +15,8 @@ import { saveEdit } from '../../data/edits';
 import { decimalMark } from '../../device/locale';
 import { newId } from '../../device/newId';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNavigate } from '../../navigation/routes';
-import { studioFormSchema, valuesOf } from './studioForm';
+import { studioFormSchema, valuesOf, type StudioEntry } from './studioForm';
 
 interface Props {
   title: string;
@@ -34,15 +33,14 @@ export function StudioEditor({ title, existing, studios }: Props): ReactElement 
   const schema = useMemo(() => studioFormSchema({ currency, decimalMark }), [currency]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: valuesOf(studio) });
   const { control, formState } = form;
-  const guard = useLeaveGuard(formState.isDirty);
 
-  const save = useFormSave(form, async (entry) => {
-    const changes = existing ? update(studio, entry) : [add({ ...studio, ...entry })];
-    const label = `${existing ? 'Edit' : 'Add'} ${entry.name}`;
-    if (changes.length > 0) await saveEdit(label, { studios: changes });
-    guard.release();
-    navigation.goBack();
-  });
+  function save(entry: StudioEntry): Promise<void> {
+    return existing
+      ? saveEdit(`Edit ${entry.name}`, { studios: update(studio, entry) })
+      : saveEdit(`Add ${entry.name}`, { studios: [add({ ...studio, ...entry })] });
+  }
+
+  const { submit, isSaved } = useFormSave(form, save, () => navigation.goBack());
 
   return (
     <Screen
@@ -53,7 +51,7 @@ export function StudioEditor({ title, existing, studios }: Props): ReactElement 
           saveLabel="Save studio"
           problem={formState.errors.root?.message}
           busy={formState.isSubmitting}
-          onSave={save}
+          onSave={submit}
           onCancel={navigation.goBack}
         />
       }
@@ -100,7 +98,7 @@ export function StudioEditor({ title, existing, studios }: Props): ReactElement 
           hint="Printed on each invoice, such as your supplier number."
         />
       </FormSection>
-      <DiscardDialog {...guard.question} />
+      <DiscardGuard isDirty={formState.isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { useState, type ReactElement } from 'react';
 import { ClassRow } from '../../components/classes/ClassRow';
@@ -20,6 +21,8 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
   const pendingIds = usePendingIds();
   const [coversOnly, setCoversOnly] = useState(false);
   const [shown, setShown] = useState(PAGE_SIZE);
+  // Stays in view while the next page loads, so the list does not jump.
+  const [loadedSoFar, setLoadedSoFar] = useState<Session[]>();
   // One more than is shown tells whether there is another page.
   const history = useStudioHistory(studio.id, { coversOnly, limit: shown + 1 });
 
@@ -31,9 +34,10 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
         onChange={(checked) => {
           setCoversOnly(checked);
           setShown(PAGE_SIZE);
+          setLoadedSoFar(undefined);
         }}
       />
-      <Loaded state={history}>
+      <Loaded state={{ ...history, data: history.data ?? loadedSoFar }}>
         {(sessions) => (
           <>
             {sessions.length === 0 && (
@@ -60,7 +64,10 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
               <Button
                 label="Show earlier classes"
                 kind="outlined"
-                onPress={() => setShown(shown + PAGE_SIZE)}
+                onPress={() => {
+                  setLoadedSoFar(sessions);
+                  setShown(shown + PAGE_SIZE);
+                }}
               />
             )}
           </>

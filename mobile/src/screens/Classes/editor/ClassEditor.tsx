@@ -5,9 +5,9 @@ import { dayOf } from '@classbook/core/time/zones';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { DiscardGuard } from '../../../components/common/DiscardGuard';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
-import { DiscardDialog } from '../../../components/form/DiscardDialog';
 import { FormActions } from '../../../components/form/FormActions';
 import { FormSection } from '../../../components/form/FormSection';
 import { SwitchField } from '../../../components/form/SwitchField';
@@ -19,7 +19,6 @@ import { deviceZone } from '../../../device/clock';
 import { decimalMark, uses24Hours } from '../../../device/locale';
 import { newId } from '../../../device/newId';
 import { useFormSave } from '../../../hooks/useFormSave';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useNavigate } from '../../../navigation/routes';
 import { planEditedClass, planNewClass, spanFrom } from './classChanges';
 import { blankValues, classFormSchema, valuesOf, type ClassEntry } from './classForm';
@@ -51,26 +50,23 @@ export function ClassEditor({ title, session: latest, day, prices }: Props): Rea
   });
   const { control, formState } = form;
   const type = useWatch({ control, name: 'type' });
-  const guard = useLeaveGuard(formState.isDirty);
 
-  async function addClass(entry: ClassEntry): Promise<void> {
-    await saveEdit(`Add ${entry.title}`, { sessions: planNewClass(newId(), entry, prices) });
-    guard.release();
+  async function save(entry: ClassEntry): Promise<void> {
+    if (!session) {
+      return saveEdit(`Add ${entry.title}`, { sessions: planNewClass(newId(), entry, prices) });
+    }
+    const series = entry.scope === 'later' ? await loadSeries(session) : [];
+    const sessions = planEditedClass(session, entry, series, prices);
+    return saveEdit(`Edit ${entry.title}`, { sessions });
+  }
+
+  function leave(entry: ClassEntry): void {
+    if (session) return navigation.goBack();
     const params = { day: dayOf(spanFrom(entry).start, deviceZone()) };
     navigation.popTo('Tabs', { screen: 'Schedule', params });
   }
 
-  async function changeClass(target: Session, entry: ClassEntry): Promise<void> {
-    const series = entry.scope === 'later' ? await loadSeries(target) : [];
-    const sessions = planEditedClass(target, entry, series, prices);
-    if (sessions.length > 0) await saveEdit(`Edit ${entry.title}`, { sessions });
-    guard.release();
-    navigation.goBack();
-  }
-
-  const save = useFormSave(form, (entry) =>
-    session ? changeClass(session, entry) : addClass(entry),
-  );
+  const { submit, isSaved } = useFormSave(form, save, leave);
 
   return (
     <Screen
@@ -81,7 +77,7 @@ export function ClassEditor({ title, session: latest, day, prices }: Props): Rea
           saveLabel="Save class"
           problem={formState.errors.root?.message}
           busy={formState.isSubmitting}
-          onSave={save}
+          onSave={submit}
           onCancel={navigation.goBack}
         />
       }
@@ -104,7 +100,7 @@ export function ClassEditor({ title, session: latest, day, prices }: Props): Rea
         )}
         <TextField control={control} name="notes" label="Notes" multiline />
       </FormSection>
-      <DiscardDialog {...guard.question} />
+      <DiscardGuard isDirty={formState.isDirty && !isSaved} />
     </Screen>
   );
 }
