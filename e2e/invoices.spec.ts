@@ -147,7 +147,8 @@ test('a private session without a studio is invoiced to its client', async ({
   instructor,
   open,
 }) => {
-  await instructor.addClass('2027-01-04 09:00', {
+  await teachThree(instructor);
+  await instructor.addClass('2027-01-04 11:00', {
     status: 'taught',
     clientName: 'Priya Shah',
     rate: '60.00',

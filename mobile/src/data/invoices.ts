@@ -38,10 +38,12 @@ export function useInvoice(id: string): Loadable<Invoice> {
   return useRead(['invoices', 'detail', id], () => api.get<Invoice>(`/invoices/${id}`));
 }
 
+function readAgain(): Promise<void> {
+  return refresh('invoices', 'sessions', 'earnings', 'account');
+}
+
 /** Reads again after a failure too: the reply may have been lost, or another device got in first. */
 async function refreshingAfter<Result>(write: Promise<Result>): Promise<Result> {
-  const readAgain = async (): Promise<unknown> =>
-    refresh('invoices', 'sessions', 'earnings', 'account');
   try {
     const result = await write;
     await readAgain();
@@ -55,7 +57,8 @@ async function refreshingAfter<Result>(write: Promise<Result>): Promise<Result> 
 /** The id doubles as the idempotency key, so trying again cannot use up a second number. */
 export async function draftInvoice(input: InvoiceInput & { id: string }): Promise<Invoice> {
   await sendQueuedEdits();
-  return refreshingAfter(api.post<Invoice>('/invoices', input, input.id));
+  // Not waited for: the form would empty itself before the draft opened.
+  return api.post<Invoice>('/invoices', input, input.id).finally(() => void readAgain());
 }
 
 export function amendInvoice(id: string, patch: InvoicePatch): Promise<Invoice> {

@@ -11,6 +11,13 @@ import { TextField } from '../../components/form/TextField';
 import { space } from '../../theme/metrics';
 import type { Amendment } from './amendment';
 
+// The decimal keypad has no minus sign on iOS.
+const SIGNED_ENTRY = {
+  inputMode: undefined,
+  keyboardType: 'numbers-and-punctuation',
+  hint: 'Start with a minus sign for a discount.',
+} as const;
+
 interface Props {
   control: Control<Amendment>;
   index: number;
@@ -37,6 +44,7 @@ export function AmendLine({ control, index, date, currency, onRemove }: Props): 
           name={`lines.${index}.amount`}
           label="Amount"
           currency={currency}
+          {...(date === null && SIGNED_ENTRY)}
         />
       </View>
     </Card>

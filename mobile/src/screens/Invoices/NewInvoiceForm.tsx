@@ -3,19 +3,18 @@ import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { countClasses } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
+import { FieldPair } from '../../components/form/FieldPair';
 import { useAccount } from '../../data/account';
 import { draftInvoice } from '../../data/invoices';
 import { newId } from '../../device/newId';
 import { useAction } from '../../hooks/useAction';
 import { useNavigate } from '../../navigation/routes';
-import { space } from '../../theme/metrics';
 import { ActionFooter } from './ActionFooter';
 import { BillableClasses } from './BillableClasses';
 import type { Payer } from './payers';
@@ -67,7 +66,7 @@ export function NewInvoiceForm({ studios, sessions, startingKey, onDrafted }: Pr
         </ActionFooter>
       }
     >
-      <Card style={styles.choices}>
+      <Card>
         <ChoiceField
           control={control}
           name="payerKey"
@@ -79,14 +78,10 @@ export function NewInvoiceForm({ studios, sessions, startingKey, onDrafted }: Pr
             colour,
           }))}
         />
-        <View style={styles.pair}>
-          <View style={styles.half}>
-            <DateField control={control} name="from" label="From" />
-          </View>
-          <View style={styles.half}>
-            <DateField control={control} name="to" label="To" />
-          </View>
-        </View>
+        <FieldPair>
+          <DateField control={control} name="from" label="From" />
+          <DateField control={control} name="to" label="To" />
+        </FieldPair>
         {draft.isRangeBackwards && (
           <ProblemText problem="The last day cannot be before the first." />
         )}
@@ -101,9 +96,3 @@ export function NewInvoiceForm({ studios, sessions, startingKey, onDrafted }: Pr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { gap: space.md },
-  pair: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
-});

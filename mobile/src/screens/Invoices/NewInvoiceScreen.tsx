@@ -6,6 +6,7 @@ import { useStudios } from '../../data/studios';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewInvoiceForm } from './NewInvoiceForm';
+import { payerKeyIn } from './payers';
 
 export function NewInvoiceScreen({ navigation, route }: ScreenProps<'NewInvoice'>): ReactElement {
   const state = allOf({ studios: useStudios(), sessions: useOutstanding() });
@@ -19,7 +20,7 @@ export function NewInvoiceScreen({ navigation, route }: ScreenProps<'NewInvoice'
   return (
     <NewInvoiceForm
       {...state.data}
-      startingKey={route.params?.studioId}
+      startingKey={payerKeyIn(route.params)}
       onDrafted={(id) => navigation.replace('InvoiceDetail', { id })}
     />
   );

@@ -7,7 +7,7 @@ import { SectionLabel } from '../../components/common/SectionLabel';
 import { AmountLine } from '../../components/invoices/AmountLine';
 import { useAccount } from '../../data/account';
 import { useNavigate } from '../../navigation/routes';
-import { chargeOf, type Payer } from './payers';
+import { chargeOf, paramsFor, type Payer } from './payers';
 
 export function ReadyToInvoice({ payers }: { payers: Payer[] }): ReactElement | null {
   const { currency } = useAccount();
@@ -18,7 +18,8 @@ export function ReadyToInvoice({ payers }: { payers: Payer[] }): ReactElement | 
   return (
     <>
       <SectionLabel title="Ready to invoice" detail={formatMoney(total, currency)} />
-      {ready.map(({ key, name, colour, studioId, billable }) => {
+      {ready.map((payer) => {
+        const { key, name, colour, billable } = payer;
         const amount = formatMoney(sumBy(billable, chargeOf), currency);
         const count = countClasses(billable.length);
         return (
@@ -26,7 +27,7 @@ export function ReadyToInvoice({ payers }: { payers: Payer[] }): ReactElement | 
             key={key}
             colour={colour}
             label={`Invoice ${name}, ${count}, ${amount}`}
-            onPress={() => navigation.navigate('NewInvoice', studioId ? { studioId } : {})}
+            onPress={() => navigation.navigate('NewInvoice', paramsFor(payer))}
           >
             <AmountLine title={name} detail={count} amount={amount} />
           </EdgeRow>

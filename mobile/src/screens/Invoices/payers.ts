@@ -13,6 +13,20 @@ export interface Payer {
   billable: Session[];
 }
 
+/** Names a payer in a route. */
+export interface PayerParams {
+  studioId?: string;
+  clientName?: string;
+}
+
+export function paramsFor({ studioId, billable }: Payer): PayerParams {
+  return studioId ? { studioId } : { clientName: billable[0]?.clientName ?? '' };
+}
+
+export function payerKeyIn({ studioId, clientName }: PayerParams = {}): string | undefined {
+  return clientName === undefined ? studioId : payerKeyOf({ studioId: null, clientName });
+}
+
 export function payerKeyOf({
   studioId,
   clientName,
