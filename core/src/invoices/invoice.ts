@@ -97,7 +97,10 @@ export type Invoice = z.infer<typeof invoiceSchema>;
 
 /** Everything that a PDF is drawn from. Once sent, a revision never changes. */
 export type Revision = Parties &
-  Pick<Invoice, 'number' | 'revision' | 'issueDate' | 'dueDate' | 'currency' | 'lines' | 'total'>;
+  Pick<
+    Invoice,
+    'number' | 'revision' | 'issueDate' | 'dueDate' | 'currency' | 'lines' | 'total' | 'amountPaid'
+  >;
 
 export const invoiceInputSchema = z.object({
   id: idSchema.optional(),

@@ -1,7 +1,7 @@
-import { extractText } from 'unpdf';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startServer } from '../../testing/server';
 import { receivedBetween } from './paymentStore';
+import { textOf } from './testing/pdfText';
 
 const server = await startServer();
 let ann, studioId, ids;
@@ -25,7 +25,6 @@ const pay = ({ id }, amount, paidOn) =>
 const idsAt = async (path) => (await ann.get(path)).items.map(({ id }) => id);
 const billable = () => idsAt(`/invoices/billable?studioId=${studioId}`);
 const covered = async () => (await ann.get('/sessions')).items.map((each) => each.invoicedPaid);
-const textOf = async (pdf) => (await extractText(new Uint8Array(pdf))).text.join('\n');
 const charging = (amount) => ({ lines: [{ sessionId: ids[0], description: 'Flow', amount }] });
 
 describe('drafting', () => {
@@ -217,6 +216,22 @@ describe('the PDF', () => {
     expect(await textOf(latest)).toMatch(/revision 2.*Renamed.*£75\.00.*44-55-66/s);
     expect((await ann.get(invoice.pdfPath)).equals(first)).toBe(true);
     expect((await ann.send('GET', `/invoices/${invoice.id}/pdf?revision=3`)).status).toBe(404);
+  });
+
+  it('of an amendment asks only for what was then unpaid', async () => {
+    const invoice = await sent();
+    await pay(invoice, '50');
+    const { body } = await amend(invoice, charging('75'));
+    await pay(invoice, '5');
+    expect(await textOf(await ann.get(body.pdfPath))).toMatch(/£50\.00.*BALANCE DUE.*£25\.00/s);
+  });
+
+  it('keeps a letter readable that an earlier PDF drew only under an accent', async () => {
+    const invoice = await draft();
+    for (const description of ['Ŵ Ĵ', 'W J']) {
+      await amend(invoice, { lines: [{ description, amount: '1' }] });
+      expect(await textOf(await ann.get(invoice.pdfPath))).toContain(description);
+    }
   });
 
   it('runs over pages and keeps every line, in any script', async () => {

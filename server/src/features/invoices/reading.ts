@@ -67,13 +67,14 @@ export function toSummary(row: InvoiceRow, { studio, today }: Context): InvoiceS
 /** The invoice as it would be issued now, with today's names, addresses and bank details. */
 export function composeRevision(invoice: StoredInvoice, context: Context): Revision {
   const { account, studio } = context;
-  const { number, revision, issueDate, dueDate, total } = toSummary(invoice, context);
+  const { number, revision, issueDate, dueDate, total, amountPaid } = toSummary(invoice, context);
   return {
     number,
     revision,
     issueDate,
     dueDate,
     total,
+    amountPaid,
     currency: account.currency,
     lines: invoice.lines,
     sender: {
@@ -115,8 +116,8 @@ export async function getInvoice(scope: Scope, id: string): Promise<Invoice> {
   const invoice = await getStoredInvoice(scope, id);
   const context = await contextOf(scope, invoice.studioId);
   return {
-    ...toSummary(invoice, context),
     ...(await latestRevision(scope, invoice, context)),
+    ...toSummary(invoice, context),
     pdfPath: `/invoices/${id}/pdf?revision=${invoice.revision}`,
     payments: await findPayments(scope, { invoiceId: id }),
     history: invoice.history,

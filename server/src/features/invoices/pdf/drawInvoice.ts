@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import type { Revision } from '@classbook/core/invoices/invoice';
+import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
 import { formatDate, formatLongDate, formatRange, weekdayName } from '@classbook/core/time/format';
 import PDFDocument from 'pdfkit';
@@ -80,25 +81,27 @@ function drawKeyFacts(sheet: Sheet, invoice: Revision): void {
 function tableRow(sheet: Sheet, cells: [string, string, string], style: TextStyle): Row {
   const [date, description, amount] = cells;
   return sheet.layOut([
-    { left: LEFT, width: 96, paragraphs: [[date, { ...style, colour: colours.secondary }]] },
+    { left: LEFT, width: 96, paragraphs: [[date, style]] },
     { left: LEFT + 104, width: WIDTH - 208, paragraphs: [[description, style]] },
     { left: RIGHT - 96, width: 96, alignRight: true, paragraphs: [[amount, style]] },
   ]);
 }
 
-function drawLines(sheet: Sheet, { lines, total, currency }: Revision): void {
+function totalRow(sheet: Sheet, { total, amountPaid, currency }: Revision): Row {
+  const paid = toHundredths(amountPaid);
+  const workings = `Total ${formatMoney(total, currency)}, less ${formatMoney(paid, currency)} already paid`;
+  const paragraphs: Column['paragraphs'] = [
+    [paid > 0 ? `${workings}\n` : '', styles.quiet],
+    [`${paid > 0 ? 'BALANCE DUE' : 'TOTAL'} (${currency})`, styles.label],
+    [formatMoney(toHundredths(total) - paid, currency), styles.total],
+  ];
+  return sheet.layOut([{ left: LEFT, width: WIDTH, alignRight: true, paragraphs }]);
+}
+
+function drawLines(sheet: Sheet, invoice: Revision): void {
+  const { lines, currency } = invoice;
   const head = tableRow(sheet, ['DATE', 'DESCRIPTION', 'AMOUNT'], styles.label);
-  const sum = sheet.layOut([
-    {
-      left: LEFT,
-      width: WIDTH,
-      alignRight: true,
-      paragraphs: [
-        [`TOTAL (${currency})`, styles.label],
-        [formatMoney(total, currency), styles.total],
-      ],
-    },
-  ]);
+  const sum = totalRow(sheet, invoice);
 
   lines.forEach(({ date, description, amount }, index) => {
     const day = date ? `${weekdayName(date).slice(0, 3)} ${formatDate(date)}` : '';

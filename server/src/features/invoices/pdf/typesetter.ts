@@ -59,8 +59,9 @@ export class Typesetter {
   }
 
   private select({ font }: Run, { size }: TextStyle): PDFKit.PDFDocument {
+    const name = String(font.postscriptName);
     // pdfkit takes a parsed font, though its published types do not say so.
-    this.pdf.registerFont(font.postscriptName, font as unknown as Buffer);
-    return this.pdf.font(font.postscriptName, size);
+    this.pdf.registerFont(name, font as unknown as Buffer);
+    return this.pdf.font(name, size);
   }
 }
