@@ -4,7 +4,11 @@ import { build } from 'esbuild';
 export async function buildServer(): Promise<void> {
   rmSync('dist/server', { recursive: true, force: true });
   await build({
-    entryPoints: { main: 'server/src/main.ts', standIn: 'server/src/stand-in/main.ts' },
+    entryPoints: {
+      main: 'server/src/main.ts',
+      standIn: 'server/src/stand-in/main.ts',
+      demo: 'server/src/stand-in/demo.ts',
+    },
     outdir: 'dist/server',
     bundle: true,
     splitting: true,
