@@ -6,7 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { EdgeRow } from '../common/EdgeRow';
 import { Text } from '../common/Text';
-import { MEASURES, STAGES } from './measures';
+import { MEASURES } from './measures';
+
+// To confirm comes last, as it is left out at zero and the others should stay in line.
+const COLUMNS = ['actual', 'forecast', 'paid', 'toConfirm'] as const;
 
 interface Props {
   name: string;
@@ -27,9 +30,7 @@ export function SplitRow({
   onPress,
 }: Props): ReactElement {
   const money = (measure: Measure): string => formatMoney(amountOf(measure), currency);
-  const measures = [...STAGES, 'paid' as const].filter(
-    (measure) => measure !== 'toConfirm' || amountOf(measure) > 0,
-  );
+  const measures = COLUMNS.filter((measure) => measure !== 'toConfirm' || amountOf(measure) > 0);
   const spoken = [
     `${name}: ${money('all')}`,
     detail,
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: space.sm },
   name: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginTop: space.xs },
-  figure: { minWidth: '25%', flexGrow: 1, paddingRight: space.xs },
+  figure: { minWidth: '33%', paddingRight: space.xs },
 });

@@ -81,7 +81,8 @@ const styles = StyleSheet.create({
   bars: { flexDirection: 'row' },
   slot: { flex: 1, alignItems: 'center', gap: space.xs },
   track: {
-    width: 18,
+    width: '70%',
+    maxWidth: 18,
     height: TRACK_HEIGHT,
     flexDirection: 'column-reverse',
     borderRadius: 9,

@@ -50,7 +50,7 @@ export function HomeScreen(): ReactElement {
               />
             )}
             <ConfirmNotice outstanding={outstanding.data ?? []} />
-            <OverdueInvoices invoices={overdue.data ?? []} />
+            <OverdueInvoices invoices={overdue.data ?? []} studios={studios} />
             <WeekAgenda sessions={sessions} studios={studios} />
           </>
         )}
