@@ -79,7 +79,7 @@ export function planUpdate(
 
   return reached(target, reach).flatMap((session) => {
     if (session.id === target.id) {
-      return update(session, isOneOffMove ? { ...after, moved: true } : after);
+      return update(target, isOneOffMove ? { ...after, moved: true } : after);
     }
     const times = isRetimed ? followTimes(session, target, after) : {};
     return update(session, revised(session, { ...shared, ...times }, prices));
