@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { extractText } from 'unpdf';
+import { textOf } from '../server/src/features/invoices/testing/pdfText';
 import type { signUpAt } from '../server/src/testing/client';
 import { expect, test } from './fixtures';
 
@@ -33,8 +33,7 @@ async function downloadWith(page: Page, buttonName: string) {
     page.waitForEvent('download'),
     button(page, buttonName).click(),
   ]);
-  const bytes = new Uint8Array(await readFile(await download.path()));
-  const { text } = await extractText(bytes, { mergePages: true });
+  const text = await textOf(await readFile(await download.path()));
   return { name: download.suggestedFilename(), text };
 }
 
@@ -140,6 +139,16 @@ test('an overdue invoice is counted and filtered, and voiding it frees its class
   await button(page, 'Back').click();
   await expect(figure(page, 'Owed £0.00')).toBeVisible();
   await expect(button(page, 'Invoice Studio A, 3 classes, £105.00')).toBeVisible();
+});
+
+test('a mistaken payment is reversed, and is owed again', async ({ page, instructor, open }) => {
+  const { id } = await sentInvoice(instructor);
+  await instructor.post('/payments', { invoiceId: id, amount: '105.00' });
+  await open(`invoices/${id}`);
+  await button(page, 'Reverse the payment of £105.00').click();
+  await button(page, 'Reverse it').click();
+  await expect(page.getByTestId('invoice-status')).toHaveText('Sent');
+  await expect(page.getByRole('list', { name: 'History' })).toContainText('Payment reversed');
 });
 
 test('a private session without a studio is invoiced to its client', async ({

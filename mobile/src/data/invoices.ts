@@ -6,6 +6,7 @@ import type {
   InvoiceSummary,
   PaymentInput,
 } from '@classbook/core/invoices/invoice';
+import { isOpen } from '@classbook/core/invoices/status';
 import { sharePdf } from '../device/sharePdf';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
@@ -20,7 +21,7 @@ export interface InvoiceQuery {
 export function matchesFilter(invoice: InvoiceSummary, filter: InvoiceFilter): boolean {
   if (filter === 'all') return true;
   if (filter === 'overdue') return invoice.overdue;
-  return invoice.status === filter || (filter === 'sent' && invoice.status === 'partPaid');
+  return filter === 'sent' ? isOpen(invoice.status) : invoice.status === filter;
 }
 
 /** One cached list serves every filter, so that each of them works offline. */
@@ -71,6 +72,10 @@ export function voidInvoice(id: string): Promise<Invoice> {
 
 export async function recordPayment(input: PaymentInput & { id: string }): Promise<void> {
   await refreshingAfter(api.post('/payments', input, input.id));
+}
+
+export async function reversePayment(id: string): Promise<void> {
+  await refreshingAfter(api.post(`/payments/${id}/reverse`));
 }
 
 function fileNameOf({ number, revision }: InvoiceSummary): string {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { Text } from '../common/Text';
@@ -8,9 +8,10 @@ interface Props {
   detail?: string;
   /** Already formatted. */
   amount?: string;
+  action?: ReactNode;
 }
 
-export function AmountLine({ title, detail, amount }: Props): ReactElement {
+export function AmountLine({ title, detail, amount, action }: Props): ReactElement {
   return (
     <View style={styles.line}>
       <View style={styles.words}>
@@ -22,6 +23,7 @@ export function AmountLine({ title, detail, amount }: Props): ReactElement {
         ) : null}
       </View>
       {amount ? <Text variant="label">{amount}</Text> : null}
+      {action}
     </View>
   );
 }

@@ -1,28 +1,27 @@
 import type { Invoice } from '@classbook/core/invoices/invoice';
+import { canAmend, isOpen } from '@classbook/core/invoices/status';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { openInvoicePdf, sendInvoice, useInvoice } from '../../data/invoices';
+import { openInvoicePdf, sendInvoice, useInvoice, voidInvoice } from '../../data/invoices';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActionFooter } from './ActionFooter';
 import { AmendForm } from './AmendForm';
+import { ConsequenceDialog } from './ConsequenceDialog';
 import { InvoiceFacts } from './InvoiceFacts';
 import { PaymentDialog } from './PaymentDialog';
-import { VoidDialog } from './VoidDialog';
-
-function isOpen({ status }: Invoice): boolean {
-  return status !== 'paid' && status !== 'void';
-}
 
 function hasUnsentRevision(invoice: Invoice): boolean {
   const lastSending = invoice.history
     .filter(({ kind }) => kind === 'sent' || kind === 'resent')
     .at(-1);
-  return isOpen(invoice) && lastSending !== undefined && lastSending.revision < invoice.revision;
+  return (
+    isOpen(invoice.status) && lastSending !== undefined && lastSending.revision < invoice.revision
+  );
 }
 
 export function InvoiceDetailScreen({
@@ -54,7 +53,7 @@ export function InvoiceDetailScreen({
       onBack={navigation.goBack}
       onRefresh={state.retry}
       actions={
-        isOpen(invoice) && (
+        canAmend(status) && (
           <>
             {status !== 'draft' && (
               <IconButton icon="download" label="Preview PDF" onPress={openPdf} />
@@ -71,13 +70,13 @@ export function InvoiceDetailScreen({
               <Button grow label="Send" busy={busy} onPress={send} />
             </>
           )}
-          {(status === 'sent' || status === 'partPaid') && (
+          {isOpen(status) && (
             <>
               <Button kind="outlined" label="Resend" busy={busy} onPress={send} />
               <Button grow label="Record payment" onPress={() => setTask('pay')} />
             </>
           )}
-          {!isOpen(invoice) && (
+          {!canAmend(status) && (
             <Button grow kind="outlined" label="Share PDF" busy={busy} onPress={openPdf} />
           )}
         </ActionFooter>
@@ -87,11 +86,19 @@ export function InvoiceDetailScreen({
         <Notice message="Amended since you last sent it. Resend it so that they have the changes." />
       )}
       <Loaded state={state}>{(loaded) => <InvoiceFacts invoice={loaded} />}</Loaded>
-      {isOpen(invoice) && (
+      {canAmend(status) && (
         <Button kind="danger" label="Void invoice" onPress={() => setTask('void')} />
       )}
       {task === 'pay' && <PaymentDialog invoice={invoice} onClose={endTask} />}
-      {task === 'void' && <VoidDialog invoice={invoice} onClose={endTask} />}
+      {task === 'void' && (
+        <ConsequenceDialog
+          title={`Void ${invoice.number}?`}
+          consequence="Its classes can then be invoiced again, under a new number. This cannot be undone."
+          confirmLabel="Void it"
+          onConfirm={() => voidInvoice(invoice.id)}
+          onClose={endTask}
+        />
+      )}
     </Screen>
   );
 }

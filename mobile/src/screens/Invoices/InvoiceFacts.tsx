@@ -13,6 +13,7 @@ import { MoneyStrip } from '../../components/invoices/MoneyStrip';
 import { useAccount } from '../../data/account';
 import { uses24Hours } from '../../device/locale';
 import { space } from '../../theme/metrics';
+import { PaymentList } from './PaymentList';
 
 function titleOf({ kind, revision, status }: InvoiceEvent): string {
   switch (kind) {
@@ -39,11 +40,6 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   const lines = invoice.lines.map(({ description, date, amount }) => ({
     title: description,
     detail: date ? formatDate(date) : undefined,
-    amount: formatMoney(amount, currency),
-  }));
-  const payments = invoice.payments.map(({ paidOn, note, amount, reversedAt }) => ({
-    title: formatDate(paidOn),
-    detail: [reversedAt && 'Reversed', note].filter(Boolean).join(' · '),
     amount: formatMoney(amount, currency),
   }));
   const history = invoice.history.map((event) => {
@@ -81,7 +77,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
         ]}
       />
       <Ledger title="Lines" entries={lines} />
-      {payments.length > 0 && <Ledger title="Payments" entries={payments} />}
+      {invoice.payments.length > 0 && <PaymentList invoice={invoice} />}
       <Ledger title="History" entries={history} />
     </>
   );
