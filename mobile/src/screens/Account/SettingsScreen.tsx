@@ -1,9 +1,7 @@
 import { changedFields } from '@classbook/core/edits/change';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/common/Button';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -11,12 +9,12 @@ import { Text } from '../../components/common/Text';
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldFrame } from '../../components/form/FieldFrame';
+import { FormActions } from '../../components/form/FormActions';
 import { FormSection } from '../../components/form/FormSection';
 import { TextField } from '../../components/form/TextField';
 import { updateAccount, useAccount } from '../../data/account';
-import { useAction } from '../../hooks/useAction';
+import { useFormSave } from '../../hooks/useFormSave';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme/metrics';
 import { currencyChoices } from './currencyChoices';
 import { settingsOf, settingsSchema, type Settings, type TypedSettings } from './settingsForm';
 
@@ -24,28 +22,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const account = useAccount();
   // Only what differs from this is sent, so another device's changes to other fields hold.
   const [opened] = useState(() => settingsOf(account));
-  const [isSaved, setIsSaved] = useState(false);
-  const { run, busy, problem } = useAction();
-  const { control, handleSubmit, formState } = useForm<TypedSettings, unknown, Settings>({
+  const form = useForm<TypedSettings, unknown, Settings>({
     resolver: (typed, ...rest) => zodResolver(settingsSchema(typed.currency))(typed, ...rest),
     defaultValues: { ...opened, defaultRate: opened.defaultRate ?? '' },
   });
+  const { control, formState } = form;
   const currency = useWatch({ control, name: 'currency' });
 
-  const save = handleSubmit(async (settings) => {
-    setIsSaved(await run(() => updateAccount(changedFields(opened, settings))));
-  });
-
-  // Leaves a render later, once the guard has stood down.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const { submit, isSaved } = useFormSave(
+    form,
+    (settings) => updateAccount(changedFields(opened, settings)),
+    () => navigation.goBack(),
+  );
 
   const footer = (
-    <View style={styles.footer}>
-      {problem !== null && <Notice message={problem} />}
-      <Button label="Save" busy={busy} onPress={save} />
-    </View>
+    <FormActions
+      saveLabel="Save"
+      errors={formState.errors}
+      busy={formState.isSubmitting}
+      onSave={submit}
+      onCancel={navigation.goBack}
+    />
   );
 
   return (
@@ -120,7 +117,3 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flex: 1, gap: space.sm },
-});
