@@ -1,7 +1,6 @@
 import { symbolOf } from '@classbook/core/money/currency';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextInput } from 'react-native-paper';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Holds the text as typed; the form's schema reads it with `typedAmount`. */
@@ -10,11 +9,6 @@ export function AmountField<Values extends FieldValues, Parsed>({
   ...props
 }: TextFieldProps<Values, Parsed> & { currency: string }): ReactElement {
   return (
-    <TextField
-      inputMode="decimal"
-      autoCorrect={false}
-      left={<TextInput.Affix text={symbolOf(currency)} />}
-      {...props}
-    />
+    <TextField inputMode="decimal" autoCorrect={false} prefix={symbolOf(currency)} {...props} />
   );
 }

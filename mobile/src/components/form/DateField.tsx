@@ -1,16 +1,21 @@
 import type { Day } from '@classbook/core/time/days';
 import { formatDate } from '@classbook/core/time/format';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
+import type * as CalendarModule from './DayCalendar';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 import { PickerButton } from './PickerButton';
 
-// The calendar library is large, and start-up never needs it.
-const DayCalendar = lazy(async () => ({ default: (await import('./DayCalendar')).DayCalendar }));
+// Start-up never needs the calendar library, so it is run on first use. Not import(): in a browser
+// that is a download, which would fail with no connection.
+function LazyCalendar(props: ComponentProps<typeof CalendarModule.DayCalendar>): ReactElement {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { DayCalendar } = require('./DayCalendar') as typeof CalendarModule;
+  return <DayCalendar {...props} />;
+}
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   placeholder?: string;
@@ -52,16 +57,14 @@ export function DateField<Values extends FieldValues, Parsed>({
           onClose={close}
           actions={<Button label="Close" kind="text" onPress={close} />}
         >
-          <Suspense fallback={<ActivityIndicator aria-label="Loading the calendar" />}>
-            <DayCalendar
-              selected={day}
-              opensAt={day ?? opensAt ?? new Date().toISOString().slice(0, 10)}
-              onPick={(picked) => {
-                onChange(picked);
-                close();
-              }}
-            />
-          </Suspense>
+          <LazyCalendar
+            selected={day}
+            opensAt={day ?? opensAt ?? new Date().toISOString().slice(0, 10)}
+            onPick={(picked) => {
+              onChange(picked);
+              close();
+            }}
+          />
         </Dialog>
       )}
     </FieldFrame>

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { Text } from '../common/Text';
+import { revealIfFocused } from './revealIfFocused';
 
 interface Props {
   label: string;
@@ -12,8 +13,13 @@ interface Props {
 
 /** A label above an input, and its error or hint beneath. */
 export function FieldFrame({ label, hint, error, children }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    if (error) revealIfFocused(frame.current);
+  }, [error]);
+
   return (
-    <View style={styles.frame}>
+    <View ref={frame} style={styles.frame}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>

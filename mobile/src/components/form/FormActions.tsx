@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { Button } from '../common/Button';
@@ -6,15 +7,16 @@ import { Text } from '../common/Text';
 
 interface Props {
   saveLabel: string;
-  /** A failure that belongs to no one field. It sits by the button, so it is always in view. */
-  problem: string | undefined;
+  errors: FieldErrors;
   busy: boolean;
   onSave: () => void;
   onCancel: () => void;
 }
 
-/** An editor's pinned footer. */
-export function FormActions({ saveLabel, problem, busy, onSave, onCancel }: Props): ReactElement {
+/** An editor's pinned footer, which says when a save has failed even if the cause is out of view. */
+export function FormActions({ saveLabel, errors, busy, onSave, onCancel }: Props): ReactElement {
+  const hasErrors = Object.keys(errors).length > 0;
+  const problem = errors.root?.message ?? (hasErrors && 'Not saved. Check what is marked in red.');
   return (
     <View style={styles.footer}>
       {problem ? (

@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { Text } from '../common/Text';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 
+const PREFIX_LETTER_WIDTH = 11;
+
 export type TextFieldProps<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> &
   Omit<TextInputProps, 'label' | 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> & {
+    /** Shown before the text. Paper's own affix vanishes while the field is empty. */
+    prefix?: string;
     /** Rewrites the text when the field is left. */
     tidy?: (text: string) => string;
   };
@@ -18,6 +23,7 @@ export function TextField<Values extends FieldValues, Parsed>({
   name,
   label,
   hint,
+  prefix,
   tidy,
   ...inputProps
 }: TextFieldProps<Values, Parsed>): ReactElement {
@@ -36,31 +42,51 @@ export function TextField<Values extends FieldValues, Parsed>({
 
   return (
     <FieldFrame label={label} hint={hint} error={error?.message}>
-      <TextInput
-        ref={ref}
-        mode="outlined"
-        dense
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        value={text}
-        onChangeText={onChange}
-        onBlur={leave}
-        error={error !== undefined}
-        textColor={colours.text}
-        placeholderTextColor={colours.faint}
-        outlineColor={colours.outline}
-        activeOutlineColor={colours.accentText}
-        outlineStyle={styles.outline}
-        contentStyle={inputProps.multiline && styles.paragraph}
-        style={[!inputProps.multiline && styles.line, { backgroundColor: colours.page }]}
-        {...inputProps}
-      />
+      <View>
+        <TextInput
+          ref={ref}
+          mode="outlined"
+          dense
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          value={text}
+          onChangeText={onChange}
+          onBlur={leave}
+          error={error !== undefined}
+          textColor={colours.text}
+          placeholderTextColor={colours.faint}
+          outlineColor={colours.outline}
+          activeOutlineColor={colours.accentText}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            inputProps.multiline && styles.paragraph,
+            prefix ? { paddingLeft: space.xl + prefix.length * PREFIX_LETTER_WIDTH } : null,
+          ]}
+          style={[!inputProps.multiline && styles.line, { backgroundColor: colours.page }]}
+          {...inputProps}
+        />
+        {prefix ? (
+          <View aria-hidden style={styles.prefix}>
+            <Text tone="secondary" maxFontSizeMultiplier={1.2}>
+              {prefix}
+            </Text>
+          </View>
+        ) : null}
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.field },
+  prefix: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: space.lg,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   line: { height: 48 },
   paragraph: { minHeight: 88, paddingTop: space.md, paddingBottom: space.md },
 });

@@ -49,7 +49,7 @@ export function StudioEditor({ title, existing, studios }: Props): ReactElement 
       footer={
         <FormActions
           saveLabel="Save studio"
-          problem={formState.errors.root?.message}
+          errors={formState.errors}
           busy={formState.isSubmitting}
           onSave={submit}
           onCancel={navigation.goBack}

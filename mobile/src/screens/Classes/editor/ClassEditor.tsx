@@ -75,7 +75,7 @@ export function ClassEditor({ title, session: latest, day, prices }: Props): Rea
       footer={
         <FormActions
           saveLabel="Save class"
-          problem={formState.errors.root?.message}
+          errors={formState.errors}
           busy={formState.isSubmitting}
           onSave={submit}
           onCancel={navigation.goBack}
