@@ -25,7 +25,7 @@ export type StackRoutes = {
   Studios: undefined;
   StudioDetail: { id: string };
   StudioEditor: { id?: string } | undefined;
-  NewInvoice: { studioId?: string } | undefined;
+  NewInvoice: { studioId?: string; clientName?: string } | undefined;
   InvoiceDetail: { id: string };
 };
 

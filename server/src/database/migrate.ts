@@ -1,7 +1,5 @@
 import { Migrator, type Migration } from 'kysely';
 import { createAccountTables } from './initial/accounts';
-import { createBookingTables } from './initial/bookings';
-import { createCalendarTables } from './initial/calendar';
 import { createInvoiceTables } from './initial/invoices';
 import { createScheduleTables } from './initial/schedule';
 import type { Db } from './tables';
@@ -12,8 +10,6 @@ const MIGRATIONS: Record<string, Migration> = {
       await createAccountTables(db);
       await createScheduleTables(db);
       await createInvoiceTables(db);
-      await createCalendarTables(db);
-      await createBookingTables(db);
     },
   },
 };

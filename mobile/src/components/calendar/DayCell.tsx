@@ -37,7 +37,8 @@ export function DayCell({
     <Pressable
       role="button"
       aria-label={`${isToday ? 'Today, ' : ''}${formatLongDay(day)}, ${countClasses(tallyOf(sessions).count)}`}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
       onPress={() => onSelect(day)}
       style={({ pressed }) => [
         styles.cell,

@@ -1,3 +1,0 @@
-import type { Feature } from '../../http/feature';
-
-export const bookings: Feature = {};
