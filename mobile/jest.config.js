@@ -1,0 +1,38 @@
+/** Libraries that ship JSX, TypeScript or ES modules alone, by the start of their names. */
+const NEEDS_BABEL = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'phosphor-react-native',
+  'temporal-',
+  'uuid',
+];
+
+function projectFor(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [...preset.setupFiles, '<rootDir>/src/testing/nativeModules.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Jest has no XMLHttpRequest, and only axios's build for Node has the HTTP adapter.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  globalSetup: '<rootDir>/src/testing/startStandIn.js',
+  globalTeardown: '<rootDir>/src/testing/stopStandIn.js',
+  testTimeout: 180_000,
+};

@@ -1,0 +1,79 @@
+import { render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { SERVER_URL } from './device/addresses';
+import { setClock } from './testing/clock';
+import { fill, press } from './testing/user';
+
+beforeAll(async () => {
+  expect(SERVER_URL).toBe(process.env.EXPO_PUBLIC_API_URL);
+  await setClock('2027-01-06T12:00:00Z');
+});
+afterAll(() => jest.useRealTimers());
+
+async function signUpAndOnboard() {
+  await fill('E-mail', `ann.${Platform.OS}@example.test`);
+  await fill('Password', 'correct horse battery');
+  await press('Create account');
+
+  await fill('Display name', 'Ann Lee');
+  await press('Next');
+  await screen.findByText('What are you paid in?');
+  await press('Skip');
+  await fill('Default rate', '30');
+  await press('Next');
+  await fill('Studio name', 'Studio A');
+  await press('Next');
+}
+
+async function addClassToday(title, start, end, rate) {
+  await press('Add class');
+  await press(/^Studio: /);
+  await press('Studio A', 'radio');
+  await fill('Title', title);
+  await fill('Start', start);
+  await fill('End', end);
+  await fill('Rate', rate);
+  await press('Save class');
+  await screen.findByRole('tab', { name: 'Schedule', selected: true });
+}
+
+it('takes a new instructor from signing up to seeing her income', async () => {
+  render(<App />);
+  await signUpAndOnboard();
+  await screen.findByRole('button', { name: /^This week’s earnings: £0\.00/ });
+  await press('Schedule', 'tab');
+  await screen.findByText('Add your first class');
+
+  await addClassToday('Morning Flow', '09:00', '10:00', '');
+  await addClassToday('Reformer', '18:00', '19:00', '40');
+
+  await press('Home', 'tab');
+  await screen.findByText('1 class needs confirming');
+  await press(/^Morning Flow/);
+  await press('Mark taught');
+  await screen.findByRole('button', { name: 'Undo taught' });
+  await press('Back');
+
+  await press('Invoices', 'tab');
+  await press('Invoice Studio A, 1 class, £30.00');
+  await press('Create draft');
+  await press('Send');
+  await screen.findByRole('button', { name: 'Resend', disabled: false });
+  const [[sharedUri]] = jest.mocked(shareAsync).mock.calls;
+  expect(sharedUri).toMatch(/INV-0001\.pdf$/);
+  expect(Buffer.from(await new File(sharedUri).bytes()).toString('latin1')).toMatch(/^%PDF-/);
+
+  await press('Record payment');
+  await fill('Amount', '20');
+  await press('Save payment');
+  await screen.findAllByText(/part.paid/i);
+  await press('Back');
+
+  await press('Earnings', 'tab');
+  for (const figure of ['Total: £70.00', 'Actual: £30.00', 'Forecast: £40.00', 'Paid: £20.00']) {
+    expect(await screen.findByLabelText(figure, { exact: false })).toBeOnTheScreen();
+  }
+});

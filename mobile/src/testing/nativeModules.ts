@@ -1,0 +1,57 @@
+// Under jest-expo a native call silently returns undefined, so each that the app leans on is faked.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
+  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
+}));
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+
+jest.mock('expo-file-system', () => {
+  const contents = new Map();
+  class File {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    create() {
+      contents.set(this.uri, new Uint8Array());
+    }
+    write(bytes) {
+      contents.set(this.uri, bytes);
+    }
+    async bytes() {
+      return contents.get(this.uri);
+    }
+  }
+  return { File, Paths: { cache: 'file:///cache' } };
+});
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

@@ -1,0 +1,3 @@
+module.exports = function stopStandIn() {
+  globalThis.standIn.kill('SIGKILL');
+};
