@@ -12,7 +12,7 @@ import { PeriodPager } from '../common/PeriodPager';
 const THUMB_SIZED_DAYS = {
   weekVerticalMargin: 0,
   'stylesheet.day.basic': {
-    base: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+    base: { alignSelf: 'stretch', height: 44, alignItems: 'center', justifyContent: 'center' },
   },
   textDayStyle: { marginTop: 0 },
 };
@@ -42,6 +42,7 @@ export function DayCalendar({ selected, opensAt, onPick }: Props): ReactElement 
         initialDate={shown}
         firstDay={1}
         showSixWeeks
+        hideExtraDays={false}
         hideArrows
         renderHeader={() => null}
         markedDates={selected ? { [selected]: { selected: true } } : undefined}
