@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
 
 for (const colorScheme of ['light', 'dark'] as const) {
@@ -30,16 +30,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     for (const path of paths) {
       await open(path);
       await expect(page.getByRole('heading').first()).toBeVisible();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-        .analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-          path,
-        )
-        .toEqual([]);
+      await expectAccessible(page, path);
     }
   });
 }

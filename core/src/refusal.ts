@@ -1,5 +1,9 @@
-/** invalid: bad input. missing: no such record. conflict: a rule forbids it as things stand. */
-export type RefusalKind = 'invalid' | 'unauthorised' | 'missing' | 'conflict' | 'tooOften';
+/**
+ * invalid: bad input. missing: no such record. conflict: a rule forbids it as things stand.
+ * unavailable: something that the server leans on is down, so the same request may work later.
+ */
+export type RefusalKind =
+  'invalid' | 'unauthorised' | 'missing' | 'conflict' | 'tooLarge' | 'tooOften' | 'unavailable';
 
 /** A request that the rules turn down. Its message is fit to show to the user. */
 export class Refusal extends Error {

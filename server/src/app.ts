@@ -10,6 +10,8 @@ import { z } from 'zod';
 import { version } from '../../package.json';
 import { account } from './features/account/routes';
 import { auth } from './features/auth/routes';
+import { bookings } from './features/bookings/routes';
+import { calendar } from './features/calendar/routes';
 import { earnings } from './features/earnings/routes';
 import { edits } from './features/edits/routes';
 import { invoices } from './features/invoices/routes';
@@ -22,7 +24,18 @@ import { guard } from './http/guard';
 import { serveWebApp } from './http/webApp';
 import type { Parts } from './parts';
 
-const FEATURES: Feature[] = [auth, account, studios, sessions, timeOff, edits, invoices, earnings];
+const FEATURES: Feature[] = [
+  auth,
+  account,
+  studios,
+  sessions,
+  timeOff,
+  edits,
+  calendar,
+  invoices,
+  earnings,
+  bookings,
+];
 
 export interface AppOptions {
   /** The folder of the web build. Without one, only the API is served. */

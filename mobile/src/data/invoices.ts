@@ -7,7 +7,8 @@ import type {
   PaymentInput,
 } from '@classbook/core/invoices/invoice';
 import { isOpen } from '@classbook/core/invoices/status';
-import { sharePdf } from '../device/sharePdf';
+import type { FileName } from '../device/fileKinds';
+import { shareFile } from '../device/shareFile';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { refresh, useRead } from './client/useRead';
@@ -78,7 +79,7 @@ export async function reversePayment(id: string): Promise<void> {
   await refreshingAfter(api.post(`/payments/${id}/reverse`));
 }
 
-function fileNameOf({ number, revision }: InvoiceSummary): string {
+function fileNameOf({ number, revision }: InvoiceSummary): FileName {
   // A prefix may hold a slash, or anything else that a file name cannot.
   const name = number.replace(/[^\w-]+/g, '-');
   return revision > 1 ? `${name}-rev${revision}.pdf` : `${name}.pdf`;
@@ -86,7 +87,7 @@ function fileNameOf({ number, revision }: InvoiceSummary): string {
 
 /** Hands over the PDF as it stands, and changes nothing. */
 export async function openInvoicePdf(invoice: InvoiceSummary): Promise<void> {
-  await sharePdf(fileNameOf(invoice), await api.getBytes(`/invoices/${invoice.id}/pdf`));
+  await shareFile(fileNameOf(invoice), await api.getBytes(`/invoices/${invoice.id}/pdf`));
 }
 
 /** Marks it sent first, since that fixes the dates which the PDF prints. */

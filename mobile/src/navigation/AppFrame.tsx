@@ -2,9 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../components/common/Loaded';
+import { Snackbar } from '../components/common/Snackbar';
 import { AccountContext, useAccountLoad } from '../data/account';
 import { useAccountId } from '../data/auth';
-import { RefusedEdits } from '../screens/Sync/RefusedEdits';
+import { SyncStatus } from '../screens/Sync/SyncStatus';
 import { useTheme } from '../theme/useTheme';
 import { AppNavigator } from './AppNavigator';
 
@@ -13,8 +14,10 @@ function SignedIn(): ReactNode {
   if (!state.data) return <Loaded state={state}>{() => null}</Loaded>;
   return (
     <AccountContext value={state.data}>
-      <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'} />
-      <RefusedEdits />
+      <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'}>
+        <SyncStatus />
+        <Snackbar />
+      </AppNavigator>
     </AccountContext>
   );
 }

@@ -1,31 +1,26 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { LINK_ROOT } from '../device/addresses';
 import type { StackRoutes } from './routes';
+import { SCREENS_AT, type Stage } from './stages';
 
-export const linking: LinkingOptions<StackRoutes> = {
-  prefixes: ['classbook://'],
-  config: {
-    path: LINK_ROOT,
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Home: '',
-          Schedule: 'schedule',
-          Invoices: 'invoices',
-          Earnings: 'earnings',
-          More: 'more',
-        },
-      },
-      Settings: 'settings',
-      ClassEditor: 'class-editor',
-      ClassDetail: 'classes/:id',
-      Confirm: 'confirm',
-      Studios: 'studios',
-      StudioDetail: 'studios/:id',
-      StudioEditor: 'studio-editor',
-      NewInvoice: 'new-invoice',
-      InvoiceDetail: 'invoices/:id',
-    },
-  },
+const TAB_PATHS = {
+  Home: '',
+  Schedule: 'schedule',
+  Invoices: 'invoices',
+  Earnings: 'earnings',
+  More: 'more',
 };
+
+export function linkingAt(stage: Stage): LinkingOptions<StackRoutes> {
+  const screens = SCREENS_AT[stage];
+  return {
+    prefixes: ['classbook://'],
+    config: {
+      path: LINK_ROOT,
+      initialRouteName: screens[0][0],
+      screens: Object.fromEntries(
+        screens.map(([name, { path }]) => [name, name === 'Tabs' ? { screens: TAB_PATHS } : path]),
+      ),
+    },
+  };
+}

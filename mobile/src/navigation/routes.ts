@@ -1,32 +1,39 @@
-import type { Day } from '@classbook/core/time/days';
 import {
   useNavigation,
   type NavigatorScreenParams,
   type RouteProp,
 } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
+import type { AccountRoutes } from './areas/account';
+import type { BookingRoutes } from './areas/bookings';
+import type { CalendarRoutes, ScheduleParams } from './areas/calendar';
+import type { ClassRoutes } from './areas/classes';
+import type { EarningsParams, EarningsRoutes } from './areas/earnings';
+import type { InvoiceRoutes, InvoicesParams } from './areas/invoices';
+import type { StudioRoutes } from './areas/studios';
+import type { SyncRoutes } from './areas/sync';
 
 export type TabRoutes = {
   Home: undefined;
-  Schedule: { day?: Day } | undefined;
-  Invoices: undefined;
-  Earnings: undefined;
+  Schedule: ScheduleParams;
+  Invoices: InvoicesParams;
+  Earnings: EarningsParams;
   More: undefined;
 };
 
-export type StackRoutes = {
+export type AreaRoutes = AccountRoutes &
+  BookingRoutes &
+  CalendarRoutes &
+  ClassRoutes &
+  EarningsRoutes &
+  InvoiceRoutes &
+  StudioRoutes &
+  SyncRoutes;
+
+export type StackRoutes = AreaRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
   Onboarding: undefined;
-  Settings: undefined;
-  ClassEditor: { id?: string; day?: Day } | undefined;
-  ClassDetail: { id: string };
-  Confirm: undefined;
-  Studios: undefined;
-  StudioDetail: { id: string };
-  StudioEditor: { id?: string } | undefined;
-  NewInvoice: { studioId?: string; clientName?: string } | undefined;
-  InvoiceDetail: { id: string };
 };
 
 type Routes = StackRoutes & TabRoutes;

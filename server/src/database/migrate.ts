@@ -1,5 +1,7 @@
 import { Migrator, type Migration } from 'kysely';
 import { createAccountTables } from './initial/accounts';
+import { createBookingTables } from './initial/bookings';
+import { createCalendarTables } from './initial/calendar';
 import { createInvoiceTables } from './initial/invoices';
 import { createScheduleTables } from './initial/schedule';
 import type { Db } from './tables';
@@ -9,7 +11,9 @@ const MIGRATIONS: Record<string, Migration> = {
     async up(db) {
       await createAccountTables(db);
       await createScheduleTables(db);
+      await createCalendarTables(db);
       await createInvoiceTables(db);
+      await createBookingTables(db);
     },
   },
 };

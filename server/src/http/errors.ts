@@ -8,7 +8,9 @@ const STATUS: Record<RefusalKind, number> = {
   unauthorised: 401,
   missing: 404,
   conflict: 409,
+  tooLarge: 413,
   tooOften: 429,
+  unavailable: 503,
 };
 
 /** Wording for the problems that a schema has no message of its own for. */

@@ -31,6 +31,19 @@ export const api = {
   patch: <Reply>(url: string, data?: unknown): Promise<Reply> =>
     send({ method: 'patch', url, data }),
 
+  delete: <Reply>(url: string, data?: unknown): Promise<Reply> =>
+    send({ method: 'delete', url, data }),
+
+  /** Posts a file as the whole body. */
+  upload: <Reply>(url: string, bytes: Uint8Array, type: string, params?: object): Promise<Reply> =>
+    send({
+      method: 'post',
+      url,
+      params,
+      data: bytes.slice().buffer,
+      headers: { 'Content-Type': type },
+    }),
+
   /** Follows a list's pages to its end, or until it has `atLeast` items. */
   async getAll<Item>(url: string, params?: object, atLeast: number = Infinity): Promise<Item[]> {
     const items: Item[] = [];

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
-import { ProblemText } from './ProblemText';
+import { ProblemText } from '../../components/common/ProblemText';
 
 interface Props {
   problem: string | null | undefined;

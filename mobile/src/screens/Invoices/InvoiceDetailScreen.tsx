@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActionFooter } from './ActionFooter';
 import { AmendForm } from './AmendForm';
-import { ConsequenceDialog } from './ConsequenceDialog';
+import { ConsequenceDialog } from '../../components/common/ConsequenceDialog';
 import { InvoiceFacts } from './InvoiceFacts';
 import { PaymentDialog } from './PaymentDialog';
 

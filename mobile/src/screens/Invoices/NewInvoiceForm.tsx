@@ -18,7 +18,7 @@ import { useNavigate } from '../../navigation/routes';
 import { ActionFooter } from './ActionFooter';
 import { BillableClasses } from './BillableClasses';
 import type { Payer } from './payers';
-import { ProblemText } from './ProblemText';
+import { ProblemText } from '../../components/common/ProblemText';
 import { RunningTotal } from './RunningTotal';
 import { useInvoiceDraft } from './useInvoiceDraft';
 

@@ -18,7 +18,7 @@ import { describeProblem } from '../../data/problems';
 import { useNow } from '../../device/clock';
 import { decimalMark } from '../../device/locale';
 import { newId } from '../../device/newId';
-import { ProblemText } from './ProblemText';
+import { ProblemText } from '../../components/common/ProblemText';
 
 interface Props {
   invoice: Invoice;

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/common/IconButton';
 import { Ledger } from '../../components/invoices/Ledger';
 import { reversePayment } from '../../data/invoices';
-import { ConsequenceDialog } from './ConsequenceDialog';
+import { ConsequenceDialog } from '../../components/common/ConsequenceDialog';
 
 export function PaymentList({
   invoice: { payments, currency },

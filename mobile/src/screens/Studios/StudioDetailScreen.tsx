@@ -13,7 +13,7 @@ import { useStudios } from '../../data/studios';
 import type { ScreenProps } from '../../navigation/routes';
 import { ArchiveButton } from './ArchiveButton';
 import { StudioHistory } from './StudioHistory';
-import { StudioInvoices } from './StudioInvoices';
+import { StudioInvoices } from '../Invoices/StudioInvoices';
 import { StudioRow } from './StudioRow';
 
 type Records = 'history' | 'invoices';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../components/common/Text';
+import { Text } from './Text';
 
 export function ProblemText({
   problem,

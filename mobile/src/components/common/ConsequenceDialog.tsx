@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/common/Button';
-import { Dialog } from '../../components/common/Dialog';
-import { Text } from '../../components/common/Text';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
 import { useAction } from '../../hooks/useAction';
 import { ProblemText } from './ProblemText';
 

@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { space } from '../../theme/metrics';
 
 /** Stays in view, under every screen, while the server has refused a queued edit. */
-export function RefusedEdits(): ReactNode {
+export function SyncStatus(): ReactNode {
   const refused = useQueuedEdits().filter(({ refusal }) => refusal);
   const [isOpen, setOpen] = useState(false);
   const { run, problem } = useAction();

@@ -1,0 +1,5 @@
+import type { Screens } from '../screens';
+
+export type BookingRoutes = Record<never, never>;
+
+export const BOOKING_SCREENS: Screens<BookingRoutes> = {};
