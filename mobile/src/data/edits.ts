@@ -37,10 +37,11 @@ export function useQueuedEdits(): QueuedEdit[] {
 }
 
 /** Everything queued that has not been refused, as one edit to show on top of the cache. */
-export function pendingEditOf(commands: readonly Command[]): Required<Omit<Edit, 'timeOff'>> {
+export function pendingEditOf(commands: readonly Command[]): Required<Edit> {
   const edits = commands.filter(({ refusal }) => !refusal).map(({ edit }) => edit);
   return {
     studios: edits.flatMap(({ studios = [] }) => studios),
+    timeOff: edits.flatMap(({ timeOff = [] }) => timeOff),
     sessions: edits.flatMap(({ sessions = [] }) => sessions),
   };
 }

@@ -1,13 +1,14 @@
 import { applyChanges } from '@classbook/core/edits/change';
 import { MAX_PAGE_SIZE } from '@classbook/core/fields';
 import { ESTIMATE_HISTORY_DAYS, type PriceList } from '@classbook/core/sessions/pricing';
+import { matcherFor } from '@classbook/core/sessions/search';
 import {
   byStart,
   isBillable,
   needsConfirming,
   type Session,
 } from '@classbook/core/sessions/session';
-import { addDays, addMinutes, addMonths } from '@classbook/core/time/days';
+import { addDays, addMinutes, addMonths, type Day } from '@classbook/core/time/days';
 import { isWithin, periodOf, spanOf, type DayRange, type Span } from '@classbook/core/time/periods';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -139,6 +140,26 @@ export function useStudioHistory(
       session.studioId === studioId && session.start < end && (!type || session.type === type),
   );
   return { ...shown, data: shown.data?.reverse().slice(0, limit) };
+}
+
+/** Every class that starts on this day or later. */
+export function useSessionsFrom(day: Day): Sessions {
+  const timeZone = deviceZone();
+  const stored = useRead(['sessions', 'list', 'from', day], () =>
+    api.getAll<Session>('/sessions', { from: day, timeZone }),
+  );
+  const span = spanOf({ from: day, to: day }, timeZone);
+  return useShown(stored, ({ start }) => start >= span.start);
+}
+
+/** Classes of any date that match, earliest first. Blank text matches none. */
+export function useClassSearch(text: string): Sessions {
+  const search = text.trim();
+  const stored = useRead(['sessions', 'list', 'search', search], async () =>
+    search ? api.getAll<Session>('/sessions', { search }) : [],
+  );
+  const matches = matcherFor(search, useStudios().data ?? []);
+  return useShown(stored, (session) => search !== '' && matches(session));
 }
 
 /** Every class of a series. Needs a connection, unless the whole series is still queued. */

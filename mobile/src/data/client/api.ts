@@ -1,16 +1,22 @@
 import type { Page } from '@classbook/core/fields';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create as createStore } from 'zustand';
 import { SERVER_URL } from '../../device/addresses';
 import { dropGrant, useGrantStore } from './grant';
 
 const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 
+export const useConnection = createStore(() => ({ isOffline: false }));
+
 async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   const { grant } = useGrantStore.getState();
   const headers = { ...request.headers, ...(grant && { Authorization: `Bearer ${grant.token}` }) };
   try {
-    return (await http.request<Reply>({ ...request, headers })).data;
+    const { data } = await http.request<Reply>({ ...request, headers });
+    useConnection.setState({ isOffline: false });
+    return data;
   } catch (error) {
+    useConnection.setState({ isOffline: isAxiosError(error) && !error.response });
     const isSignedOut = isAxiosError(error) && error.response?.status === 401;
     if (isSignedOut && grant && grant === useGrantStore.getState().grant) await dropGrant();
     throw error;

@@ -1,6 +1,7 @@
 import { applyChanges } from '@classbook/core/edits/change';
 import type { Edit } from '@classbook/core/edits/edit';
 import type { Session } from '@classbook/core/sessions/session';
+import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import type { Studio } from '@classbook/core/studios/studio';
 import { ownKey, queryClient, rewriteCached } from '../client/cache';
 
@@ -10,11 +11,14 @@ export const monthKey = (month: string): string[] => ['sessions', 'month', month
 export const OUTSTANDING_KEY = ['sessions', 'list', 'outstanding'];
 
 /** Writes an accepted edit into the cache, so that it still shows once it leaves the outbox. */
-export async function absorb({ studios = [], sessions = [] }: Edit): Promise<void> {
+export async function absorb({ studios = [], timeOff = [], sessions = [] }: Edit): Promise<void> {
   // A reply already on its way may be from before the edit.
   await queryClient.cancelQueries({ queryKey: ownKey(['sessions']) });
   await queryClient.cancelQueries({ queryKey: ownKey(['studios']) });
   await rewriteCached<Studio[]>(ownKey(['studios']), (cached) => applyChanges(cached, studios));
+  await rewriteCached<TimeOff[]>(ownKey(['sessions', 'timeOff']), (cached) =>
+    applyChanges(cached, timeOff),
+  );
 
   const starts = sessions.flatMap((change) => [
     change.record.start,
