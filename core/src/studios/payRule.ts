@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountSchema, prorate, toHundredths, type Hundredths } from '../money/amount';
+import { amountSchema, prorate, toHundredths, type Amount, type Hundredths } from '../money/amount';
 import { daySchema, type Day } from '../time/days';
 
 export const headcountSchema = z
@@ -47,4 +47,17 @@ export function payUnder(rule: PayRule, minutes: number, headcount: number): Hun
   }[rule.kind];
   const capped = rule.maximum === null ? pay : Math.min(pay, toHundredths(rule.maximum));
   return Math.max(capped, toHundredths(rule.minimum ?? '0'));
+}
+
+export function flatRule(amount: Amount, from: Day | null = null): PayRule {
+  return {
+    from,
+    kind: 'flat',
+    amount,
+    perHead: '0.00',
+    threshold: 0,
+    minimum: null,
+    maximum: null,
+    coverRate: null,
+  };
 }

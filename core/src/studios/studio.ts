@@ -3,7 +3,8 @@ import { compareText } from '../collections';
 import { idSchema, line, optionalEmailSchema, paragraph } from '../fields';
 import { amountSchema } from '../money/amount';
 import { searchKey } from '../sessions/search';
-import { payRuleSchema } from './payRule';
+import type { Day } from '../time/days';
+import { flatRule, payRuleSchema, ruleOn, type PayRule } from './payRule';
 
 export const STUDIO_COLOURS = [
   { name: 'Red', hex: '#DC2626' },
@@ -68,4 +69,9 @@ export function newStudio(input: StudioInput & { id: string }, others: readonly 
 
 export function byName(a: Studio, b: Studio): number {
   return compareText(searchKey(a.name), searchKey(b.name)) || compareText(a.id, b.id);
+}
+
+/** What a studio pays on a day: its rule, else its default rate as one, else null. */
+export function payOn({ payRules, defaultRate }: Studio, day: Day): PayRule | null {
+  return ruleOn(payRules, day) ?? (defaultRate === null ? null : flatRule(defaultRate));
 }

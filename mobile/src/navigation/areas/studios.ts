@@ -1,3 +1,5 @@
+import { CalendarFeedScreen } from '../../screens/Calendars/CalendarFeedScreen';
+import { ImportCalendarScreen } from '../../screens/Calendars/ImportCalendarScreen';
 import { StudioDetailScreen } from '../../screens/Studios/StudioDetailScreen';
 import { StudioEditorScreen } from '../../screens/Studios/StudioEditorScreen';
 import { StudiosScreen } from '../../screens/Studios/StudiosScreen';
@@ -6,11 +8,15 @@ import type { Screens } from '../screens';
 export type StudioRoutes = {
   Studios: undefined;
   StudioDetail: { id: string };
-  StudioEditor: { id?: string } | undefined;
+  StudioEditor: { id?: string; only?: 'pay' } | undefined;
+  ImportCalendar: undefined;
+  CalendarFeed: undefined;
 };
 
 export const STUDIO_SCREENS: Screens<StudioRoutes> = {
   Studios: { path: 'studios', component: StudiosScreen },
   StudioDetail: { path: 'studios/:id', component: StudioDetailScreen },
   StudioEditor: { path: 'studio-editor', component: StudioEditorScreen },
+  ImportCalendar: { path: 'import-calendar', component: ImportCalendarScreen },
+  CalendarFeed: { path: 'calendar-link', component: CalendarFeedScreen },
 };

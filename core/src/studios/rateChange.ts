@@ -1,0 +1,92 @@
+import { compareText, sumBy } from '../collections';
+import { changedFields, update } from '../edits/change';
+import type { Edit } from '../edits/edit';
+import { toHundredths, type Amount, type Hundredths } from '../money/amount';
+import { priceOf, type PriceList } from '../sessions/pricing';
+import type { Session } from '../sessions/session';
+import type { Day } from '../time/days';
+import { dayOf } from '../time/zones';
+import { ruleOn, type PayRule } from './payRule';
+import type { Studio, StudioFields } from './studio';
+
+export interface RateChange {
+  edit: Edit;
+  /** The scheduled classes whose rate changes, as they were, each with its new rate. */
+  repriced: { session: Session; rate: Amount }[];
+  /** What that adds to, or takes from, their value. */
+  difference: Hundredths;
+  /** How many classes on the same dates keep their rate, and why. */
+  kept: { typed: number; taught: number };
+}
+
+function isRepriceable({ status, rateSource, invoiceId, paidDirectlyOn }: Session): boolean {
+  // Cancelled classes follow too, so that one restored later has the right rate.
+  return status !== 'taught' && rateSource !== 'typed' && !invoiceId && !paidDirectlyOn;
+}
+
+function paysDifferently(before: Studio, after: Studio, day: Day, defaultFrom: Day): boolean {
+  const [was, now] = [ruleOn(before.payRules, day), ruleOn(after.payRules, day)];
+  if (was && now) return Object.keys(changedFields(was, now)).length > 0;
+  return was !== now || (before.defaultRate !== after.defaultRate && day >= defaultFrom);
+}
+
+/**
+ * Changes a studio, and with it the rate of its classes on the dates whose pay is now different.
+ * The default rate has no date of its own, so a new one reaches the classes from `defaultFrom` on.
+ */
+export function planStudioChange(
+  studio: Studio,
+  patch: Partial<StudioFields>,
+  sessions: readonly Session[],
+  prices: PriceList,
+  defaultFrom: Day,
+): RateChange {
+  const after = { ...studio, ...patch };
+  const reached = sessions.filter(
+    (session) =>
+      session.studioId === studio.id &&
+      paysDifferently(studio, after, dayOf(session.start, session.timeZone), defaultFrom),
+  );
+  const newPrices = { ...prices, studios: [after] };
+  const priced = reached
+    .filter(isRepriceable)
+    .map((session) => ({ session, price: priceOf(session, newPrices) ?? session }));
+  const repriced = priced
+    .filter(({ session, price }) => session.status === 'scheduled' && price.rate !== session.rate)
+    .map(({ session, price }) => ({ session, rate: price.rate }));
+
+  return {
+    edit: {
+      studios: update(studio, patch),
+      sessions: priced.flatMap(({ session, price }) => update(session, price)),
+    },
+    repriced,
+    difference: sumBy(
+      repriced,
+      ({ session, rate }) => toHundredths(rate) - toHundredths(session.rate),
+    ),
+    kept: {
+      typed: reached.filter((one) => one.status === 'scheduled' && one.rateSource === 'typed')
+        .length,
+      taught: reached.filter(({ status }) => status === 'taught').length,
+    },
+  };
+}
+
+/** The rules in date order with one added. It replaces any that starts on the same day. */
+export function withRule(rules: readonly PayRule[], rule: PayRule): PayRule[] {
+  return [...rules.filter(({ from }) => from !== rule.from), rule].sort((a, b) =>
+    compareText(a.from ?? '', b.from ?? ''),
+  );
+}
+
+/** A studio pays by a new rule from that rule's date. Nothing is saved: `edit` does that. */
+export function planRateChange(
+  studio: Studio,
+  rule: PayRule,
+  sessions: readonly Session[],
+  prices: PriceList,
+): RateChange {
+  const payRules = withRule(studio.payRules, rule);
+  return planStudioChange(studio, { payRules }, sessions, prices, rule.from ?? '');
+}
