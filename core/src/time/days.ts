@@ -44,8 +44,16 @@ export function minutesBetween(start: Instant, end: Instant): number {
   return Math.round((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
 }
 
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+/** The date in UTC. Several times faster than cutting it from toISOString. */
+export function utcDayAt(epochMs: number): Day {
+  const date = new Date(epochMs);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
 export function addDays(day: Day, count: number): Day {
-  return toInstant(Date.parse(day) + count * DAY_MS).slice(0, 10);
+  return utcDayAt(Date.parse(day) + count * DAY_MS);
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -65,7 +73,7 @@ export function addMonths(day: Day, count: number): Day {
   const { year, month, date } = partsOf(day);
   const sameDate = Date.UTC(year, month - 1 + count, date);
   const lastDate = Date.UTC(year, month + count, 0);
-  return toInstant(Math.min(sameDate, lastDate)).slice(0, 10);
+  return utcDayAt(Math.min(sameDate, lastDate));
 }
 
 /** 0 is Monday and 6 is Sunday. */

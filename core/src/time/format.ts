@@ -78,3 +78,9 @@ export function formatDuration(minutes: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 }
+
+/** For totals: "5 h 45 min", and from ten hours "96.5 h". */
+export function formatHours(minutes: number): string {
+  if (minutes === 0) return '0 h';
+  return minutes < 600 ? formatDuration(minutes) : `${Math.round(minutes / 6) / 10} h`;
+}

@@ -1,4 +1,12 @@
-import { addDays, addMonths, daysBetween, weekdayOf, type Day, type Instant } from './days';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  partsOf,
+  weekdayOf,
+  type Day,
+  type Instant,
+} from './days';
 import { instantAt } from './zones';
 
 export type PeriodKind = 'day' | 'week' | 'month' | 'year';
@@ -44,6 +52,23 @@ export function stepPeriod(kind: PeriodKind, day: Day, count: number): Day {
       return addMonths(day, count);
     case 'year':
       return addMonths(day, count * 12);
+  }
+}
+
+const A_MONDAY = '1900-01-01';
+
+/** Numbers the periods of one kind in order, with no gaps. */
+export function periodNumber(kind: PeriodKind, day: Day): number {
+  const { year, month } = partsOf(day);
+  switch (kind) {
+    case 'day':
+      return daysBetween(A_MONDAY, day);
+    case 'week':
+      return Math.floor(daysBetween(A_MONDAY, day) / 7);
+    case 'month':
+      return year * 12 + month;
+    case 'year':
+      return year;
   }
 }
 

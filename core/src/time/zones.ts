@@ -1,6 +1,14 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
-import { DAY_MS, MINUTE_MS, toInstant, type ClockMinutes, type Day, type Instant } from './days';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  toInstant,
+  utcDayAt,
+  type ClockMinutes,
+  type Day,
+  type Instant,
+} from './days';
 
 export interface WallClock {
   day: Day;
@@ -37,11 +45,9 @@ function steadyOffsetMs(epochMs: number, zone: string): number | null {
 /** Cheap enough to call for every class: zone rules are only consulted near a clock change. */
 export function wallClockOf(instant: Instant, zone: string): WallClock {
   const epochMs = Date.parse(instant);
-  const local = new Date(epochMs + (steadyOffsetMs(epochMs, zone) ?? exactOffsetMs(epochMs, zone)));
-  return {
-    day: local.toISOString().slice(0, 10),
-    minutes: local.getUTCHours() * 60 + local.getUTCMinutes(),
-  };
+  const localMs = epochMs + (steadyOffsetMs(epochMs, zone) ?? exactOffsetMs(epochMs, zone));
+  const sinceMidnight = localMs - Math.floor(localMs / DAY_MS) * DAY_MS;
+  return { day: utcDayAt(localMs), minutes: Math.floor(sinceMidnight / MINUTE_MS) };
 }
 
 export function dayOf(instant: Instant, zone: string): Day {

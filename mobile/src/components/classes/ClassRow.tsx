@@ -27,6 +27,7 @@ interface Props {
   zone: string;
   showDate?: boolean;
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 function priceText(session: Session, currency: string): string | null {
@@ -46,6 +47,7 @@ export function ClassRow({
   zone,
   showDate = false,
   onPress,
+  onLongPress,
 }: Props): ReactElement {
   const { day, minutes } = wallClockOf(session.start, zone);
   const facts = [
@@ -69,6 +71,7 @@ export function ClassRow({
       colour={studio?.colour ?? PRIVATE_COLOUR}
       label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
+      onLongPress={onLongPress}
     >
       <View style={styles.line}>
         <Text
