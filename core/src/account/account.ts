@@ -28,6 +28,8 @@ export const accountFieldsSchema = z.object({
   taxYearStart: z
     .string()
     .refine((text) => daySchema.safeParse(`2001-${text}`).success, 'Give the day as MM-DD.'),
+  /** Last classes of series that really end, which the outlook does not carry on. */
+  finalClassIds: z.array(idSchema).max(500),
 
   invoicePrefix: line(12),
   nextInvoiceNo: z.int('Enter a whole number.').min(1).max(99_999_999),
@@ -53,6 +55,7 @@ export const accountSchema = accountFieldsSchema.extend({
   id: idSchema,
   email: emailSchema,
   emailConfirmed: z.boolean(),
+  hasPassword: z.boolean(),
   /** True from the first invoice or priced booking. */
   currencyLocked: z.boolean(),
   photoUrl: z.string().nullable(),
@@ -61,6 +64,10 @@ export const accountSchema = accountFieldsSchema.extend({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+/** The account as its owner reads it, with what this server can do for her. */
+export const ownAccountSchema = accountSchema.extend({ canMail: z.boolean() });
+export type OwnAccount = z.infer<typeof ownAccountSchema>;
+
 export const NEW_ACCOUNT: AccountFields = {
   displayName: '',
   currency: 'GBP',
@@ -68,6 +75,7 @@ export const NEW_ACCOUNT: AccountFields = {
   defaultRate: null,
   onboarded: false,
   taxYearStart: '04-06',
+  finalClassIds: [],
   invoicePrefix: 'INV-',
   nextInvoiceNo: 1,
   tradingName: '',

@@ -67,6 +67,12 @@ export function clientOf(url, token = null) {
   };
 }
 
+/** The link in the latest mail that the stand-in captured for an address. */
+export async function lastLinkTo(url, email) {
+  const { items } = await clientOf(url).get('/stand-in/mail');
+  return new URL(/http\S+/.exec(items.findLast(({ to }) => to === email).text)[0]);
+}
+
 /** A new instructor in London, and a client signed in as her. */
 export async function signUpAt(url, accountFields = undefined) {
   const email = `${randomUUID()}@example.test`;
@@ -77,5 +83,14 @@ export async function signUpAt(url, accountFields = undefined) {
   });
   const client = { ...clientOf(url, token), email, token, id: accountId };
   if (accountFields) await client.patch('/account', accountFields);
-  return client;
+  const lastLinkToken = async () => (await lastLinkTo(url, email)).searchParams.get('token');
+  return {
+    ...client,
+    lastLinkToken,
+    /** Needs the stand-in's own captured mail. */
+    async confirmAddress() {
+      await client.post('/auth/confirmation');
+      await client.post('/auth/confirmation/use', { token: await lastLinkToken() });
+    },
+  };
 }

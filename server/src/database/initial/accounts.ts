@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { instructorsTable, required, type Flag } from '../columns';
+import { instructorsTable, recordsTable, required, type Flag } from '../columns';
 
 export interface AccountTables {
   instructors: {
@@ -15,6 +15,7 @@ export interface AccountTables {
     defaultRate: number | null;
     onboarded: Flag;
     taxYearStart: string;
+    finalClassIds: string;
     invoicePrefix: string;
     nextInvoiceNo: number;
     tradingName: string;
@@ -31,7 +32,16 @@ export interface AccountTables {
     clientsPayDirectly: Flag;
     availability: string;
   };
-  tokens: { instructorId: string; hash: string; expiresAt: string };
+  tokens: { instructorId: string; hash: string; expiresAt: string; byLinkAt: string | null };
+  /** Keyed by address, since a link may come before its account. */
+  links: { hash: string; email: string; purpose: 'signIn' | 'confirm'; expiresAt: string };
+  pushTokens: {
+    instructorId: string;
+    id: string;
+    token: string;
+    platform: string;
+    createdAt: string;
+  };
   attempts: { key: string; count: number; resetsAt: string };
   receipts: { instructorId: string; key: string; fingerprint: string; answer: string };
 }
@@ -51,6 +61,7 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('defaultRate', 'bigint')
     .addColumn('onboarded', 'integer', required)
     .addColumn('taxYearStart', 'text', required)
+    .addColumn('finalClassIds', 'text', required)
     .addColumn('invoicePrefix', 'text', required)
     .addColumn('nextInvoiceNo', 'integer', required)
     .addColumn('tradingName', 'text', required)
@@ -71,8 +82,24 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
   await instructorsTable(db, 'tokens')
     .addColumn('hash', 'text', (column) => column.primaryKey())
     .addColumn('expiresAt', 'text', required)
+    .addColumn('byLinkAt', 'text')
     .execute();
   await db.schema.createIndex('tokens_by_instructor').on('tokens').column('instructorId').execute();
+
+  await db.schema
+    .createTable('links')
+    .addColumn('hash', 'text', (column) => column.primaryKey())
+    .addColumn('email', 'text', required)
+    .addColumn('purpose', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('links_by_expiry').on('links').column('expiresAt').execute();
+
+  await recordsTable(db, 'pushTokens')
+    .addColumn('token', 'text', required)
+    .addColumn('platform', 'text', required)
+    .addColumn('createdAt', 'text', required)
+    .execute();
 
   await db.schema
     .createTable('attempts')

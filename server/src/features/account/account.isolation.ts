@@ -1,6 +1,10 @@
-export const seed = async (client) => ({ accountId: client.id });
+export async function seed(client, mark) {
+  await client.post('/push-tokens', { token: 'device', platform: mark });
+  return { accountId: client.id };
+}
 
 export const probes = {
   'GET /account': () => [['/account', undefined, 200]],
   'PATCH /account': (theirs) => [['/account', { id: theirs.accountId, bio: 'Changed' }, 200]],
+  'POST /push-tokens': () => [['/push-tokens', { token: 'device', platform: 'ios' }, 200]],
 };

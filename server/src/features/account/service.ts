@@ -5,7 +5,7 @@ import {
 } from '@classbook/core/account/account';
 import { conflict, invalid } from '@classbook/core/refusal';
 import type { Scope } from '../../database/scope';
-import { getAccount, ownerOfHandle, saveAccount } from './store';
+import { getAccount, saveAccount } from './store';
 
 export async function updateAccount(scope: Scope, patch: AccountPatch): Promise<Account> {
   const before = await getAccount(scope);
@@ -20,13 +20,6 @@ export async function updateAccount(scope: Scope, patch: AccountPatch): Promise<
   }
   if (after.published && after.handle === null) {
     throw invalid('handle', 'Choose a handle before publishing.');
-  }
-  if (
-    after.handle &&
-    after.handle !== before.handle &&
-    (await ownerOfHandle(scope.db, after.handle))
-  ) {
-    throw conflict('handle_taken', 'That handle is taken. Choose another.', 'handle');
   }
   await saveAccount(scope, accountFieldsSchema.parse(after));
   return after;

@@ -1,17 +1,26 @@
-import type { Account, AccountFields, Availability } from '@classbook/core/account/account';
+import {
+  NEW_ACCOUNT,
+  type Account,
+  type AccountFields,
+  type Availability,
+} from '@classbook/core/account/account';
 import { toAmount, toHundredths } from '@classbook/core/money/amount';
-import { missing } from '@classbook/core/refusal';
+import { conflict, missing } from '@classbook/core/refusal';
 import { amountOrNull, hundredthsOrNull } from '../../database/columns';
 import type { Scope } from '../../database/scope';
 import type { Db, Tables } from '../../database/tables';
 
 type Row = Tables['instructors'];
 
+// As PostgreSQL and SQLite each name it.
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
 function toColumns(fields: AccountFields): Pick<Row, keyof AccountFields> {
   return {
     ...fields,
     defaultRate: hundredthsOrNull(fields.defaultRate),
     onboarded: Number(fields.onboarded),
+    finalClassIds: JSON.stringify(fields.finalClassIds),
     published: Number(fields.published),
     disciplines: JSON.stringify(fields.disciplines),
     sessionPrice: toHundredths(fields.sessionPrice),
@@ -24,9 +33,11 @@ function toAccount({ passwordHash, ...row }: Row): Account {
   return {
     ...row,
     emailConfirmed: row.emailConfirmed === 1,
+    hasPassword: passwordHash !== null,
     currencyLocked: row.currencyLocked === 1,
     defaultRate: amountOrNull(row.defaultRate),
     onboarded: row.onboarded === 1,
+    finalClassIds: JSON.parse(row.finalClassIds) as string[],
     published: row.published === 1,
     disciplines: JSON.parse(row.disciplines) as string[],
     sessionPrice: toAmount(row.sessionPrice),
@@ -38,13 +49,15 @@ function toAccount({ passwordHash, ...row }: Row): Account {
 /** False when the address already has an account. */
 export async function insertAccount(
   { db, instructorId, now }: Scope,
-  credentials: Pick<Row, 'email' | 'passwordHash'>,
-  fields: AccountFields,
+  {
+    timeZone = NEW_ACCOUNT.timeZone,
+    ...credentials
+  }: Pick<Row, 'email' | 'passwordHash'> & { timeZone?: string },
 ): Promise<boolean> {
   const inserted = await db
     .insertInto('instructors')
     .values({
-      ...toColumns(fields),
+      ...toColumns({ ...NEW_ACCOUNT, timeZone }),
       ...credentials,
       id: instructorId,
       createdAt: now,
@@ -70,7 +83,19 @@ export async function saveAccount(
     .updateTable('instructors')
     .set(toColumns(fields))
     .where('id', '=', instructorId)
-    .execute();
+    .execute()
+    .catch((error: { code?: string }) => {
+      // Only the index can decide between two accounts that claim a handle at once.
+      if (!UNIQUE_VIOLATIONS.includes(error.code ?? '')) throw error;
+      throw conflict('handle_taken', 'That handle is taken. Choose another.', 'handle');
+    });
+}
+
+export async function saveCredentials(
+  { db, instructorId }: Scope,
+  credentials: Partial<Pick<Row, 'passwordHash' | 'emailConfirmed'>>,
+): Promise<void> {
+  await db.updateTable('instructors').set(credentials).where('id', '=', instructorId).execute();
 }
 
 /** Once money has been asked for in a currency, it can no longer be changed. */

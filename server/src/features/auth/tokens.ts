@@ -1,4 +1,5 @@
 import type { Grant } from '@classbook/core/account/credentials';
+import { LINK_MINUTES } from '@classbook/core/account/links';
 import { addMinutes, MINUTES_PER_DAY, type Instant } from '@classbook/core/time/days';
 import type { Scope } from '../../database/scope';
 import type { Db } from '../../database/tables';
@@ -6,7 +7,10 @@ import { digestOf, newSecret } from '../../secrets';
 
 const LIFETIME_MINUTES = 90 * MINUTES_PER_DAY;
 
-export async function issueToken({ db, instructorId, now }: Scope): Promise<Grant> {
+export async function issueToken(
+  { db, instructorId, now }: Scope,
+  { byLink = false }: { byLink?: boolean } = {},
+): Promise<Grant> {
   const token = newSecret();
   await db
     .deleteFrom('tokens')
@@ -15,7 +19,12 @@ export async function issueToken({ db, instructorId, now }: Scope): Promise<Gran
     .execute();
   await db
     .insertInto('tokens')
-    .values({ instructorId, hash: digestOf(token), expiresAt: addMinutes(now, LIFETIME_MINUTES) })
+    .values({
+      instructorId,
+      hash: digestOf(token),
+      expiresAt: addMinutes(now, LIFETIME_MINUTES),
+      byLinkAt: byLink ? now : null,
+    })
     .execute();
   return { token, accountId: instructorId };
 }
@@ -42,4 +51,25 @@ export async function revokeToken({ db, instructorId }: Scope, token: string): P
     .where('instructorId', '=', instructorId)
     .where('hash', '=', digestOf(token))
     .execute();
+}
+
+export async function revokeTokens(
+  { db, instructorId }: Scope,
+  { except = '' }: { except?: string } = {},
+): Promise<void> {
+  await db
+    .deleteFrom('tokens')
+    .where('instructorId', '=', instructorId)
+    .where('hash', '!=', digestOf(except))
+    .execute();
+}
+
+export async function cameByFreshLink({ db, now }: Scope, token: string): Promise<boolean> {
+  const fresh = await db
+    .selectFrom('tokens')
+    .select('hash')
+    .where('hash', '=', digestOf(token))
+    .where('byLinkAt', '>', addMinutes(now, -LINK_MINUTES))
+    .executeTakeFirst();
+  return fresh !== undefined;
 }
