@@ -60,3 +60,7 @@ export async function discardEdit(command: QueuedEdit): Promise<void> {
   await removeCommand(command);
   sendInBackground();
 }
+
+export function countQueuedEdits(): number {
+  return useOutbox.getState().commands.length;
+}

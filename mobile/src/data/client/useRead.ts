@@ -15,3 +15,14 @@ export async function refresh(...nouns: string[]): Promise<void> {
     nouns.map((noun) => queryClient.invalidateQueries({ queryKey: ownKey([noun]) })),
   );
 }
+
+/** Fetches a read ahead of its screen, unless the copy on the device is still current. */
+export async function prefetch<Data>(
+  key: readonly unknown[],
+  fetch: () => Promise<Data>,
+  isCurrent?: (kept: Data) => boolean,
+): Promise<Data> {
+  const kept = queryClient.getQueryData<Data>(ownKey(key));
+  if (kept !== undefined && isCurrent?.(kept)) return kept;
+  return queryClient.fetchQuery({ queryKey: ownKey(key), queryFn: fetch });
+}

@@ -1,6 +1,7 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { queryClient } from '../client/cache';
+import { useGrantStore } from '../client/grant';
 import { sendInBackground, stopRetrying } from './send';
 
 function catchUp(): void {
@@ -12,7 +13,9 @@ function catchUp(): void {
 export function keepInSync(): () => void {
   const network = addNetworkStateListener(({ isConnected }) => isConnected && catchUp());
   const returns = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  const stopWatchingGrant = useGrantStore.subscribe(({ grant }) => grant && sendInBackground());
   return () => {
+    stopWatchingGrant();
     network.remove();
     returns.remove();
     stopRetrying();
