@@ -1,0 +1,28 @@
+import { toHundredths } from '../money/amount';
+import { formatMoney } from '../money/currency';
+import { formatClock, formatShortDay } from '../time/format';
+import type { Span } from '../time/periods';
+import { wallClockOf } from '../time/zones';
+import type { Priced } from './booking';
+
+/** "Sat 16 Jan 2027, 10:00 – 12:00", naming the last day too when it is another. */
+export function formatWhen(span: Span, zone: string, uses24Hours: boolean = true): string {
+  const start = wallClockOf(span.start, zone);
+  const end = wallClockOf(span.end, zone);
+  const firstDay = `${formatShortDay(start.day)} ${start.day.slice(0, 4)}`;
+  const lastDay = end.day === start.day ? '' : `${formatShortDay(end.day)}, `;
+  const [from, to] = [start, end].map(({ minutes }) => formatClock(minutes, uses24Hours));
+  return `${firstDay}, ${from} – ${lastDay}${to}`;
+}
+
+/** "London time" */
+export function formatZoneTime(zone: string): string {
+  return `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
+}
+
+/** "Free", "£25.00" or "£25.00, payable to Maya". */
+export function formatPrice(item: Priced, currency: string, payee: string): string {
+  if (toHundredths(item.price) === 0) return 'Free';
+  const price = formatMoney(item.price, currency);
+  return item.clientsPayDirectly ? `${price}, payable to ${payee}` : price;
+}

@@ -1,0 +1,1 @@
+export const probes = { 'GET /events': () => [['/events', undefined, 200]] };
