@@ -1,26 +1,24 @@
 import type { Day } from '@classbook/core/time/days';
 import { formatDate } from '@classbook/core/time/format';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { dayOf } from '@classbook/core/time/zones';
+import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { deviceZone } from '../../device/clock';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
-import type * as CalendarModule from './DayCalendar';
+import { DayCalendar } from './DayCalendar';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 import { PickerButton } from './PickerButton';
-
-// Start-up never needs the calendar library, so it is run on first use. Not import(): in a browser
-// that is a download, which would fail with no connection.
-function LazyCalendar(props: ComponentProps<typeof CalendarModule.DayCalendar>): ReactElement {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { DayCalendar } = require('./DayCalendar') as typeof CalendarModule;
-  return <DayCalendar {...props} />;
-}
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   placeholder?: string;
   /** Where the calendar opens while no date is chosen. */
   opensAt?: Day;
+  /** How the chosen day is written. */
+  format?: (day: Day) => string;
+  /** Offers a way back to no date. */
+  clearLabel?: string;
 }
 
 /** Holds a Day, or '' for none. */
@@ -31,6 +29,8 @@ export function DateField<Values extends FieldValues, Parsed>({
   hint,
   placeholder = 'Choose a date',
   opensAt,
+  format = formatDate,
+  clearLabel,
 }: Props<Values, Parsed>): ReactElement {
   const {
     field: { ref, value, onChange },
@@ -39,13 +39,17 @@ export function DateField<Values extends FieldValues, Parsed>({
   const [isOpen, setOpen] = useState(false);
   const day: Day | undefined = value || undefined;
   const close = (): void => setOpen(false);
+  const pick = (picked: Day): void => {
+    onChange(picked);
+    close();
+  };
 
   return (
     <FieldFrame label={label} hint={hint} error={error?.message}>
       <PickerButton
         ref={ref}
         label={label}
-        text={day && formatDate(day)}
+        text={day && format(day)}
         placeholder={placeholder}
         isInvalid={error !== undefined}
         onPress={() => setOpen(true)}
@@ -55,15 +59,12 @@ export function DateField<Values extends FieldValues, Parsed>({
           visible
           title={label}
           onClose={close}
-          actions={<Button label="Close" kind="text" onPress={close} />}
+          actions={<>{clearLabel && day ? <Button label={clearLabel} kind="text" onPress={() => pick('')} /> : null}<Button label="Close" kind="text" onPress={close} /></>}
         >
-          <LazyCalendar
+          <DayCalendar
             selected={day}
-            opensAt={day ?? opensAt ?? new Date().toISOString().slice(0, 10)}
-            onPick={(picked) => {
-              onChange(picked);
-              close();
-            }}
+            opensAt={day ?? opensAt ?? dayOf(new Date().toISOString(), deviceZone())}
+            onPick={pick}
           />
         </Dialog>
       )}

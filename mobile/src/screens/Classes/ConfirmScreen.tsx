@@ -1,136 +1,158 @@
-import { formatMoney } from '@classbook/core/money/currency';
-import { byStart, needsConfirming, type Session } from '@classbook/core/sessions/session';
-import type { Studio } from '@classbook/core/studios/studio';
+import { indexById } from '@classbook/core/collections';
+import { applyChange } from '@classbook/core/edits/change';
+import { planConfirmation } from '@classbook/core/sessions/confirm';
+import { revised } from '@classbook/core/sessions/revise';
+import { describeWorth } from '@classbook/core/sessions/seriesWords';
+import { needsConfirming, type Session } from '@classbook/core/sessions/session';
 import { countClasses } from '@classbook/core/words';
-import { useState, type ReactElement } from 'react';
-import { tallyOf } from '../../components/calendar/tally';
-import { ClassRow } from '../../components/classes/ClassRow';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Loaded } from '../../components/common/Loaded';
-import { Notice } from '../../components/common/Notice';
+import { ProblemText } from '../../components/common/ProblemText';
 import { Screen } from '../../components/common/Screen';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { Text } from '../../components/common/Text';
+import { FormScroller } from '../../components/form/FormScroller';
 import { useAccount } from '../../data/account';
-import { usePendingIds } from '../../data/edits';
-import { useOutstanding } from '../../data/sessions';
-import { useStudios } from '../../data/studios';
-import { deviceZone, useNow } from '../../device/clock';
+import { useOutstanding, usePriceList } from '../../data/sessions';
+import { saveUndoable } from '../../data/undo';
+import { useNow } from '../../device/clock';
 import { useAction } from '../../hooks/useAction';
 import { allOf } from '../../loadable';
-import { useNavigate, type ScreenProps } from '../../navigation/routes';
-import { ConfirmRow } from './ConfirmRow';
-import { CancelDialog } from './CancelDialog';
-import { saveStatus } from './saveStatus';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
+import { CancelDialog } from './actions/CancelDialog';
+import { NO_PRICES } from './actions/saveStatus';
+import { subjectOf } from './classWords';
+import { ConfirmRow } from './confirm/ConfirmRow';
+import { useTally } from './confirm/useTally';
 
 const HELP =
-  'These classes have started but are not yet marked taught. Untick any that you did not teach: they stay here, so that you can mark them cancelled. Only taught classes count as actual income.';
+  'These classes have started but are not yet marked taught. Untick any that you did not teach, and cancel them here, with a fee if you are owed one. A class paid per head waits for its headcount. Only taught classes count as actual income.';
 
 export function ConfirmScreen({ navigation }: ScreenProps<'Confirm'>): ReactElement {
-  const { navigate } = useNavigate();
   const { currency } = useAccount();
   const now = useNow();
-  const pendingIds = usePendingIds();
-  const state = allOf({ sessions: useOutstanding(), studios: useStudios() });
+  const state = allOf({ sessions: useOutstanding(), prices: usePriceList() });
+  const { sessions, prices = NO_PRICES } = state.data ?? {};
+  const { unticked, typed, headcounts, problems, tick, count } = useTally();
   const { run, busy, problem } = useAction();
-  // Holding the exceptions means that a class which loads later arrives ticked too.
-  const [unticked, setUnticked] = useState<readonly string[]>([]);
   const [cancelling, setCancelling] = useState<Session[] | null>(null);
+  const [isFinished, setFinished] = useState(false);
 
-  const waiting = (state.data?.sessions ?? [])
-    .filter((session) => needsConfirming(session, now))
-    .sort(byStart);
-  const estimated = waiting.filter(({ rateSource }) => rateSource === 'estimate');
-  const ready = waiting.filter(({ rateSource }) => rateSource !== 'estimate');
-  const ticked = ready.filter(({ id }) => !unticked.includes(id));
+  // In an effect, so that the guard has heard of the save before the screen is left.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
-  const studioOf = ({ studioId }: Session): Studio | undefined =>
-    state.data?.studios.find(({ id }) => id === studioId);
-  const tick = (id: string, checked: boolean): void =>
-    setUnticked((ids) => (checked ? ids.filter((other) => other !== id) : [...ids, id]));
-  const markTaught = async (): Promise<void> => {
-    const isSaved = await run(() => saveStatus(ticked, 'taught'));
-    if (isSaved && ticked.length === waiting.length) navigation.goBack();
-  };
+  const studios = useMemo(() => indexById(prices.studios), [prices.studios]);
+  const waiting = useMemo(
+    () => (sessions ?? []).filter((session) => needsConfirming(session, now)),
+    [sessions, now],
+  );
+  const skipped = waiting.filter(({ id }) => unticked.includes(id));
+  const ticked = waiting.filter(({ id }) => !unticked.includes(id));
+  const changes = planConfirmation(ticked, headcounts, prices);
+  const taught = changes.flatMap((change) => applyChange(undefined, change) ?? []);
+  const uncounted = ticked.filter(
+    ({ id, rateSource }) => rateSource === 'estimate' && !headcounts.has(id),
+  ).length;
 
-  const isNoneTicked = ticked.length === 0;
+  async function confirm(): Promise<void> {
+    const save = (): Promise<void> =>
+      saveUndoable(`${subjectOf(taught)} marked taught`, { sessions: changes });
+    if (await run(save)) setFinished(taught.length === waiting.length);
+  }
+
+  function drawRow({ item: session }: { item: Session }): ReactElement {
+    const headcount = headcounts.get(session.id);
+    return (
+      <ConfirmRow
+        session={session}
+        priced={headcount === undefined ? session : revised(session, { headcount }, prices)}
+        studio={studios.get(session.studioId ?? '')}
+        currency={currency}
+        isTicked={!unticked.includes(session.id)}
+        typedCount={typed[session.id] ?? ''}
+        countProblem={problems.get(session.id)}
+        tick={tick}
+        count={count}
+        onCancel={setCancelling}
+      />
+    );
+  }
+
   const footer = (
-    <>
-      <Button
-        label="Not taught"
-        kind="outlined"
-        disabled={isNoneTicked}
-        onPress={() => setCancelling(ticked)}
-      />
-      <Button
-        label={isNoneTicked ? 'Mark taught' : `Mark ${ticked.length} taught`}
-        kind="main"
-        disabled={isNoneTicked}
-        busy={busy}
-        grow
-        onPress={markTaught}
-      />
-    </>
+    <View style={styles.footer}>
+      <ProblemText problem={problem} />
+      {uncounted > 0 && (
+        <Text variant="caption" tone="secondary" style={styles.note}>
+          {countClasses(uncounted)} will wait for a headcount.
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        {skipped.length > 1 && (
+          <Button
+            label={`Cancel ${skipped.length}`}
+            kind="outlined"
+            onPress={() => setCancelling(skipped)}
+          />
+        )}
+        <Button
+          label={taught.length > 0 ? `Mark ${taught.length} taught` : 'Mark taught'}
+          disabled={taught.length === 0}
+          busy={busy}
+          grow
+          onPress={() => void confirm()}
+        />
+      </View>
+    </View>
   );
 
   return (
     <Screen
       title="Confirm classes"
       help={HELP}
+      scroll={false}
       onBack={navigation.goBack}
-      onRefresh={state.retry}
-      footer={ready.length > 0 ? footer : undefined}
+      footer={waiting.length > 0 && footer}
     >
-      {problem && <Notice message={problem} />}
       <Loaded state={state}>
-        {() => (
-          <>
-            {waiting.length === 0 && (
-              <EmptyState
-                icon="check"
-                title="Nothing to confirm"
-                hint="Classes appear here once they have started."
+        {() =>
+          waiting.length === 0 ? (
+            <EmptyState
+              icon="check"
+              title="Nothing to confirm"
+              hint="Classes appear here once they have started."
+            />
+          ) : (
+            <>
+              <SectionLabel
+                title="Taught"
+                detail={`${countClasses(taught.length)} · ${describeWorth(taught, currency)}`}
               />
-            )}
-            {ready.length > 0 && (
-              <>
-                <SectionLabel
-                  title="Did you teach these?"
-                  detail={`${countClasses(ticked.length)} · ${formatMoney(tallyOf(ticked).earnings, currency)}`}
-                />
-                <Card>
-                  {ready.map((session) => (
-                    <ConfirmRow
-                      key={session.id}
-                      session={session}
-                      studio={studioOf(session)}
-                      currency={currency}
-                      checked={!unticked.includes(session.id)}
-                      onChange={(checked) => tick(session.id, checked)}
-                    />
-                  ))}
-                </Card>
-              </>
-            )}
-            {estimated.length > 0 && <SectionLabel title="Needs a headcount or rate" />}
-            {estimated.map((session) => (
-              <ClassRow
-                key={session.id}
-                session={session}
-                studio={studioOf(session)}
-                now={now}
-                isPending={pendingIds.has(session.id)}
-                currency={currency}
-                zone={deviceZone()}
-                showDate
-                onPress={() => navigate('ClassDetail', { id: session.id })}
+              <FlatList
+                data={waiting}
+                keyExtractor={({ id }) => id}
+                renderItem={drawRow}
+                renderScrollComponent={FormScroller}
+                windowSize={5}
               />
-            ))}
-          </>
-        )}
+            </>
+          )
+        }
       </Loaded>
       {cancelling && <CancelDialog sessions={cancelling} onClose={() => setCancelling(null)} />}
+      <DiscardGuard isDirty={!isFinished && waiting.some(({ id }) => typed[id])} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flex: 1, gap: space.sm },
+  note: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', gap: space.md },
+});

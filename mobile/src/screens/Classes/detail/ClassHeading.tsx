@@ -10,8 +10,7 @@ import { usePendingIds } from '../../../data/edits';
 import { useNow } from '../../../device/clock';
 import { PRIVATE_COLOUR } from '../../../theme/contrast';
 import { space } from '../../../theme/metrics';
-
-const TYPE_NAMES = { studio: 'Studio class', cover: 'Cover', private: 'Private session' } as const;
+import { TYPE_NAMES } from '../classWords';
 
 interface Props {
   session: Session;

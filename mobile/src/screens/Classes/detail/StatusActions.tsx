@@ -1,63 +1,41 @@
-import type { Session } from '@classbook/core/sessions/session';
-import type { Instant } from '@classbook/core/time/days';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
-import { Notice } from '../../../components/common/Notice';
+import { ProblemText } from '../../../components/common/ProblemText';
 import { Text } from '../../../components/common/Text';
-import { useNow } from '../../../device/clock';
-import { useAction } from '../../../hooks/useAction';
 import { space } from '../../../theme/metrics';
-import { saveStatus } from '../saveStatus';
-import { CancelDialog } from '../CancelDialog';
+import type { ClassAction } from '../actions/classActions';
 
-const NEXT_STEPS = {
-  scheduled: { label: 'Mark taught', status: 'taught', kind: 'main' },
-  taught: { label: 'Undo taught', status: 'scheduled', kind: 'outlined' },
-  cancelled: { label: 'Restore class', status: 'scheduled', kind: 'outlined' },
-} as const;
-
-/** Why the next step cannot be taken, if it cannot. */
-function obstacleTo(
-  { status, start, invoiceId, rateSource }: Session,
-  now: Instant,
-): string | null {
-  if (status === 'taught' && invoiceId !== null)
-    return 'This class is on an invoice, so it cannot go back to scheduled.';
-  if (status !== 'scheduled') return null;
-  if (start > now) return 'You can mark this class taught once it starts.';
-  return rateSource === 'estimate'
-    ? 'Its rate is an estimate. Edit the class to give the real one first.'
-    : null;
+interface Props {
+  status: ClassAction;
+  cancel: ClassAction | null;
+  busy: boolean;
+  problem: string | null;
+  onTake: (action: ClassAction) => void;
 }
 
-export function StatusActions({ session }: { session: Session }): ReactElement {
-  const [isCancelling, setIsCancelling] = useState(false);
-  const { run, busy, problem } = useAction();
-  const obstacle = obstacleTo(session, useNow());
-  const next = NEXT_STEPS[session.status];
+export function StatusActions({ status, cancel, busy, problem, onTake }: Props): ReactElement {
   return (
     <View style={styles.actions}>
-      {problem && <Notice message={problem} />}
-      {obstacle && (
+      <ProblemText problem={problem} />
+      {status.obstacle ? (
         <Text variant="caption" tone="secondary" style={styles.reason}>
-          {obstacle}
+          {status.obstacle}
         </Text>
-      )}
+      ) : null}
       <View style={styles.buttons}>
-        {session.status !== 'cancelled' && (
-          <Button label="Cancel class" kind="outlined" onPress={() => setIsCancelling(true)} />
+        {cancel && !cancel.obstacle && (
+          <Button label={cancel.label} kind="outlined" onPress={() => onTake(cancel)} />
         )}
         <Button
-          label={next.label}
-          kind={next.kind}
-          disabled={obstacle !== null}
+          label={status.label}
+          kind={status.icon === 'undo' ? 'outlined' : 'main'}
+          disabled={status.obstacle !== undefined}
           busy={busy}
           grow
-          onPress={() => run(() => saveStatus([session], next.status))}
+          onPress={() => onTake(status)}
         />
       </View>
-      {isCancelling && <CancelDialog sessions={[session]} onClose={() => setIsCancelling(false)} />}
     </View>
   );
 }

@@ -1,0 +1,73 @@
+import { groupBy } from '../collections';
+import { add } from '../edits/change';
+import type { Edit } from '../edits/edit';
+import { deriveId } from '../ids';
+import { invalid } from '../refusal';
+import { addMinutes, MINUTES_PER_DAY, type Instant } from '../time/days';
+import { nextInSeries, weeksLater } from './create';
+import { aroundTimeOff } from './planTimeOff';
+import type { PriceList } from './pricing';
+import { byStart, MAX_SERIES_LENGTH, type Session } from './session';
+import type { TimeOff } from './timeOff';
+
+const ENDING_WITHIN_DAYS = 21;
+
+const weekOf = ({ seriesIndex }: Session): number => seriesIndex ?? 0;
+
+export function lastOf(series: readonly Session[]): Session | undefined {
+  return [...series].sort((a, b) => weekOf(a) - weekOf(b)).at(-1);
+}
+
+/**
+ * The last class of each series that ends in the next three weeks, soonest first. `sessions` must
+ * hold every class from `now` on. A series that another takes over a week later is not ending.
+ */
+export function endingSeries(sessions: readonly Session[], now: Instant): Session[] {
+  const horizon = addMinutes(now, ENDING_WITHIN_DAYS * MINUTES_PER_DAY);
+  const weekly = sessions.filter(({ seriesId }) => seriesId !== null);
+  return [...groupBy(weekly, ({ seriesId }) => seriesId).values()]
+    .flatMap((series) => lastOf(series) ?? [])
+    .filter(({ start }) => start > now && start <= horizon)
+    .filter((last) => {
+      const { start } = weeksLater(last, 1);
+      return !weekly.some((next) => next.start === start && next.studioId === last.studioId);
+    })
+    .sort(byStart);
+}
+
+interface Surroundings {
+  /** The rest of the series, which gives the usual time when the last class was moved. */
+  series?: readonly Session[];
+  /** New classes that fall in it start cancelled. */
+  timeOff?: readonly TimeOff[];
+}
+
+/** The classes that follow the last of a series. Past its 104th week they start a new series. */
+export function extensionOf(
+  last: Session,
+  weeks: number,
+  prices: PriceList,
+  { series = [], timeOff = [] }: Surroundings = {},
+): Session[] {
+  if (!Number.isInteger(weeks) || weeks < 1 || weeks > MAX_SERIES_LENGTH) {
+    throw invalid('weeks', `Extend by 1 to ${MAX_SERIES_LENGTH} weeks.`);
+  }
+  const usual = lastOf([last, ...series].filter(({ moved }) => !moved)) ?? last;
+  const model = { ...usual, notes: '' };
+  const sequelId = deriveId(last.seriesId ?? last.id, 'sequel');
+  const added = Array.from({ length: weeks }, (_, step) => {
+    const next = nextInSeries(model, weekOf(last) - weekOf(usual) + step + 1, prices);
+    const seriesIndex = weekOf(next) - MAX_SERIES_LENGTH;
+    return seriesIndex < 0 ? next : { ...next, seriesId: sequelId, seriesIndex };
+  });
+  return aroundTimeOff(added, timeOff, last.timeZone);
+}
+
+export function planExtension(
+  last: Session,
+  weeks: number,
+  prices: PriceList,
+  surroundings?: Surroundings,
+): Edit {
+  return { sessions: extensionOf(last, weeks, prices, surroundings).map(add) };
+}

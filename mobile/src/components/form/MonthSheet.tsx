@@ -1,0 +1,104 @@
+import { addMonths, partsOf, type Day } from '@classbook/core/time/days';
+import { formatLongDay, formatPeriod } from '@classbook/core/time/format';
+import { createContext, use, useMemo, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Calendar from 'react-native-calendars/src/calendar';
+import { tint } from '../../theme/contrast';
+import { fonts } from '../../theme/fonts';
+import { PRESSED_OPACITY, TOUCH_TARGET } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { PeriodPager } from '../common/PeriodPager';
+import { Text } from '../common/Text';
+import type { DayCalendarProps } from './DayCalendar';
+
+const DISC = 38;
+
+// The library redraws a day only when its own marks change, so the choice travels past it.
+const ChoiceContext = createContext<DayCalendarProps | null>(null);
+
+/** Replaces the library's 32-point day, which is too small for a thumb. */
+function DayButton({ date, state }: { date?: { dateString: Day }; state?: string }): ReactElement {
+  const { colours } = useTheme();
+  const { selected, selectedTo = selected, onPick } = use(ChoiceContext) ?? {};
+  const day = date?.dateString ?? '';
+  const isEnd = day === selected || day === selectedTo;
+  const isChosen = selected && selectedTo ? day >= selected && day <= selectedTo : false;
+  const plainInk = state === 'today' ? 'accentText' : state === 'disabled' ? 'faint' : 'text';
+  return (
+    <Pressable
+      role="button"
+      testID={`calendar.day_${day}`}
+      aria-label={`${formatLongDay(day)}${isChosen ? ', chosen' : ''}`}
+      onPress={() => onPick?.(day)}
+      style={({ pressed }) => [styles.day, pressed && styles.pressed]}
+    >
+      {isChosen && selected !== selectedTo && (
+        <View
+          style={[
+            styles.band,
+            { backgroundColor: tint(colours.accent, 0.18) },
+            day === selected && styles.bandFrom,
+            day === selectedTo && styles.bandTo,
+          ]}
+        />
+      )}
+      {isEnd && <View style={[styles.disc, { backgroundColor: colours.accent }]} />}
+      <Text
+        variant={state === 'today' ? 'heading' : 'body'}
+        tone={isEnd ? 'onAccent' : isChosen ? 'text' : plainInk}
+        maxFontSizeMultiplier={1.4}
+      >
+        {partsOf(day).date}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function MonthSheet(props: DayCalendarProps): ReactElement {
+  const { colours, isDark } = useTheme();
+  const [shown, setShown] = useState(props.opensAt);
+  const grid = useMemo(
+    () => (
+      <Calendar
+        // The library reads its theme only once.
+        key={isDark ? 'dark' : 'light'}
+        initialDate={shown}
+        firstDay={1}
+        showSixWeeks
+        hideExtraDays={false}
+        hideArrows
+        renderHeader={() => null}
+        dayComponent={DayButton}
+        style={styles.grid}
+        theme={{
+          weekVerticalMargin: 0,
+          calendarBackground: 'transparent',
+          textSectionTitleColor: colours.faint,
+          textDayHeaderFontFamily: fonts.prose,
+        }}
+      />
+    ),
+    [shown, isDark, colours],
+  );
+  return (
+    <View>
+      {/* Stands in for the library's header, whose arrows have no accessible names. */}
+      <PeriodPager
+        title={formatPeriod('month', shown)}
+        onPrevious={() => setShown(addMonths(shown, -1))}
+        onNext={() => setShown(addMonths(shown, 1))}
+      />
+      <ChoiceContext value={props}>{grid}</ChoiceContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingLeft: 0, paddingRight: 0 },
+  day: { alignSelf: 'stretch', height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
+  band: { position: 'absolute', left: 0, right: 0, height: DISC },
+  bandFrom: { left: '50%' },
+  bandTo: { right: '50%' },
+  disc: { position: 'absolute', width: DISC, height: DISC, borderRadius: DISC / 2 },
+});

@@ -1,0 +1,35 @@
+import type { Session, SessionType } from '@classbook/core/sessions/session';
+import type { Studio } from '@classbook/core/studios/studio';
+import type { Instant } from '@classbook/core/time/days';
+import { formatClock, formatShortDay } from '@classbook/core/time/format';
+import { wallClockOf } from '@classbook/core/time/zones';
+import { countClasses } from '@classbook/core/words';
+import { deviceZone } from '../../device/clock';
+import { uses24Hours } from '../../device/locale';
+
+export const TYPE_NAMES: Record<SessionType, string> = {
+  studio: 'Studio class',
+  cover: 'Cover',
+  private: 'Private session',
+};
+
+/** "Tue 30 Mar, 18:30" */
+export function whenOf(start: Instant, zone: string = deviceZone()): string {
+  const { day, minutes } = wallClockOf(start, zone);
+  return `${formatShortDay(day)}, ${formatClock(minutes, uses24Hours)}`;
+}
+
+/** One class by its title, and several by their number. */
+export function subjectOf(sessions: readonly Session[]): string {
+  const [first] = sessions;
+  return first && sessions.length === 1 ? first.title : countClasses(sessions.length);
+}
+
+/** "New York" for America/New_York. */
+export function placeOf(zone: string): string {
+  return zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
+export function whereOf({ clientName }: Session, studio: Studio | undefined): string {
+  return studio?.name ?? clientName ?? TYPE_NAMES.private;
+}
