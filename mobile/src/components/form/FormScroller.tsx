@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 const FOOTER_CLEARANCE = 128;
 
 /** A list's `renderScrollComponent`, for rows with inputs that must stay above the keyboard. */
-export function FormScroller(props: ScrollViewProps): ReactElement {
+export function FormScroller(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return (
     <KeyboardAwareScrollView
       {...props}

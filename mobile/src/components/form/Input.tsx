@@ -1,62 +1,40 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { fonts } from '../../theme/fonts';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput as NativeInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
-export interface InputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
-  isInvalid?: boolean;
-}
+export type InputProps = Omit<TextInputProps, 'label' | 'error' | 'ref'>;
 
-/** An outlined text box. Not Paper's, which sets up a dozen views and animations for each one. */
+/** A bare outlined text box, for a value that no form holds. It needs an aria-label. */
 export function Input({
   isInvalid = false,
-  onFocus,
-  onBlur,
   style,
+  contentStyle,
   ...props
-}: InputProps): ReactElement {
-  const { colours, isDark } = useTheme();
-  const [hasFocus, setHasFocus] = useState(false);
-  const edge = colours[isInvalid ? 'destructive' : hasFocus ? 'accentText' : 'outline'];
+}: InputProps & { ref?: Ref<NativeInput>; isInvalid?: boolean }): ReactElement {
+  const { colours } = useTheme();
   return (
     <TextInput
+      mode="outlined"
+      dense
       aria-invalid={isInvalid}
+      error={isInvalid}
+      textColor={colours.text}
       placeholderTextColor={colours.faint}
-      selectionColor={colours.accentText}
-      keyboardAppearance={isDark ? 'dark' : 'light'}
-      onFocus={(event) => {
-        setHasFocus(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setHasFocus(false);
-        onBlur?.(event);
-      }}
-      style={[
-        styles.input,
-        props.multiline && styles.paragraph,
-        { color: colours.text, backgroundColor: colours.page, borderColor: edge },
-        hasFocus && { boxShadow: `inset 0 0 0 1px ${edge}` },
-        style,
-      ]}
+      outlineColor={colours.outline}
+      activeOutlineColor={colours.accentText}
+      outlineStyle={styles.outline}
+      contentStyle={[styles.content, props.multiline && styles.paragraph, contentStyle]}
+      style={[!props.multiline && styles.line, { backgroundColor: colours.page }, style]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderRadius: radius.field,
-    fontFamily: fonts.prose,
-    fontSize: 16,
-    // The border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  paragraph: { minHeight: 88, paddingVertical: space.md, textAlignVertical: 'top' },
+  outline: { borderRadius: radius.field },
+  content: { minWidth: 0 },
+  line: { height: CONTROL_HEIGHT },
+  paragraph: { minHeight: 88, paddingTop: space.md, paddingBottom: space.md },
 });

@@ -1,19 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
-import { radius, space } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
+import { space, TOUCH_TARGET } from '../../theme/metrics';
 import { Text } from '../common/Text';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { Input, type InputProps } from './Input';
 
 const PREFIX_LETTER_WIDTH = 11;
 
 export type TextFieldProps<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> &
-  Omit<TextInputProps, 'label' | 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> & {
+  Omit<InputProps, 'value' | 'onChangeText' | 'onBlur'> & {
     /** Shown before the text. Paper's own affix vanishes while the field is empty. */
     prefix?: string;
+    /** An IconButton, shown after the text. */
+    trailing?: ReactNode;
     /** Rewrites the text when the field is left. */
     tidy?: (text: string) => string;
   };
@@ -24,10 +25,10 @@ export function TextField<Values extends FieldValues, Parsed>({
   label,
   hint,
   prefix,
+  trailing,
   tidy,
   ...inputProps
 }: TextFieldProps<Values, Parsed>): ReactElement {
-  const { colours } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -43,50 +44,35 @@ export function TextField<Values extends FieldValues, Parsed>({
   return (
     <FieldFrame label={label} hint={hint} error={error?.message}>
       <View>
-        <TextInput
+        <Input
           ref={ref}
-          mode="outlined"
-          dense
           aria-label={label}
-          aria-invalid={error !== undefined}
+          isInvalid={error !== undefined}
           value={text}
           onChangeText={onChange}
           onBlur={leave}
-          error={error !== undefined}
-          textColor={colours.text}
-          placeholderTextColor={colours.faint}
-          outlineColor={colours.outline}
-          activeOutlineColor={colours.accentText}
-          outlineStyle={styles.outline}
           contentStyle={[
-            inputProps.multiline && styles.paragraph,
             prefix ? { paddingLeft: space.xl + prefix.length * PREFIX_LETTER_WIDTH } : null,
+            trailing ? styles.beforeTrailing : null,
           ]}
-          style={[!inputProps.multiline && styles.line, { backgroundColor: colours.page }]}
           {...inputProps}
         />
         {prefix ? (
-          <View aria-hidden style={styles.prefix}>
+          <View aria-hidden style={[styles.affix, styles.prefix]}>
             <Text tone="secondary" maxFontSizeMultiplier={1.2}>
               {prefix}
             </Text>
           </View>
         ) : null}
+        {trailing ? <View style={[styles.affix, styles.trailing]}>{trailing}</View> : null}
       </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: radius.field },
-  prefix: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: space.lg,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  line: { height: 48 },
-  paragraph: { minHeight: 88, paddingTop: space.md, paddingBottom: space.md },
+  affix: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  prefix: { left: space.lg, pointerEvents: 'none' },
+  trailing: { right: 2 },
+  beforeTrailing: { marginRight: TOUCH_TARGET, paddingRight: 0, paddingLeft: space.md },
 });

@@ -8,13 +8,21 @@ import { allOf } from '../../loadable';
 import { useNavigate, type ScreenProps } from '../../navigation/routes';
 import { ClassEditor } from './editor/ClassEditor';
 
-function NewClass({ day }: { day: string | undefined }): ReactElement {
+function NewClass({ day, minutes }: { day?: string; minutes?: number }): ReactElement {
   const navigation = useNavigate();
   const today = useToday();
   const prices = usePriceList();
   const title = 'New class';
   if (prices.data) {
-    return <ClassEditor title={title} session={null} day={day ?? today} prices={prices.data} />;
+    return (
+      <ClassEditor
+        title={title}
+        session={null}
+        day={day ?? today}
+        minutes={minutes}
+        prices={prices.data}
+      />
+    );
   }
   return (
     <Screen title={title} onBack={navigation.goBack}>
@@ -39,6 +47,10 @@ function ExistingClass({ id }: { id: string }): ReactElement {
 }
 
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>): ReactElement {
-  const { id, day } = route.params ?? {};
-  return id ? <ExistingClass key={id} id={id} /> : <NewClass day={day} />;
+  const { id, day, minutes } = route.params ?? {};
+  return id ? (
+    <ExistingClass key={id} id={id} />
+  ) : (
+    <NewClass day={day} minutes={minutes && Number(minutes)} />
+  );
 }

@@ -33,10 +33,11 @@ interface Props {
   session: Session | null;
   /** The date that a new class starts with. */
   day: Day;
+  minutes?: number;
   prices: PriceList;
 }
 
-export function ClassEditor({ title, session: latest, day, prices }: Props): ReactElement {
+export function ClassEditor({ title, session: latest, day, minutes, prices }: Props): ReactElement {
   // Changes are measured from the class as it was opened, so another device's are not undone.
   const [session] = useState(latest);
   const navigation = useNavigate();
@@ -46,7 +47,7 @@ export function ClassEditor({ title, session: latest, day, prices }: Props): Rea
     resolver: zodResolver(schema),
     defaultValues: session
       ? valuesOf(session, uses24Hours)
-      : blankValues(day, timeZone, uses24Hours),
+      : blankValues(day, timeZone, uses24Hours, minutes),
   });
   const { control, formState } = form;
   const type = useWatch({ control, name: 'type' });

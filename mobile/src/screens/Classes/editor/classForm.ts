@@ -79,9 +79,13 @@ export function classFormSchema(style: AmountStyle): z.ZodType<ClassEntry, Class
 }
 
 const USUAL_START: ClockMinutes = 9 * 60;
-const USUAL_END: ClockMinutes = 10 * 60;
 
-export function blankValues(day: Day, timeZone: string, uses24Hours: boolean): ClassValues {
+export function blankValues(
+  day: Day,
+  timeZone: string,
+  uses24Hours: boolean,
+  start: ClockMinutes = USUAL_START,
+): ClassValues {
   return {
     type: 'studio',
     studioId: '',
@@ -90,8 +94,8 @@ export function blankValues(day: Day, timeZone: string, uses24Hours: boolean): C
     coveredFor: '',
     clientName: '',
     day,
-    start: formatClock(USUAL_START, uses24Hours),
-    end: formatClock(USUAL_END, uses24Hours),
+    start: formatClock(start, uses24Hours),
+    end: formatClock(start + 60, uses24Hours),
     endsNextDay: false,
     timeZone,
     repeat: 'none',
