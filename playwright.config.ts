@@ -10,6 +10,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    serviceWorkers: 'block',
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

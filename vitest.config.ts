@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server}/src/**/*.test.ts'],
+    include: ['bench/**/*.test.ts', '{core,server}/src/**/*.test.ts'],
     // Neither UTC nor London, so that a test which leans on the machine's zone fails.
     env: { TZ: 'Pacific/Auckland' },
     testTimeout: 60_000,

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSignIn } from './src/data/auth';
 import { queryClient } from './src/data/client/cache';
 import { keepInSync } from './src/data/outbox/triggers';
+import { restorePreferences } from './src/device/preferences';
 import { AppFrame } from './src/navigation/AppFrame';
 import { FONT_FILES } from './src/theme/fonts';
 import { ThemeProvider } from './src/theme/ThemeProvider';
@@ -15,7 +16,10 @@ import { ThemeProvider } from './src/theme/ThemeProvider';
 export function App(): ReactNode {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   useEffect(() => {
-    void restoreSignIn();
+    // First, so that no screen shows in the wrong colours. Unreadable ones leave the defaults.
+    void restorePreferences()
+      .catch(() => undefined)
+      .then(restoreSignIn);
     return keepInSync();
   }, []);
 

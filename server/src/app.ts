@@ -44,8 +44,9 @@ export interface AppOptions {
   extend?: (app: App) => void;
 }
 
-function createFastify(): App {
+function createFastify({ trustProxy }: Parts): App {
   const app = Fastify({
+    trustProxy,
     // Request lines would put clients' addresses and the secrets of links into the log.
     logger: { level: 'warn', serializers: { req: ({ method }) => ({ method }) } },
     frameworkErrors: sendError,
@@ -80,7 +81,7 @@ async function describeApi(app: App): Promise<void> {
 }
 
 export async function buildApp(parts: Parts, { webRoot, extend }: AppOptions = {}): Promise<App> {
-  const app = createFastify();
+  const app = createFastify(parts);
   extend?.(app);
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -1,9 +1,12 @@
 import type { AccountPatch, OwnAccount } from '@classbook/core/account/account';
 import { createContext, useContext } from 'react';
+import { Platform } from 'react-native';
+import { shareFile } from '../device/shareFile';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { ownKey, storeInCache } from './client/cache';
 import { useRead } from './client/useRead';
+import { sendQueuedEdits } from './edits';
 
 export const AccountContext = createContext<OwnAccount | null>(null);
 
@@ -19,4 +22,14 @@ export function useAccount(): OwnAccount {
 
 export async function updateAccount(patch: AccountPatch): Promise<void> {
   await storeInCache(ownKey(['account']), await api.patch<OwnAccount>('/account', patch));
+}
+
+export async function registerPushToken(token: string): Promise<void> {
+  await api.post('/push-tokens', { token, platform: Platform.OS });
+}
+
+/** Sends queued edits first, so that the export holds them too. */
+export async function exportAccount(): Promise<void> {
+  await sendQueuedEdits();
+  await shareFile('classbook-export.zip', await api.getBytes('/account/export'));
 }

@@ -2,3 +2,5 @@ export const SERVER_URL: string = process.env.EXPO_PUBLIC_API_URL ?? 'http://127
 
 /** What comes before a screen's path in a link. */
 export const LINK_ROOT: string | undefined = undefined;
+
+export const APP_SCHEME = 'classbook://';

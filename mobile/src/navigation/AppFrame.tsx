@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../components/common/Loaded';
 import { Snackbar } from '../components/common/Snackbar';
 import { AccountContext, useAccountLoad } from '../data/account';
-import { useAccountId } from '../data/auth';
+import { useSignInKey } from '../data/auth';
+import { Reminders } from '../notifications/Reminders';
 import { SyncStatus } from '../screens/Sync/SyncStatus';
 import { useTheme } from '../theme/useTheme';
 import { AppNavigator } from './AppNavigator';
@@ -15,6 +16,7 @@ function SignedIn(): ReactNode {
   return (
     <AccountContext value={state.data}>
       <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'}>
+        {state.data.onboarded && <Reminders />}
         <SyncStatus />
         <Snackbar />
       </AppNavigator>
@@ -25,13 +27,13 @@ function SignedIn(): ReactNode {
 /** The app as a centred column, showing what suits whoever is signed in. */
 export function AppFrame(): ReactNode {
   const { isDark, colours } = useTheme();
-  const accountId = useAccountId();
+  const signInKey = useSignInKey();
   return (
     <View style={[styles.page, { backgroundColor: colours.page }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={styles.column}>
-        {accountId === null && <AppNavigator stage="signedOut" />}
-        {accountId ? <SignedIn key={accountId} /> : null}
+        {signInKey === null && <AppNavigator stage="signedOut" />}
+        {signInKey ? <SignedIn key={signInKey} /> : null}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTheme } from '../theme/useTheme';
+import { hasLanded, landingOn } from './landing';
 import { linkingAt } from './linking';
 import type { StackRoutes } from './routes';
 import { SCREENS_AT, type Stage } from './stages';
@@ -26,6 +27,8 @@ export function AppNavigator({ stage, children }: Props): ReactNode {
       key={stage}
       theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
       linking={linking}
+      initialState={landingOn(SCREENS_AT[stage][0][0])}
+      onReady={stage === 'ready' ? hasLanded : undefined}
       documentTitle={{ formatter: () => 'Classbook' }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

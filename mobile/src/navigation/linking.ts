@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { LINK_ROOT } from '../device/addresses';
+import { APP_SCHEME, LINK_ROOT, SERVER_URL } from '../device/addresses';
 import type { StackRoutes } from './routes';
 import { SCREENS_AT, type Stage } from './stages';
 
@@ -14,7 +14,7 @@ const TAB_PATHS = {
 export function linkingAt(stage: Stage): LinkingOptions<StackRoutes> {
   const screens = SCREENS_AT[stage];
   return {
-    prefixes: ['classbook://'],
+    prefixes: [APP_SCHEME, SERVER_URL],
     config: {
       path: LINK_ROOT,
       initialRouteName: screens[0][0],

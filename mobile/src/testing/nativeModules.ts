@@ -55,3 +55,21 @@ jest.mock('expo-file-system', () => {
 });
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-notifications', () => {
+  const pending = new Map();
+  return {
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    setNotificationChannelAsync: async () => null,
+    setNotificationHandler() {},
+    getAllScheduledNotificationsAsync: async () => [...pending.values()],
+    scheduleNotificationAsync: async (request) => void pending.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (identifier) => void pending.delete(identifier),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  };
+});

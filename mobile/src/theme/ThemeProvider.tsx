@@ -2,7 +2,8 @@ import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Icon, isIconName } from '../components/common/Icon';
-import { DARK_THEME, LIGHT_THEME } from './palettes';
+import { usePreferences } from '../device/preferences';
+import { themeOf } from './palettes';
 import { paperThemeOf } from './paperTheme';
 import { ThemeContext } from './useTheme';
 
@@ -13,7 +14,10 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 };
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const { scheme, accent } = usePreferences();
+  const systemScheme = useColorScheme();
+  const isDark = (scheme === 'system' ? systemScheme : scheme) === 'dark';
+  const theme = useMemo(() => themeOf(isDark, accent), [isDark, accent]);
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
   return (
     <ThemeContext value={theme}>

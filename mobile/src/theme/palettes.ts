@@ -6,9 +6,7 @@ const LIGHT = {
   text: '#201C29',
   secondary: '#514B60',
   faint: '#6B6479',
-  accent: '#7C3AED',
   onAccent: '#FFFFFF',
-  accentText: '#6530C9',
   destructive: '#C62828',
   positive: '#287A3E',
   owed: '#A64F00',
@@ -16,10 +14,10 @@ const LIGHT = {
   scrim: '#11101880',
 };
 
-export type Colours = typeof LIGHT;
+export type Colours = typeof LIGHT & { accent: string; accentText: string };
 export type Tone = keyof Colours;
 
-const DARK: Colours = {
+const DARK: typeof LIGHT = {
   page: '#111018',
   card: '#1A1724',
   raised: '#221E2E',
@@ -27,9 +25,7 @@ const DARK: Colours = {
   text: '#FFFFFF',
   secondary: '#C8C4DA',
   faint: '#9B95B5',
-  accent: '#7C3AED',
   onAccent: '#FFFFFF',
-  accentText: '#A78BFA',
   destructive: '#FF5252',
   positive: '#66D17A',
   owed: '#FF7A00',
@@ -37,13 +33,44 @@ const DARK: Colours = {
   scrim: '#000000A6',
 };
 
-const GRADIENT = ['#7C3AED', '#B91C5C', '#C65300'] as const;
+/** The gradient starts at the accent's fill. White text keeps a contrast of 4.5 all along it. */
+export const ACCENTS = {
+  violet: {
+    label: 'Violet',
+    gradient: ['#7C3AED', '#B91C5C', '#C65300'],
+    onLight: '#6530C9',
+    onDark: '#A78BFA',
+  },
+  teal: {
+    label: 'Teal',
+    gradient: ['#007D8A', '#1D6FB8', '#4F46E5'],
+    onLight: '#00606A',
+    onDark: '#4FD1DC',
+  },
+  rose: {
+    label: 'Rose',
+    gradient: ['#CC1F66', '#C62828', '#C65300'],
+    onLight: '#A31250',
+    onDark: '#FF8AB8',
+  },
+  blue: {
+    label: 'Blue',
+    gradient: ['#2563EB', '#4F46E5', '#9333EA'],
+    onLight: '#1A49BD',
+    onDark: '#8AB4FF',
+  },
+} as const;
+
+export type AccentName = keyof typeof ACCENTS;
 
 export interface Theme {
   isDark: boolean;
   colours: Colours;
-  gradient: typeof GRADIENT;
+  gradient: readonly [string, string, string];
 }
 
-export const LIGHT_THEME: Theme = { isDark: false, colours: LIGHT, gradient: GRADIENT };
-export const DARK_THEME: Theme = { isDark: true, colours: DARK, gradient: GRADIENT };
+export function themeOf(isDark: boolean, accent: AccentName): Theme {
+  const { gradient, onLight, onDark } = ACCENTS[accent];
+  const accents = { accent: gradient[0], accentText: isDark ? onDark : onLight };
+  return { isDark, colours: { ...(isDark ? DARK : LIGHT), ...accents }, gradient };
+}

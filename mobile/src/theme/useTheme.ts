@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
-import { LIGHT_THEME, type Theme } from './palettes';
+import { themeOf, type Theme } from './palettes';
 
-export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+export const ThemeContext = createContext<Theme>(themeOf(false, 'violet'));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

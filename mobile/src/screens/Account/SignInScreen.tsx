@@ -1,25 +1,26 @@
 import { signInSchema, signUpSchema } from '@classbook/core/account/credentials';
+import type { Errand, LinkDelivery } from '@classbook/core/account/links';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { TextField } from '../../components/form/TextField';
 import { signIn, signUp } from '../../data/auth';
+import { askForSignInLink } from '../../data/credentials';
 import { useAction } from '../../hooks/useAction';
+import { LinkSender } from './LinkSender';
+import { Logo } from './Logo';
+import { PasswordField } from './PasswordField';
 import { WelcomePage } from './WelcomePage';
 
-const LOGO: number = require('../../../assets/splash.png');
 const newAccountSchema = signUpSchema.omit({ timeZone: true });
 
 export function SignInScreen(): ReactElement {
-  const [showsPassword, setShowsPassword] = useState(false);
   const [isNew, setIsNew] = useState(false);
   const { run, busy, problem } = useAction();
-  const { control, handleSubmit, setFocus, setError } = useForm({
+  const { control, handleSubmit, setFocus, setError, trigger, getValues, clearErrors } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -37,9 +38,15 @@ export function SignInScreen(): ReactElement {
     await run(() => signUp(credentials));
   });
 
+  async function askForLink(errand?: Errand): Promise<LinkDelivery | undefined> {
+    clearErrors('password');
+    if (!(await trigger('email', { shouldFocus: true }))) return undefined;
+    return askForSignInLink({ email: getValues('email'), errand });
+  }
+
   return (
     <WelcomePage
-      picture={<Image source={LOGO} alt="" style={styles.logo} />}
+      picture={<Logo />}
       title="Classbook"
       text="Every studio’s classes in one calendar, with the invoices and income that follow from them."
     >
@@ -54,33 +61,21 @@ export function SignInScreen(): ReactElement {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <TextField
+      <PasswordField
         control={control}
         name="password"
         label="Password"
         hint="For a new account, choose 8 characters or more."
-        secureTextEntry={!showsPassword}
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="go"
         onSubmitEditing={() => void enter()}
-        right={
-          <TextInput.Icon
-            icon={showsPassword ? 'hide' : 'show'}
-            size={28}
-            accessibilityLabel={showsPassword ? 'Hide what is typed' : 'Show what is typed'}
-            onPress={() => setShowsPassword(!showsPassword)}
-          />
-        }
       />
       {problem !== null && <Notice message={problem} />}
       <Button label="Sign in" busy={busy && !isNew} onPress={enter} />
       <Button kind="outlined" label="Create account" busy={busy && isNew} onPress={createAccount} />
+      <View>
+        <LinkSender kind="text" label="E-mail me a link instead" send={() => askForLink()} />
+        <LinkSender kind="text" label="Forgotten password" send={() => askForLink('password')} />
+      </View>
     </WelcomePage>
   );
 }
-
-const styles = StyleSheet.create({
-  logo: { width: 104, height: 104 },
-});

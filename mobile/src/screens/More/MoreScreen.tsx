@@ -1,19 +1,65 @@
 import { initialsOf } from '@classbook/core/words';
-import { useState, type ReactElement } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Card } from '../../components/common/Card';
 import { HeadlineCard } from '../../components/common/HeadlineCard';
 import { Icon } from '../../components/common/Icon';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
-import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
+import { FormSection } from '../../components/form/FormSection';
 import { useAccount } from '../../data/account';
 import { useNavigate } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { SignOutDialog } from './SignOutDialog';
+
+const GROUPS = [
+  {
+    title: 'Teaching',
+    rows: [
+      {
+        screen: 'Studios',
+        icon: 'studio',
+        label: 'Studios',
+        detail: 'Colours, rates and class history',
+      },
+      {
+        screen: 'TimeOff',
+        icon: 'timeOff',
+        label: 'Time off',
+        detail: 'Cancel or restore a stretch of classes',
+      },
+      {
+        screen: 'ImportCalendar',
+        icon: 'upload',
+        label: 'Import a calendar',
+        detail: 'From Google, Apple or Outlook',
+      },
+      {
+        screen: 'CalendarFeed',
+        icon: 'link',
+        label: 'Subscription link',
+        detail: 'See your classes in any calendar app',
+      },
+    ],
+  },
+  {
+    title: 'Clients',
+    rows: [
+      {
+        screen: 'ProfileEditor',
+        icon: 'profile',
+        label: 'Public profile',
+        detail: 'Your page, link and QR code',
+      },
+      { screen: 'Events', icon: 'event', label: 'Events', detail: 'Tickets and attendees' },
+      { screen: 'Bookings', icon: 'booking', label: 'Session bookings' },
+      { screen: 'Followers', icon: 'people', label: 'Followers' },
+    ],
+  },
+] as const;
 
 export function MoreScreen(): ReactElement {
   const { colours } = useTheme();
@@ -21,7 +67,10 @@ export function MoreScreen(): ReactElement {
   const navigation = useNavigate();
   const [isLeaving, setIsLeaving] = useState(false);
   return (
-    <Screen title="More">
+    <Screen
+      title="More"
+      help="Everything that you set up once and return to now and then: your studios, other calendars, your public page and your account."
+    >
       <HeadlineCard>
         <View style={styles.person}>
           <View aria-hidden style={[styles.disc, { backgroundColor: colours.accent }]}>
@@ -41,26 +90,29 @@ export function MoreScreen(): ReactElement {
           </View>
         </View>
       </HeadlineCard>
-      <SectionLabel title="Teaching" />
-      <Card>
-        <MenuRow
-          icon="studio"
-          label="Studios"
-          detail="Colours, rates and class history"
-          onPress={() => navigation.navigate('Studios')}
-        />
-      </Card>
-      <SectionLabel title="Account" />
-      <Card>
+      {GROUPS.map(({ title, rows }) => (
+        <FormSection key={title} title={title}>
+          {rows.map(({ screen, ...row }, index) => (
+            <Fragment key={screen}>
+              {index > 0 && <Divider />}
+              <MenuRow
+                {...row}
+                onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+              />
+            </Fragment>
+          ))}
+        </FormSection>
+      ))}
+      <FormSection title="Account">
         <MenuRow
           icon="settings"
           label="Settings"
-          detail="Your name, currency and business details"
+          detail="Business details, reminders and your data"
           onPress={() => navigation.navigate('Settings')}
         />
         <Divider />
         <MenuRow icon="signOut" label="Sign out" onPress={() => setIsLeaving(true)} />
-      </Card>
+      </FormSection>
       {isLeaving && <SignOutDialog onClose={() => setIsLeaving(false)} />}
     </Screen>
   );

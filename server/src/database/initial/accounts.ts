@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 import { instructorsTable, recordsTable, required, type Flag } from '../columns';
 
 export interface AccountTables {
@@ -8,6 +8,8 @@ export interface AccountTables {
     emailConfirmed: Flag;
     passwordHash: string | null;
     createdAt: string;
+    /** Rises with each write, so that a device can tell whether it has missed one. */
+    changeCount: Generated<number>;
     displayName: string;
     currency: string;
     currencyLocked: Flag;
@@ -43,7 +45,13 @@ export interface AccountTables {
     createdAt: string;
   };
   attempts: { key: string; count: number; resetsAt: string };
-  receipts: { instructorId: string; key: string; fingerprint: string; answer: string };
+  receipts: {
+    instructorId: string;
+    key: string;
+    fingerprint: string;
+    answer: string;
+    expiresAt: string | null;
+  };
 }
 
 export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
@@ -54,6 +62,7 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('emailConfirmed', 'integer', required)
     .addColumn('passwordHash', 'text')
     .addColumn('createdAt', 'text', required)
+    .addColumn('changeCount', 'integer', (column) => column.notNull().defaultTo(0))
     .addColumn('displayName', 'text', required)
     .addColumn('currency', 'text', required)
     .addColumn('currencyLocked', 'integer', required)
@@ -113,6 +122,12 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('key', 'text', required)
     .addColumn('fingerprint', 'text', required)
     .addColumn('answer', 'text', required)
+    .addColumn('expiresAt', 'text')
     .addPrimaryKeyConstraint('receipts_key', ['instructorId', 'key'])
+    .execute();
+  await db.schema
+    .createIndex('receipts_by_expiry')
+    .on('receipts')
+    .columns(['instructorId', 'expiresAt'])
     .execute();
 }

@@ -6,11 +6,12 @@ import {
 } from '@classbook/core/account/account';
 import { toAmount, toHundredths } from '@classbook/core/money/amount';
 import { conflict, missing } from '@classbook/core/refusal';
+import type { Selectable } from 'kysely';
 import { amountOrNull, hundredthsOrNull } from '../../database/columns';
 import type { Scope } from '../../database/scope';
 import type { Db, Tables } from '../../database/tables';
 
-type Row = Tables['instructors'];
+type Row = Selectable<Tables['instructors']>;
 
 // As PostgreSQL and SQLite each name it.
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
@@ -29,7 +30,7 @@ function toColumns(fields: AccountFields): Pick<Row, keyof AccountFields> {
   };
 }
 
-function toAccount({ passwordHash, ...row }: Row): Account {
+function toAccount({ passwordHash, changeCount, ...row }: Row): Account {
   return {
     ...row,
     emailConfirmed: row.emailConfirmed === 1,

@@ -15,23 +15,30 @@ import { TextField } from '../../components/form/TextField';
 import { updateAccount, useAccount } from '../../data/account';
 import { useFormSave } from '../../hooks/useFormSave';
 import type { ScreenProps } from '../../navigation/routes';
-import { currencyChoices } from './currencyChoices';
-import { settingsOf, settingsSchema, type Settings, type TypedSettings } from './settingsForm';
+import { currencyChoices } from '../Account/currencyChoices';
+import { businessOf, businessSchema, type Business, type TypedBusiness } from './businessForm';
+import { zoneChoices } from './zoneChoices';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+export function BusinessDetailsScreen({
+  navigation,
+}: ScreenProps<'BusinessDetails'>): ReactElement {
   const account = useAccount();
   // Only what differs from this is sent, so another device's changes to other fields hold.
-  const [opened] = useState(() => settingsOf(account));
-  const form = useForm<TypedSettings, unknown, Settings>({
-    resolver: (typed, ...rest) => zodResolver(settingsSchema(typed.currency))(typed, ...rest),
-    defaultValues: { ...opened, defaultRate: opened.defaultRate ?? '' },
+  const [opened] = useState(() => businessOf(account));
+  const form = useForm<TypedBusiness, unknown, Business>({
+    resolver: (typed, ...rest) => zodResolver(businessSchema(typed.currency))(typed, ...rest),
+    defaultValues: {
+      ...opened,
+      defaultRate: opened.defaultRate ?? '',
+      nextInvoiceNo: String(opened.nextInvoiceNo),
+    },
   });
   const { control, formState } = form;
   const currency = useWatch({ control, name: 'currency' });
 
   const { submit, isSaved } = useFormSave(
     form,
-    (settings) => updateAccount(changedFields(opened, settings)),
+    (business) => updateAccount(changedFields(opened, business)),
     () => navigation.goBack(),
   );
 
@@ -46,13 +53,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   );
 
   return (
-    <Screen title="Settings" onBack={navigation.goBack} footer={footer}>
+    <Screen title="Business details" onBack={navigation.goBack} footer={footer}>
       <FormSection title="You">
         <TextField
           control={control}
           name="displayName"
           label="Display name"
           autoCapitalize="words"
+        />
+        <ChoiceField
+          control={control}
+          name="timeZone"
+          label="Home time zone"
+          hint="For invoices and your public page. The calendar follows this device."
+          options={zoneChoices(opened.timeZone)}
         />
       </FormSection>
       <FormSection title="Money">
@@ -89,6 +103,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           hint="Goes before each new invoice’s number."
           autoCapitalize="characters"
           autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="nextInvoiceNo"
+          label="Next invoice number"
+          hint="Raise it to carry on from an old system. It can never go back."
+          inputMode="numeric"
         />
         <TextField
           control={control}

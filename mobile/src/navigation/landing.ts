@@ -1,0 +1,19 @@
+import type { InitialState } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+let landing: { above?: keyof StackRoutes } | null = null;
+
+/** After the next sign-in, starts afresh rather than at the link that brought her. */
+export function landAfterSignIn(above?: keyof StackRoutes): void {
+  landing = { above };
+}
+
+export function landingOn(first: keyof StackRoutes): InitialState | undefined {
+  if (!landing) return undefined;
+  const names = first === 'Tabs' && landing.above ? [first, landing.above] : [first];
+  return { routes: names.map((name) => ({ name })) };
+}
+
+export function hasLanded(): void {
+  landing = null;
+}
