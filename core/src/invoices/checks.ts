@@ -1,11 +1,17 @@
 import { toHundredths, type Hundredths } from '../money/amount';
 import { formatMoney } from '../money/currency';
-import { conflict, invalid } from '../refusal';
+import { conflict, invalid, type Refusal } from '../refusal';
 import { isBillable, type Session } from '../sessions/session';
 import type { Day } from '../time/days';
 import { formatDate } from '../time/format';
 import { dayOf } from '../time/zones';
-import type { Invoice, InvoiceStatus, LineInput } from './invoice';
+import {
+  MAX_INVOICE_LINES,
+  TOO_MANY_LINES,
+  type Invoice,
+  type InvoiceStatus,
+  type LineInput,
+} from './invoice';
 import { totalOf } from './lines';
 import { isOpen } from './status';
 import type { InvoiceDates } from './terms';
@@ -32,17 +38,20 @@ export function checkLines(
   amountPaid: Hundredths,
   currency: string,
 ): void {
+  if (lines.length === 0) throw invalid('sessionIds', 'Tick at least one class.');
+  if (lines.length > MAX_INVOICE_LINES) throw invalid('lines', TOO_MANY_LINES);
   const seen = new Set<string>();
-  lines.forEach(({ sessionId, amount }, index) => {
-    if (!sessionId) return;
-    if (seen.has(sessionId)) {
+  lines.forEach(({ sessionId, correctsSessionId, amount }, index) => {
+    const classId = sessionId ?? correctsSessionId;
+    if (!classId) return;
+    if (seen.has(classId)) {
       throw invalid(`lines.${index}.sessionId`, 'A class can be on an invoice only once.');
     }
-    if (toHundredths(amount) < 0) {
+    if (sessionId && toHundredths(amount) < 0) {
       const message = 'A class cannot be negative. Add a discount as a line of its own.';
       throw invalid(`lines.${index}.amount`, message);
     }
-    seen.add(sessionId);
+    seen.add(classId);
   });
 
   const total = totalOf(lines);
@@ -59,31 +68,33 @@ export function checkDates({ issueDate, dueDate }: InvoiceDates): void {
   throw invalid('dueDate', message);
 }
 
+export function checkPaidOn(paidOn: Day, today: Day): void {
+  if (paidOn > today) throw invalid('paidOn', 'A payment cannot be dated in the future.');
+}
+
+export function overPayment(balance: Hundredths, currency: string): Refusal {
+  const message = `That would be an over-payment. Only ${formatMoney(balance, currency)} is left to pay.`;
+  return conflict('over_payment', message, 'amount');
+}
+
 export function checkPayment(
   invoice: Pick<Invoice, 'status' | 'balance' | 'currency'>,
   { amount, paidOn }: { amount: string; paidOn: Day },
   today: Day,
 ): void {
   const { status, balance, currency } = invoice;
-  if (paidOn > today) throw invalid('paidOn', 'A payment cannot be dated in the future.');
+  checkPaidOn(paidOn, today);
   if (status === 'paid') {
     const message = 'This invoice is paid in full, so that would be an over-payment.';
     throw conflict('over_payment', message, 'amount');
   }
   if (status === 'void') throw conflict('invoice_void', 'A void invoice cannot take payments.');
   if (!isOpen(status)) throw conflict('not_sent', 'Send the invoice before recording a payment.');
-  if (toHundredths(amount) > toHundredths(balance)) {
-    const left = formatMoney(balance, currency);
-    const message = `That would be an over-payment. Only ${left} is left to pay.`;
-    throw conflict('over_payment', message, 'amount');
-  }
+  if (toHundredths(amount) > toHundredths(balance))
+    throw overPayment(toHundredths(balance), currency);
 }
 
 export function checkVoidable(status: InvoiceStatus): void {
   if (status === 'void') throw conflict('invoice_void', 'This invoice is already void.');
   if (status === 'paid') throw conflict('invoice_paid', 'A paid invoice cannot be voided.');
-  if (status === 'partPaid') {
-    const message = 'Part of this invoice is paid. Amend it, or reverse its payments first.';
-    throw conflict('invoice_part_paid', message);
-  }
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { idSchema, line, optionalEmailSchema, paragraph } from '../fields';
+import { emailSchema, idSchema, line, optionalEmailSchema, paragraph } from '../fields';
 import { signedAmountSchema, toHundredths, totalSchema } from '../money/amount';
 import { daySchema, instantSchema } from '../time/days';
 
 export const MAX_INVOICE_LINES = 1000;
-const TOO_MANY_LINES = 'An invoice holds at most 1,000 lines.';
+export const TOO_MANY_LINES = 'An invoice holds at most 1,000 lines.';
 
 export const invoiceStatusSchema = z.enum(['draft', 'sent', 'partPaid', 'paid', 'void']);
 export type InvoiceStatus = z.infer<typeof invoiceStatusSchema>;
@@ -16,8 +16,11 @@ export type InvoiceFilter = z.infer<typeof invoiceFilterSchema>;
 export const invoiceLineSchema = z.object({
   id: idSchema,
   sessionId: idSchema.nullable(),
-  /** The day of its class in the home zone; null for an extra line or a discount. */
+  /** On a line for a difference: the class that changed after its own invoice was paid. */
+  correctsSessionId: idSchema.nullable(),
+  /** The day and "18:30" of its class in the home zone; null on any other line. */
   date: daySchema.nullable(),
+  time: z.string().nullable(),
   description: z.string(),
   amount: totalSchema,
 });
@@ -26,6 +29,10 @@ export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 export const paymentSchema = z.object({
   id: idSchema,
   invoiceId: idSchema,
+  /** payment: money in. credit: moved from a void invoice. refund: credit paid back. */
+  kind: z.enum(['payment', 'credit', 'refund']),
+  /** The void invoice that credit came from. */
+  fromInvoiceId: idSchema.nullable(),
   amount: totalSchema,
   paidOn: daySchema,
   note: z.string().nullable(),
@@ -35,13 +42,31 @@ export const paymentSchema = z.object({
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const invoiceEventSchema = z.object({
-  kind: z.enum(['drafted', 'sent', 'resent', 'amended', 'payment', 'reversal', 'voided']),
+  kind: z.enum([
+    'drafted',
+    'sent',
+    'resent',
+    'reminded',
+    'amended',
+    'payment',
+    'credit',
+    'creditMoved',
+    'refund',
+    'reversal',
+    'voided',
+  ]),
   at: instantSchema,
   /** The invoice's status and revision just afterwards. */
   status: invoiceStatusSchema,
   revision: z.int(),
-  /** What was paid or reversed. */
+  /** The money that moved. On a void, what became credit. */
   amount: totalSchema.nullable(),
+  /** The address that it was e-mailed to; absent when it was shared. */
+  to: z.string().optional(),
+  /** The number of the invoice that credit came from or went to. */
+  otherNumber: z.string().optional(),
+  /** How an amendment differs from the revision before, a sentence each. */
+  changes: z.array(z.string()).optional(),
 });
 export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
 
@@ -49,6 +74,7 @@ export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
 export const partiesSchema = z.object({
   sender: z.object({
     name: z.string(),
+    tradingName: z.string(),
     details: z.string(),
     email: z.string(),
     bankDetails: z.string(),
@@ -57,6 +83,7 @@ export const partiesSchema = z.object({
     name: z.string(),
     address: z.string(),
     email: z.string(),
+    /** The studio's standing reference. */
     reference: z.string(),
   }),
 });
@@ -68,6 +95,8 @@ export const invoiceSummarySchema = z.object({
   studioId: idSchema.nullable(),
   /** The studio's own name, or the client's. */
   payerName: z.string(),
+  /** The same on all of one payer's invoices. */
+  payerKey: z.string(),
   number: z.string(),
   revision: z.int(),
   /** Unless typed, a draft's dates are those that it would get if sent today. */
@@ -81,13 +110,52 @@ export const invoiceSummarySchema = z.object({
   balance: totalSchema,
   /** When it was first sent. */
   sentAt: instantSchema.nullable(),
+  remindedAt: instantSchema.nullable(),
+  /** The date of the payment that settled it. */
+  paidOn: daySchema.nullable(),
+  /** On a void invoice, what was paid and is not yet applied elsewhere or refunded. */
+  credit: totalSchema,
+  /** Its own reference or purchase order number. */
+  reference: z.string(),
+  classCount: z.int(),
+  /** The days of its first and last class. */
+  period: z.object({ from: daySchema, to: daySchema }).nullable(),
+  /** The sum of the lines that are not classes. */
+  extrasTotal: totalSchema,
+  /** A class on it has changed since it was invoiced. */
+  hasChanges: z.boolean(),
+  /** Amended since it last went out. */
+  hasUnsentRevision: z.boolean(),
+  /** Rises with every change to the invoice or to a class on it. */
+  version: z.int(),
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
+
+/** A class that no longer matches its line. */
+export const classChangeSchema = z.object({
+  sessionId: idSchema,
+  /** moved: to another payer. */
+  kind: z.enum(['changed', 'cancelled', 'deleted', 'moved']),
+  /** "Flow on 14 Dec 2026 is now £35.00, not £30.00." */
+  message: z.string(),
+  /** What the line should become; null if it should go. */
+  suggested: invoiceLineSchema.nullable(),
+  /** What the payer has been billed too little, or if negative, too much. */
+  difference: totalSchema,
+});
+export type ClassChange = z.infer<typeof classChangeSchema>;
 
 export const invoiceSchema = invoiceSummarySchema.extend({
   ...partiesSchema.shape,
   currency: z.string(),
+  note: z.string(),
+  /** The PDF as it stands today. Add ?revision=1 for a revision as it was issued. */
   pdfPath: z.string(),
+  /** Where e-mail would go now; '' for no address. */
+  recipient: z.object({ to: z.string(), cc: z.string() }),
+  /** The payer's credit from all void invoices. */
+  payerCredit: totalSchema,
+  classChanges: z.array(classChangeSchema),
   lines: z.array(invoiceLineSchema),
   payments: z.array(paymentSchema),
   /** Oldest first. */
@@ -99,48 +167,77 @@ export type Invoice = z.infer<typeof invoiceSchema>;
 export type Revision = Parties &
   Pick<
     Invoice,
-    'number' | 'revision' | 'issueDate' | 'dueDate' | 'currency' | 'lines' | 'total' | 'amountPaid'
-  >;
-
-export const invoiceInputSchema = z.object({
-  id: idSchema.optional(),
-  /** Leave out to invoice a private client. */
-  studioId: idSchema.nullish(),
-  /** By default, the client named on the sessions. */
-  clientName: line(120).optional(),
-  clientEmail: optionalEmailSchema.optional(),
-  clientAddress: paragraph(400).optional(),
-  sessionIds: z
-    .array(idSchema)
-    .min(1, 'Tick at least one class.')
-    .max(MAX_INVOICE_LINES, TOO_MANY_LINES),
-  issueDate: daySchema.optional(),
-  dueDate: daySchema.optional(),
-});
-export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
+    | 'number'
+    | 'revision'
+    | 'issueDate'
+    | 'dueDate'
+    | 'currency'
+    | 'lines'
+    | 'total'
+    | 'amountPaid'
+    | 'reference'
+    | 'note'
+  > & {
+    /** How it differs from the revision before. */
+    changes: string[];
+  };
 
 export const lineInputSchema = z.object({
+  /** The line that this one replaces, where it has no class. */
+  id: idSchema.nullish(),
   sessionId: idSchema.nullish(),
+  correctsSessionId: idSchema.nullish(),
   description: line(300).min(1, 'Describe this line.'),
   /** Negative for a discount. */
   amount: signedAmountSchema,
 });
 export type LineInput = z.infer<typeof lineInputSchema>;
 
-export const invoicePatchSchema = z
+const detailsSchema = z
   .object({
-    /** All of the lines that the invoice is to have. */
-    lines: z
-      .array(lineInputSchema)
-      .min(1, 'An invoice needs at least one line. Void it instead.')
-      .max(MAX_INVOICE_LINES, TOO_MANY_LINES),
-    issueDate: daySchema,
-    dueDate: daySchema,
+    /** By default, the client named on the sessions, with the details from their last invoice. */
+    clientName: line(120),
+    clientEmail: optionalEmailSchema,
+    clientAddress: paragraph(400),
+    /** On a draft, null leaves a date to follow from the day of sending. */
+    issueDate: daySchema.nullable(),
+    dueDate: daySchema.nullable(),
+    reference: line(80),
+    note: paragraph(1000),
   })
   .partial();
+
+const sessionIdsSchema = z.array(idSchema).max(MAX_INVOICE_LINES, TOO_MANY_LINES);
+
+export const invoiceInputSchema = detailsSchema.extend({
+  id: idSchema.optional(),
+  /** Leave out to invoice a private client. */
+  studioId: idSchema.nullish(),
+  sessionIds: sessionIdsSchema,
+  /** The classes whose differences, from /invoices/differences, are to be lines too. */
+  differenceIds: sessionIdsSchema.optional(),
+});
+export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
+
+export const invoicePatchSchema = detailsSchema.extend({
+  /** All of the lines that the invoice is to have. Classes come first, in date order. */
+  lines: z
+    .array(lineInputSchema)
+    .min(1, 'An invoice needs at least one line. Void it instead.')
+    .max(MAX_INVOICE_LINES, TOO_MANY_LINES)
+    .optional(),
+  /** The version that was being amended. A later one makes this a conflict. */
+  baseVersion: z.int().optional(),
+});
 export type InvoicePatch = z.infer<typeof invoicePatchSchema>;
 
-export const sendInputSchema = z.object({ via: z.enum(['share', 'email']).default('share') });
+/** For sending and reminding. An e-mail's parts are the prepared ones unless given. */
+export const sendInputSchema = z.object({
+  via: z.enum(['share', 'email']).default('share'),
+  to: emailSchema.optional(),
+  subject: line(200).optional(),
+  message: paragraph(4000).optional(),
+});
 export type SendInput = z.infer<typeof sendInputSchema>;
 
 export const paymentInputSchema = z.object({

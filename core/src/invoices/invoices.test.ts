@@ -34,6 +34,7 @@ it('dates and describes a line in the home zone', () => {
   const cover = aSession('2027-07-01 00:30', { type: 'cover', coveredFor: 'Mia' });
   expect(lineFor(cover, LONDON)).toMatchObject({
     date: '2027-07-01',
-    description: 'Flow, 00:30 (cover for Mia)',
+    time: '00:30',
+    description: 'Flow (cover for Mia)',
   });
 });

@@ -1,7 +1,8 @@
 import { compareText, sumBy } from '../collections';
-import { toHundredths, type Hundredths } from '../money/amount';
+import { toHundredths, type Amount, type Hundredths } from '../money/amount';
 import type { Session } from '../sessions/session';
-import { formatClock } from '../time/format';
+import { formatClock, formatDate } from '../time/format';
+import type { DayRange } from '../time/periods';
 import { wallClockOf } from '../time/zones';
 import type { InvoiceLine } from './invoice';
 
@@ -9,28 +10,71 @@ export function totalOf(lines: readonly Pick<InvoiceLine, 'amount'>[]): Hundredt
   return sumBy(lines, ({ amount }) => toHundredths(amount));
 }
 
-function remarkOn({ status, type, coveredFor, clientName, studioId }: Session): string | null {
-  if (status === 'cancelled') return 'cancellation fee';
-  if (type === 'cover') return coveredFor ? `cover for ${coveredFor}` : 'cover';
-  if (type !== 'private' || studioId === null) return null;
-  return clientName ? `private session with ${clientName}` : 'private session';
+/** All that an invoice takes from a class. */
+export type BilledFacts = Pick<
+  Session,
+  | 'id'
+  | 'start'
+  | 'title'
+  | 'type'
+  | 'status'
+  | 'studioId'
+  | 'coveredFor'
+  | 'clientName'
+  | 'headcount'
+  | 'rate'
+  | 'cancellationFee'
+>;
+
+export type NewLine = Omit<InvoiceLine, 'id'>;
+
+function remarksOn(session: BilledFacts): string[] {
+  const { status, type, coveredFor, clientName, studioId, headcount } = session;
+  if (status === 'cancelled') return ['cancellation fee'];
+  const remarks = [];
+  if (type === 'cover') remarks.push(coveredFor ? `cover for ${coveredFor}` : 'cover');
+  if (type === 'private' && studioId !== null) {
+    remarks.push(clientName ? `private session with ${clientName}` : 'private session');
+  }
+  if (headcount !== null) remarks.push(`${headcount} attended`);
+  return remarks;
+}
+
+/** Its rate, or its fee if it was cancelled. */
+export function chargeOf({ status, cancellationFee, rate }: BilledFacts): Amount {
+  return status === 'cancelled' ? (cancellationFee ?? '0.00') : rate;
 }
 
 /** A copy of what a class is owed, which later edits to the class leave alone. */
-export function lineFor(session: Session, homeZone: string): Omit<InvoiceLine, 'id'> {
+export function lineFor(session: BilledFacts, homeZone: string): NewLine {
   const { day, minutes } = wallClockOf(session.start, homeZone);
-  const remark = remarkOn(session);
+  const remarks = remarksOn(session).join(', ');
   return {
     sessionId: session.id,
+    correctsSessionId: null,
     date: day,
-    description: `${session.title}, ${formatClock(minutes)}${remark ? ` (${remark})` : ''}`,
-    amount: session.status === 'cancelled' ? (session.cancellationFee ?? '0.00') : session.rate,
+    time: formatClock(minutes),
+    description: remarks ? `${session.title} (${remarks})` : session.title,
+    amount: chargeOf(session),
   };
 }
 
-function oldestFirst(a: InvoiceLine, b: InvoiceLine): number {
-  if (a.date === null || b.date === null) return Number(a.date === null) - Number(b.date === null);
-  return compareText(a.date, b.date);
+/** "Flow on 14 Dec 2026", or for a line with no class, its description. */
+export function nameOfLine({ description, date }: NewLine): string {
+  return date ? `${description} on ${formatDate(date)}` : description;
+}
+
+/** Classes by start, then the other lines as they were typed. */
+export function inDateOrder<Line extends NewLine>(lines: readonly Line[]): Line[] {
+  const keyOf = ({ date, time }: Line): string => (date ? date + time : '~');
+  return [...lines].sort((a, b) => compareText(keyOf(a), keyOf(b)));
+}
+
+/** The days of the first and last class. */
+export function periodOfLines(lines: readonly NewLine[]): DayRange | null {
+  const days = lines.flatMap(({ date }) => date ?? []).sort();
+  const [from, to] = [days[0], days.at(-1)];
+  return from && to ? { from, to } : null;
 }
 
 /**
@@ -43,7 +87,7 @@ export function coverLines(
 ): Map<string, Hundredths> {
   let left = amountPaid - sumBy(lines, ({ amount }) => Math.min(0, toHundredths(amount)));
   const covered = new Map<string, Hundredths>();
-  for (const line of [...lines].sort(oldestFirst)) {
+  for (const line of inDateOrder(lines)) {
     const share = Math.min(left, toHundredths(line.amount));
     covered.set(line.id, share);
     left -= Math.max(0, share);

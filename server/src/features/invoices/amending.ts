@@ -1,72 +1,53 @@
-import { randomUUID } from 'node:crypto';
-import { checkDates, checkLines } from '@classbook/core/invoices/checks';
-import type {
-  Invoice,
-  InvoiceLine,
-  InvoicePatch,
-  LineInput,
-} from '@classbook/core/invoices/invoice';
-import { totalOf } from '@classbook/core/invoices/lines';
-import { canAmend, statusFor } from '@classbook/core/invoices/status';
-import { conflict } from '@classbook/core/refusal';
-import { dayOf } from '@classbook/core/time/zones';
+import { checkDates } from '@classbook/core/invoices/checks';
+import type { InvoicePatch } from '@classbook/core/invoices/invoice';
+import { changesBetween } from '@classbook/core/invoices/revisionChanges';
+import { canAmend } from '@classbook/core/invoices/status';
+import { conflict, invalid } from '@classbook/core/refusal';
 import type { Scope } from '../../database/scope';
-import { getBillable } from './drafting';
 import { saveChange } from './history';
-import { composeRevision, contextOf, getInvoice, toSummary, type Context } from './reading';
-import { getStoredInvoice, insertRevision, saveInvoice, type StoredInvoice } from './store';
+import { checkNotMailing } from './mailStore';
+import { withStanding } from './payments';
+import { composeRevision, contextOf, toSummary } from './reading';
+import { reviseLines } from './revisingLines';
+import { getFrozenRevision, insertRevision } from './revisionStore';
+import { getStoredInvoice, saveInvoice, withDerived, type StoredInvoice } from './store';
 
-/** A class already on the invoice keeps its line's id and date, even if since moved or deleted. */
-async function reviseLines(
-  scope: Scope,
-  invoice: StoredInvoice,
-  inputs: readonly LineInput[],
-  context: Context,
-): Promise<InvoiceLine[]> {
-  const { currency, timeZone } = context.account;
-  checkLines(inputs, invoice.amountPaid, currency);
-  const known = new Map(invoice.lines.map(({ sessionId, id, date }) => [sessionId, { id, date }]));
-  const addedIds = inputs.flatMap(({ sessionId }) =>
-    sessionId && !known.has(sessionId) ? [sessionId] : [],
-  );
-  for (const session of await getBillable(scope, addedIds, context)) {
-    known.set(session.id, { id: randomUUID(), date: dayOf(session.start, timeZone) });
+function checkAmendable({ status, version, studioId }: StoredInvoice, patch: InvoicePatch): void {
+  if (!canAmend(status))
+    throw conflict(`invoice_${status}`, `A ${status} invoice cannot be amended.`);
+  if (patch.baseVersion !== undefined && patch.baseVersion !== version) {
+    throw conflict('changed_elsewhere', 'This invoice changed while you were amending it.');
   }
-  return inputs.map(({ sessionId = null, description, amount }) => ({
-    ...((sessionId && known.get(sessionId)) || { id: randomUUID(), date: null }),
-    sessionId,
-    description,
-    amount,
-  }));
-}
-
-function contentOf({ issueDate, dueDate, lines }: StoredInvoice): string {
-  const cells = lines.map(({ sessionId, description, amount }) => [sessionId, description, amount]);
-  return JSON.stringify([issueDate, dueDate, cells]);
+  if (!studioId && patch.clientName === '') throw invalid('clientName', 'Enter the client’s name.');
+  if (studioId && (patch.clientName || patch.clientEmail || patch.clientAddress)) {
+    throw invalid('clientName', 'This invoice is to a studio. Change its details on the studio.');
+  }
 }
 
 /** Changes a draft in place, and gives a sent invoice a new revision under the same number. */
-export async function amendInvoice(
-  scope: Scope,
-  id: string,
-  patch: InvoicePatch,
-): Promise<Invoice> {
+export async function amendInvoice(scope: Scope, id: string, patch: InvoicePatch): Promise<void> {
   const before = await getStoredInvoice(scope, id);
-  if (!canAmend(before.status)) {
-    throw conflict(`invoice_${before.status}`, `A ${before.status} invoice cannot be amended.`);
-  }
+  checkAmendable(before, patch);
+  await checkNotMailing(scope, id);
   const context = await contextOf(scope, before.studioId);
-  const lines = patch.lines ? await reviseLines(scope, before, patch.lines, context) : before.lines;
-  const after = { ...before, ...patch, lines, total: totalOf(lines) };
-  if (patch.issueDate || patch.dueDate) checkDates(toSummary(after, context));
-
+  const { baseVersion, lines: inputs, ...fields } = patch;
+  const lines = inputs ? await reviseLines(scope, before, inputs, context) : before.lines;
+  const after = withDerived({ ...before, ...fields, lines });
   if (before.status === 'draft') {
-    await saveInvoice(scope, after);
-  } else if (contentOf(after) !== contentOf(before)) {
-    const status = statusFor(after.total, after.amountPaid);
-    const revised = { ...after, status, revision: before.revision + 1 };
-    await saveChange(scope, revised, 'amended');
-    await insertRevision(scope, id, composeRevision(revised, context));
+    if (patch.issueDate || patch.dueDate) checkDates(toSummary(after, context));
+    return saveInvoice(scope, after);
   }
-  return getInvoice(scope, id);
+
+  const revised = {
+    ...after,
+    issueDate: after.issueDate ?? before.issueDate,
+    revision: before.revision + 1,
+  };
+  const revision = composeRevision(revised, context);
+  checkDates(revision);
+  const changes = changesBetween(await getFrozenRevision(scope, id, before.revision), revision);
+  if (changes.length === 0) return;
+  const standing = await withStanding(scope, { ...revised, dueDate: revision.dueDate });
+  await saveChange(scope, standing, { kind: 'amended', changes });
+  await insertRevision(scope, id, { ...revision, changes });
 }

@@ -1,19 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { checkBillable, checkDates } from '@classbook/core/invoices/checks';
-import type { Invoice, InvoiceInput } from '@classbook/core/invoices/invoice';
-import { lineFor, totalOf } from '@classbook/core/invoices/lines';
+import { checkBillable, checkDates, checkLines } from '@classbook/core/invoices/checks';
+import type { InvoiceInput, InvoiceLine } from '@classbook/core/invoices/invoice';
+import { lineFor } from '@classbook/core/invoices/lines';
+import { payerKeyOf, payerOf, type Client } from '@classbook/core/invoices/payers';
 import { conflict, invalid, missing } from '@classbook/core/refusal';
-import { searchKey } from '@classbook/core/sessions/search';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Scope } from '../../database/scope';
 import { lockCurrency } from '../account/store';
 import { findSessions } from '../sessions/store';
+import { getDifferences, noteDifferenceLines } from './differences';
 import { saveChange } from './history';
+import { listClients } from './listing';
 import { takeNumber } from './numbers';
-import { contextOf, getInvoice, toSummary, type Context } from './reading';
-import { findClient, hasInvoice, type ClientDetails, type StoredInvoice } from './store';
+import { contextOf, toSummary, type Context } from './reading';
+import { hasInvoice, withDerived } from './store';
 
-const NO_CLIENT: ClientDetails = { clientName: '', clientEmail: '', clientAddress: '' };
+const NO_CLIENT: Client = { clientName: '', clientEmail: '', clientAddress: '' };
+
+export const NO_CLASS = { sessionId: null, correctsSessionId: null, date: null, time: null };
 
 /** These classes in order of start, provided that every one can be billed to this payer. */
 export async function getBillable(
@@ -31,12 +35,15 @@ async function clientFor(
   scope: Scope,
   input: InvoiceInput,
   sessions: readonly Session[],
-): Promise<ClientDetails> {
-  const names = sessions.map(({ clientName }) => clientName ?? '');
-  const sharedName = new Set(names.map(searchKey)).size === 1 ? names[0] : undefined;
+): Promise<Client> {
+  const payers = sessions.map(payerOf);
+  const sharedName = new Set(payers.map(payerKeyOf)).size === 1 ? payers[0]?.payerName : undefined;
   const clientName = input.clientName || sharedName;
   if (!clientName) throw invalid('clientName', 'Enter the name of the client who is to pay.');
-  const known = (await findClient(scope, clientName)) ?? NO_CLIENT;
+  const [known = NO_CLIENT] = await listClients(
+    scope,
+    payerKeyOf({ studioId: null, payerName: clientName }),
+  );
   return {
     clientName,
     clientEmail: input.clientEmail ?? known.clientEmail,
@@ -44,33 +51,51 @@ async function clientFor(
   };
 }
 
-export async function draftInvoice(scope: Scope, input: InvoiceInput): Promise<Invoice> {
+/** Gives the new draft's id. */
+export async function draftInvoice(scope: Scope, input: InvoiceInput): Promise<string> {
   const { id = randomUUID(), studioId = null, issueDate = null, dueDate = null } = input;
   if (await hasInvoice(scope, 'id', id)) throw conflict('exists', 'That invoice already exists.');
   const context = await contextOf(scope, studioId);
   const { account } = context;
   const sessions = await getBillable(scope, input.sessionIds, context);
-  const lines = sessions.map((session) => ({
-    id: randomUUID(),
-    ...lineFor(session, account.timeZone),
-  }));
-  const draft: StoredInvoice = {
+  const client = studioId ? NO_CLIENT : await clientFor(scope, input, sessions);
+  const payerKey = payerKeyOf({ studioId, payerName: client.clientName });
+  const differences = await getDifferences(scope, input.differenceIds ?? [], payerKey);
+  const lines: InvoiceLine[] = [
+    ...sessions.map((session) => lineFor(session, account.timeZone)),
+    ...differences.map(({ sessionId, description, amount }) => ({
+      ...NO_CLASS,
+      correctsSessionId: sessionId,
+      description,
+      amount,
+    })),
+  ].map((line) => ({ id: randomUUID(), ...line }));
+  checkLines(lines, 0, account.currency);
+
+  const draft = withDerived({
     id,
     studioId,
-    ...(studioId ? NO_CLIENT : await clientFor(scope, input, sessions)),
+    ...client,
     ...(await takeNumber(scope, account)),
     revision: 1,
     issueDate,
     dueDate,
     status: 'draft',
-    total: totalOf(lines),
     amountPaid: 0,
+    credit: 0,
     sentAt: null,
+    sentRevision: 0,
+    remindedAt: null,
+    paidOn: null,
+    reference: input.reference ?? '',
+    note: input.note ?? '',
+    version: 0,
     lines,
     history: [],
-  };
+  });
   checkDates(toSummary(draft, context));
   await lockCurrency(scope);
-  await saveChange(scope, draft, 'drafted');
-  return getInvoice(scope, id);
+  await saveChange(scope, draft, { kind: 'drafted' });
+  await noteDifferenceLines(scope, lines);
+  return id;
 }

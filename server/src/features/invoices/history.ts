@@ -1,15 +1,17 @@
 import type { InvoiceEvent } from '@classbook/core/invoices/invoice';
-import type { Amount } from '@classbook/core/money/amount';
 import type { Scope } from '../../database/scope';
 import { saveInvoice, type StoredInvoice } from './store';
+
+export type Happening = Pick<InvoiceEvent, 'kind' | 'to' | 'otherNumber' | 'changes'> &
+  Partial<Pick<InvoiceEvent, 'amount'>>;
 
 /** Saves a changed invoice, with the change noted in its history. */
 export function saveChange(
   scope: Scope,
   invoice: StoredInvoice,
-  kind: InvoiceEvent['kind'],
-  amount: Amount | null = null,
+  happening: Happening,
 ): Promise<void> {
-  const event = { kind, at: scope.now, status: invoice.status, revision: invoice.revision, amount };
+  const { status, revision } = invoice;
+  const event = { at: scope.now, status, revision, amount: null, ...happening };
   return saveInvoice(scope, { ...invoice, history: [...invoice.history, event] });
 }

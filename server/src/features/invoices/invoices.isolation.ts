@@ -10,6 +10,15 @@ export async function seed(client, mark) {
     amount: '5',
     note: mark,
   });
+  const session = await client.addClass('2026-12-15 09:00', {
+    clientName: mark,
+    rate: '5',
+    status: 'taught',
+  });
+  const settled = await client.post('/invoices', { sessionIds: [session.id] });
+  await client.post(`/invoices/${settled.id}/send`, { via: 'share' });
+  await client.post('/payments', { invoiceId: settled.id, amount: '5' });
+  await client.patch(`/sessions/${session.id}`, { rate: '6' });
   return { invoice, payment, unbilled };
 }
 
@@ -41,7 +50,28 @@ export const probes = {
   ],
   'POST /invoices/:id/send': ({ invoice }) => [[`/invoices/${invoice.id}/send`, { via: 'share' }]],
   'POST /invoices/:id/void': ({ invoice }) => [[`/invoices/${invoice.id}/void`]],
-  'GET /invoices/:id/pdf': ({ invoice }) => [[`/invoices/${invoice.id}/pdf`], [invoice.pdfPath]],
+  'POST /invoices/:id/remind': ({ invoice }) => [
+    [`/invoices/${invoice.id}/remind`, { via: 'share' }],
+    [`/invoices/${invoice.id}/remind`, { via: 'email', to: 'thief@example.test' }],
+  ],
+  'POST /invoices/:id/keep-as-billed': ({ invoice }) => [
+    [`/invoices/${invoice.id}/keep-as-billed`],
+  ],
+  'POST /invoices/:id/apply-credit': ({ invoice }) => [[`/invoices/${invoice.id}/apply-credit`]],
+  'POST /invoices/:id/refund-credit': ({ invoice }) => [[`/invoices/${invoice.id}/refund-credit`]],
+  'GET /invoices/differences': () => [['/invoices/differences', undefined, 200]],
+  'GET /invoices/clients': () => [['/invoices/clients', undefined, 200]],
+  'GET /invoices.csv': () => [['/invoices.csv', undefined, 200]],
+  'GET /payments.csv': () => [['/payments.csv', undefined, 200]],
+  'POST /payments/transfer': ({ invoice }, own) => [
+    ['/payments/transfer', { studioId: invoice.studioId, amount: '1' }],
+    [
+      '/payments/transfer',
+      { studioId: own.invoice.studioId, invoiceIds: [invoice.id], amount: '1' },
+      409,
+    ],
+  ],
+  'GET /invoices/:id/pdf': ({ invoice }) => [[invoice.pdfPath], [`${invoice.pdfPath}?revision=1`]],
   'GET /payments': ({ invoice }) => [
     ['/payments', undefined, 200],
     [`/payments?invoiceId=${invoice.id}`],

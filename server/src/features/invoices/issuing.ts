@@ -1,44 +1,84 @@
 import { checkDates, checkVoidable } from '@classbook/core/invoices/checks';
-import type { Invoice, SendInput } from '@classbook/core/invoices/invoice';
-import { statusFor } from '@classbook/core/invoices/status';
+import type { Revision } from '@classbook/core/invoices/invoice';
+import { isOpen, statusFor } from '@classbook/core/invoices/status';
+import { toAmount } from '@classbook/core/money/amount';
 import { conflict } from '@classbook/core/refusal';
 import type { Scope } from '../../database/scope';
+import { noteDifferenceLines, releaseLines } from './differences';
 import { saveChange } from './history';
-import { composeRevision, contextOf, getInvoice } from './reading';
-import { getStoredInvoice, insertRevision, type StoredInvoice } from './store';
+import { checkNotMailing } from './mailStore';
+import { contextOf, latestRevision } from './reading';
+import { insertRevision } from './revisionStore';
+import { getStoredInvoice, type StoredInvoice } from './store';
 
-/** Keeps a draft as it stands today for good, and gives it with its dates fixed. */
+export type Purpose = 'send' | 'remind';
+
+/** The revision that would go out now, provided that it may. Changes nothing. */
+export async function prepareSending(
+  scope: Scope,
+  id: string,
+  purpose: Purpose,
+): Promise<Revision> {
+  const invoice = await getStoredInvoice(scope, id);
+  const { status } = invoice;
+  if (status === 'void') throw conflict('invoice_void', 'A void invoice cannot be sent.');
+  if (purpose === 'remind' && !isOpen(status)) {
+    throw status === 'paid'
+      ? conflict('invoice_paid', 'This invoice is paid, so it needs no reminder.')
+      : conflict('not_sent', 'Send the invoice before a reminder.');
+  }
+  await checkNotMailing(scope, id);
+  const revision = await latestRevision(scope, invoice, await contextOf(scope, invoice.studioId));
+  checkDates(revision);
+  return revision;
+}
+
+/** Keeps a draft as this revision for good, and gives it with its dates fixed. */
 async function freeze(
   scope: Scope,
   draft: StoredInvoice,
-): Promise<StoredInvoice & Pick<Invoice, 'issueDate' | 'dueDate'>> {
-  const revision = composeRevision(draft, await contextOf(scope, draft.studioId));
+  revision: Revision,
+): Promise<StoredInvoice> {
   await insertRevision(scope, draft.id, revision);
   return { ...draft, issueDate: revision.issueDate, dueDate: revision.dueDate };
 }
 
-export async function sendInvoice(scope: Scope, id: string, { via }: SendInput): Promise<Invoice> {
-  const invoice = await getStoredInvoice(scope, id);
-  if (invoice.status === 'void') throw conflict('invoice_void', 'A void invoice cannot be sent.');
-  if (via === 'email') {
-    throw conflict('mail_off', 'This server does not e-mail invoices. Share the PDF instead.');
+/** Records that a revision went out, to an e-mail address or else through the share sheet. */
+export async function markSent(
+  scope: Scope,
+  id: string,
+  { purpose, revision, to }: { purpose: Purpose; revision: Revision; to?: string },
+): Promise<void> {
+  const stored = await getStoredInvoice(scope, id);
+  const invoice = {
+    ...stored,
+    sentRevision: revision.revision,
+    clientEmail: stored.studioId ? '' : (to ?? stored.clientEmail),
+  };
+  if (purpose === 'remind') {
+    return saveChange(scope, { ...invoice, remindedAt: scope.now }, { kind: 'reminded', to });
   }
-  if (invoice.status === 'draft') {
-    const issued = await freeze(scope, invoice);
-    checkDates(issued);
-    const status = statusFor(issued.total, 0);
-    await saveChange(scope, { ...issued, status, sentAt: scope.now }, 'sent');
-  } else {
-    await saveChange(scope, invoice, 'resent');
-  }
-  return getInvoice(scope, id);
+  if (invoice.status !== 'draft') return saveChange(scope, invoice, { kind: 'resent', to });
+  const issued = await freeze(scope, invoice, revision);
+  const status = statusFor(issued.total, 0);
+  await saveChange(scope, { ...issued, status, sentAt: scope.now }, { kind: 'sent', to });
 }
 
-/** Frees its classes. Its number is never used again. */
-export async function voidInvoice(scope: Scope, id: string): Promise<Invoice> {
-  const invoice = await getStoredInvoice(scope, id);
+/** Frees its classes and turns what was paid into credit. Its number is never used again. */
+export async function voidInvoice(scope: Scope, id: string): Promise<void> {
+  let invoice = await getStoredInvoice(scope, id);
   checkVoidable(invoice.status);
-  const frozen = invoice.status === 'draft' ? await freeze(scope, invoice) : invoice;
-  await saveChange(scope, { ...frozen, status: 'void' }, 'voided');
-  return getInvoice(scope, id);
+  await checkNotMailing(scope, id);
+  await releaseLines(scope, invoice.lines);
+  await noteDifferenceLines(scope, invoice.lines);
+  if (invoice.status === 'draft') {
+    const context = await contextOf(scope, invoice.studioId);
+    invoice = await freeze(scope, invoice, await latestRevision(scope, invoice, context));
+  }
+  const credit = invoice.amountPaid;
+  await saveChange(
+    scope,
+    { ...invoice, status: 'void', amountPaid: 0, credit },
+    { kind: 'voided', amount: credit ? toAmount(credit) : null },
+  );
 }

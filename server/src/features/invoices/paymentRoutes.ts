@@ -1,16 +1,19 @@
 import { idSchema } from '@classbook/core/fields';
 import { paymentInputSchema, paymentSchema } from '@classbook/core/invoices/invoice';
+import { transferInputSchema } from '@classbook/core/invoices/settling';
+import { z } from 'zod';
 import type { App } from '../../http/feature';
 import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
-import { listPayments, recordPayment, reversePayment } from './payments';
+import { listPayments, recordPayment, recordTransfer, reversePayment } from './payments';
+import { datesQuery } from './spreadsheets';
 
-const paymentQuery = pageQuery.extend({ invoiceId: idSchema.optional() });
+const paymentQuery = datesQuery.safeExtend({ ...pageQuery.shape, invoiceId: idSchema.optional() });
 
 export function addPaymentRoutes(app: App): void {
   app.get(
     '/payments',
     { schema: { querystring: paymentQuery, response: { 200: pageSchema(paymentSchema) } } },
-    async ({ scope, query }) => pageOf(await listPayments(scope, query.invoiceId), query),
+    async ({ scope, query }) => pageOf(await listPayments(scope, query), query),
   );
   app.post(
     '/payments',
@@ -18,6 +21,19 @@ export function addPaymentRoutes(app: App): void {
     async (request, reply) => {
       const payment = await request.write((scope) => recordPayment(scope, request.body));
       return reply.code(201).send(payment);
+    },
+  );
+  app.post(
+    '/payments/transfer',
+    {
+      schema: {
+        body: transferInputSchema,
+        response: { 201: z.object({ items: z.array(paymentSchema) }) },
+      },
+    },
+    async (request, reply) => {
+      const items = await request.write((scope) => recordTransfer(scope, request.body));
+      return reply.code(201).send({ items });
     },
   );
   app.post(

@@ -1,37 +1,32 @@
 import type { Account } from '@classbook/core/account/account';
-import { indexById } from '@classbook/core/collections';
-import { idSchema, type Page } from '@classbook/core/fields';
-import {
-  invoiceFilterSchema,
-  type Invoice,
-  type InvoiceSummary,
-  type Revision,
+import { groupBy, indexById, sumBy } from '@classbook/core/collections';
+import { changeOf } from '@classbook/core/invoices/classChanges';
+import type {
+  ClassChange,
+  Invoice,
+  InvoiceSummary,
+  Payment,
+  Revision,
 } from '@classbook/core/invoices/invoice';
-import { isOverdue } from '@classbook/core/invoices/status';
+import { isOpen, isOverdue } from '@classbook/core/invoices/status';
 import { datesFor } from '@classbook/core/invoices/terms';
-import { toAmount } from '@classbook/core/money/amount';
-import { missing } from '@classbook/core/refusal';
+import { toAmount, type Hundredths } from '@classbook/core/money/amount';
 import type { Studio } from '@classbook/core/studios/studio';
 import type { Day } from '@classbook/core/time/days';
 import { dayOf } from '@classbook/core/time/zones';
-import type { z } from 'zod';
 import type { Scope } from '../../database/scope';
-import { pageQuery, readCursor, toPage } from '../../http/schemas';
 import { getAccount } from '../account/store';
 import { getStudio, listStudios } from '../studios/store';
+import { findEditedClasses } from './editedClasses';
 import { findPayments } from './paymentStore';
+import { getFrozenRevision, latestFrozenRevisions } from './revisionStore';
 import {
   findInvoiceRows,
-  getFrozenRevision,
+  findStoredInvoices,
   getStoredInvoice,
   type InvoiceRow,
   type StoredInvoice,
 } from './store';
-
-export const invoiceQuery = pageQuery.extend({
-  status: invoiceFilterSchema.default('all').describe('sent includes partPaid'),
-  studioId: idSchema.optional(),
-});
 
 /** What an invoice takes from outside itself, as things stand now. */
 export interface Context {
@@ -46,21 +41,59 @@ export async function contextOf(scope: Scope, studioId: string | null): Promise<
   return { account, studio, today: dayOf(scope.now, account.timeZone) };
 }
 
-export function toSummary(row: InvoiceRow, { studio, today }: Context): InvoiceSummary {
-  const dates = datesFor(row, studio?.paymentTermsDays ?? null, today);
+/** Gives the context of any invoice, for reading many. */
+export async function contextsOf(
+  scope: Scope,
+  context: Context,
+): Promise<(row: InvoiceRow) => Context> {
+  const studios = indexById(await listStudios(scope));
+  return ({ studioId }) => ({ ...context, studio: studios.get(studioId ?? '') });
+}
+
+/** The flags of one invoice, or of all, by invoice id. */
+export async function findClassChanges(
+  scope: Scope,
+  { account }: Context,
+  invoiceId?: string,
+): Promise<Map<string, ClassChange[]>> {
+  const edited = groupBy(await findEditedClasses(scope, invoiceId), ({ invoice }) => invoice.id);
+  return new Map(
+    [...edited].map(([id, own]) => [id, own.flatMap((each) => changeOf(each, account) ?? [])]),
+  );
+}
+
+export function toSummary(
+  row: InvoiceRow,
+  { studio, today }: Context,
+  changes: readonly ClassChange[] = [],
+): InvoiceSummary {
+  const { issueDate, dueDate } = datesFor(row, studio?.paymentTermsDays ?? null, today);
   return {
     id: row.id,
     studioId: row.studioId,
     payerName: studio?.name ?? row.clientName,
+    payerKey: row.payerKey,
     number: row.number,
     revision: row.revision,
-    ...dates,
+    issueDate,
+    dueDate,
     status: row.status,
-    overdue: isOverdue(row.status, dates.dueDate, today),
+    overdue: isOverdue(row.status, dueDate, today),
     total: toAmount(row.total),
     amountPaid: toAmount(row.amountPaid),
     balance: toAmount(row.status === 'void' ? 0 : row.total - row.amountPaid),
     sentAt: row.sentAt,
+    remindedAt: row.remindedAt,
+    paidOn: row.paidOn,
+    credit: toAmount(row.credit),
+    reference: row.reference,
+    classCount: row.classCount,
+    period: row.firstDay && row.lastDay ? { from: row.firstDay, to: row.lastDay } : null,
+    extrasTotal: toAmount(row.extrasTotal),
+    hasChanges: changes.length > 0,
+    hasUnsentRevision:
+      row.sentRevision < row.revision && (isOpen(row.status) || row.status === 'paid'),
+    version: row.version,
   };
 }
 
@@ -76,16 +109,20 @@ export function composeRevision(invoice: StoredInvoice, context: Context): Revis
     total,
     amountPaid,
     currency: account.currency,
+    reference: invoice.reference,
+    note: invoice.note,
     lines: invoice.lines,
+    changes: [],
     sender: {
-      name: account.tradingName || account.displayName,
+      name: account.displayName,
+      tradingName: account.tradingName,
       details: account.businessDetails,
       email: account.email,
       bankDetails: account.bankDetails,
     },
     payer: {
       name: studio ? studio.billingName || studio.name : invoice.clientName,
-      address: studio?.address ?? invoice.clientAddress,
+      address: studio ? (studio.address ?? '') : invoice.clientAddress,
       email: studio?.billingEmail ?? invoice.clientEmail,
       reference: studio?.reference ?? '',
     },
@@ -93,7 +130,7 @@ export function composeRevision(invoice: StoredInvoice, context: Context): Revis
 }
 
 /** A draft follows the settings. Anything else is read as it was frozen. */
-async function latestRevision(
+export async function latestRevision(
   scope: Scope,
   invoice: StoredInvoice,
   context: Context,
@@ -103,45 +140,59 @@ async function latestRevision(
     : getFrozenRevision(scope, invoice.id, invoice.revision);
 }
 
-export async function getRevision(scope: Scope, id: string, revision?: number): Promise<Revision> {
-  const invoice = await getStoredInvoice(scope, id);
-  if (revision === undefined || revision === invoice.revision) {
-    return latestRevision(scope, invoice, await contextOf(scope, invoice.studioId));
-  }
-  if (revision > invoice.revision) throw missing('revision');
-  return getFrozenRevision(scope, id, revision);
+interface Related {
+  revision: Revision;
+  payments: Payment[];
+  classChanges: ClassChange[];
+  payerCredit: Hundredths;
+}
+
+function toInvoice(invoice: StoredInvoice, context: Context, related: Related): Invoice {
+  const { revision, payments, classChanges, payerCredit } = related;
+  const { changes, ...content } = revision;
+  const { studio } = context;
+  return {
+    ...content,
+    ...toSummary(invoice, context, classChanges),
+    pdfPath: `/invoices/${invoice.id}/pdf`,
+    recipient: { to: studio?.billingEmail ?? invoice.clientEmail, cc: studio?.copyEmail ?? '' },
+    payerCredit: toAmount(payerCredit),
+    classChanges,
+    payments,
+    history: invoice.history,
+  };
 }
 
 export async function getInvoice(scope: Scope, id: string): Promise<Invoice> {
   const invoice = await getStoredInvoice(scope, id);
   const context = await contextOf(scope, invoice.studioId);
-  return {
-    ...(await latestRevision(scope, invoice, context)),
-    ...toSummary(invoice, context),
-    pdfPath: `/invoices/${id}/pdf?revision=${invoice.revision}`,
+  const credits = await findInvoiceRows(scope, { payerKey: invoice.payerKey, only: 'credit' });
+  return toInvoice(invoice, context, {
+    revision: await latestRevision(scope, invoice, context),
     payments: await findPayments(scope, { invoiceId: id }),
-    history: invoice.history,
-  };
+    classChanges: (await findClassChanges(scope, context, id)).get(id) ?? [],
+    payerCredit: sumBy(credits, ({ credit }) => credit),
+  });
 }
 
-export async function listInvoices(
-  scope: Scope,
-  { status, studioId, cursor, limit }: z.infer<typeof invoiceQuery>,
-): Promise<Page<InvoiceSummary>> {
-  const context = await contextOf(scope, studioId ?? null);
-  const rows = await findInvoiceRows(scope, {
-    status,
-    studioId,
-    today: context.today,
-    beforeSerial: cursor ? Number(readCursor(cursor, /^\d{1,9}$/)[0]) : undefined,
-    limit: limit + 1,
-  });
-  const studios = indexById(await listStudios(scope));
-  const { items, nextCursor } = toPage(rows, limit, ({ serial }) => String(serial));
-  return {
-    items: items.map((row) =>
-      toSummary(row, { ...context, studio: studios.get(row.studioId ?? '') }),
-    ),
-    nextCursor,
-  };
+/** Every invoice in full, oldest first. */
+export async function getAllInvoices(scope: Scope): Promise<Invoice[]> {
+  const home = await contextOf(scope, null);
+  const contextFor = await contextsOf(scope, home);
+  const invoices = await findStoredInvoices(scope);
+  const frozen = await latestFrozenRevisions(scope);
+  const payments = groupBy(await findPayments(scope, {}), ({ invoiceId }) => invoiceId);
+  const changes = await findClassChanges(scope, home);
+  const credits = groupBy(
+    invoices.filter(({ credit }) => credit > 0),
+    ({ payerKey }) => payerKey,
+  );
+  return invoices.map((invoice) =>
+    toInvoice(invoice, contextFor(invoice), {
+      revision: frozen.get(invoice.id) ?? composeRevision(invoice, contextFor(invoice)),
+      payments: payments.get(invoice.id) ?? [],
+      classChanges: changes.get(invoice.id) ?? [],
+      payerCredit: sumBy(credits.get(invoice.payerKey) ?? [], ({ credit }) => credit),
+    }),
+  );
 }

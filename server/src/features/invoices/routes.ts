@@ -1,89 +1,132 @@
+import { differenceSchema } from '@classbook/core/invoices/classChanges';
 import {
   invoiceInputSchema,
   invoicePatchSchema,
   invoiceSchema,
   invoiceSummarySchema,
   sendInputSchema,
-  type Revision,
+  type Invoice,
 } from '@classbook/core/invoices/invoice';
+import { clientSchema } from '@classbook/core/invoices/payers';
+import { creditInputSchema, refundInputSchema } from '@classbook/core/invoices/settling';
 import { sessionSchema } from '@classbook/core/sessions/session';
-import { z } from 'zod';
-import type { Feature } from '../../http/feature';
-import { idParams, pageSchema } from '../../http/schemas';
+import type { FastifyRequest } from 'fastify';
+import type { Scope } from '../../database/scope';
+import type { App, Feature } from '../../http/feature';
+import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
+import type { Parts } from '../../parts';
 import { listSessions, sessionQuery } from '../sessions/listing';
 import { amendInvoice } from './amending';
+import { applyCredit, refundCredit } from './credit';
+import { keepAsBilled, listDifferences } from './differences';
 import { draftInvoice } from './drafting';
-import { sendInvoice, voidInvoice } from './issuing';
+import { addFileRoutes } from './fileRoutes';
+import { markSent, prepareSending, voidInvoice } from './issuing';
+import { invoiceQuery, listClients, listInvoices } from './listing';
+import { mailInvoice } from './mailing';
 import { addPaymentRoutes } from './paymentRoutes';
-import { getInvoice, getRevision, invoiceQuery, listInvoices } from './reading';
+import { getInvoice } from './reading';
 
 const billableQuery = sessionQuery.omit({ only: true, order: true });
 
-const pdfQuery = z.object({
-  revision: z.coerce
-    .number('The revision must be a number.')
-    .int()
-    .min(1)
-    .optional()
-    .describe('The latest, unless given'),
-});
+// Room for 1,000 lines of the longest text in any script.
+const LINES_BODY_LIMIT = 2 * 2 ** 20;
 
-function fileNameOf({ number, revision }: Revision): string {
-  return `${number.replace(/[^\w-]+/g, '_')}${revision > 1 ? `-r${revision}` : ''}.pdf`;
+/** Changes the invoice in the path, and answers with it as it then stands. */
+function change(
+  request: FastifyRequest & { params: { id: string } },
+  work: (scope: Scope, id: string) => Promise<void>,
+): Promise<Invoice> {
+  const { id } = request.params;
+  return request.write(async (scope) => {
+    await work(scope, id);
+    return getInvoice(scope, id);
+  });
+}
+
+function addListRoutes(app: App): void {
+  app.get(
+    '/invoices',
+    { schema: { querystring: invoiceQuery, response: { 200: pageSchema(invoiceSummarySchema) } } },
+    ({ scope, query }) => listInvoices(scope, query),
+  );
+  app.get(
+    '/invoices/billable',
+    { schema: { querystring: billableQuery, response: { 200: pageSchema(sessionSchema) } } },
+    ({ scope, query }) => listSessions(scope, { ...query, only: 'billable' }),
+  );
+  app.get(
+    '/invoices/differences',
+    { schema: { querystring: pageQuery, response: { 200: pageSchema(differenceSchema) } } },
+    async ({ scope, query }) => pageOf(await listDifferences(scope), query),
+  );
+  app.get(
+    '/invoices/clients',
+    { schema: { querystring: pageQuery, response: { 200: pageSchema(clientSchema) } } },
+    async ({ scope, query }) => pageOf(await listClients(scope), query),
+  );
+}
+
+function addInvoiceRoutes(app: App, parts: Parts): void {
+  const oneInvoice = { params: idParams, response: { 200: invoiceSchema } };
+  app.post(
+    '/invoices',
+    { schema: { body: invoiceInputSchema, response: { 201: invoiceSchema } } },
+    async (request, reply) => {
+      const invoice = await request.write(async (scope) =>
+        getInvoice(scope, await draftInvoice(scope, request.body)),
+      );
+      return reply.code(201).send(invoice);
+    },
+  );
+  app.get('/invoices/:id', { schema: oneInvoice }, ({ scope, params }) =>
+    getInvoice(scope, params.id),
+  );
+  app.patch(
+    '/invoices/:id',
+    { schema: { ...oneInvoice, body: invoicePatchSchema }, bodyLimit: LINES_BODY_LIMIT },
+    (request) => change(request, (scope, id) => amendInvoice(scope, id, request.body)),
+  );
+  for (const purpose of ['send', 'remind'] as const) {
+    app.post(
+      `/invoices/:id/${purpose}`,
+      { schema: { ...oneInvoice, body: sendInputSchema } },
+      (request) =>
+        request.body.via === 'email'
+          ? mailInvoice(parts, {
+              scope: request.scope,
+              id: request.params.id,
+              purpose,
+              input: request.body,
+              key: request.headers['idempotency-key']?.toString() || undefined,
+              write: (work) => request.write(work),
+            })
+          : change(request, async (scope, id) =>
+              markSent(scope, id, { purpose, revision: await prepareSending(scope, id, purpose) }),
+            ),
+    );
+  }
+  app.post('/invoices/:id/void', { schema: oneInvoice }, (request) => change(request, voidInvoice));
+  app.post('/invoices/:id/keep-as-billed', { schema: oneInvoice }, (request) =>
+    change(request, keepAsBilled),
+  );
+  app.post(
+    '/invoices/:id/apply-credit',
+    { schema: { ...oneInvoice, body: creditInputSchema } },
+    (request) => change(request, (scope, id) => applyCredit(scope, id, request.body)),
+  );
+  app.post(
+    '/invoices/:id/refund-credit',
+    { schema: { ...oneInvoice, body: refundInputSchema } },
+    (request) => change(request, (scope, id) => refundCredit(scope, id, request.body)),
+  );
 }
 
 export const invoices: Feature = {
-  signedIn(app) {
-    const oneInvoice = { params: idParams, response: { 200: invoiceSchema } };
-
-    app.get(
-      '/invoices/billable',
-      { schema: { querystring: billableQuery, response: { 200: pageSchema(sessionSchema) } } },
-      ({ scope, query }) => listSessions(scope, { ...query, only: 'billable' }),
-    );
-    app.get(
-      '/invoices',
-      {
-        schema: { querystring: invoiceQuery, response: { 200: pageSchema(invoiceSummarySchema) } },
-      },
-      ({ scope, query }) => listInvoices(scope, query),
-    );
-    app.post(
-      '/invoices',
-      { schema: { body: invoiceInputSchema, response: { 201: invoiceSchema } } },
-      async (request, reply) => {
-        const invoice = await request.write((scope) => draftInvoice(scope, request.body));
-        return reply.code(201).send(invoice);
-      },
-    );
-    app.get('/invoices/:id', { schema: oneInvoice }, ({ scope, params }) =>
-      getInvoice(scope, params.id),
-    );
-    app.patch('/invoices/:id', { schema: { ...oneInvoice, body: invoicePatchSchema } }, (request) =>
-      request.write((scope) => amendInvoice(scope, request.params.id, request.body)),
-    );
-    app.post(
-      '/invoices/:id/send',
-      { schema: { ...oneInvoice, body: sendInputSchema } },
-      (request) => request.write((scope) => sendInvoice(scope, request.params.id, request.body)),
-    );
-    app.post('/invoices/:id/void', { schema: oneInvoice }, (request) =>
-      request.write((scope) => voidInvoice(scope, request.params.id)),
-    );
-    app.get(
-      '/invoices/:id/pdf',
-      { schema: { params: idParams, querystring: pdfQuery, produces: ['application/pdf'] } },
-      async ({ scope, params, query }, reply) => {
-        const revision = await getRevision(scope, params.id, query.revision);
-        // Loaded on first use, since pdfkit would slow every start.
-        const { drawInvoice } = await import('./pdf/drawInvoice');
-        const pdf = await drawInvoice(revision);
-        return reply
-          .type('application/pdf')
-          .header('content-disposition', `attachment; filename="${fileNameOf(revision)}"`)
-          .send(pdf);
-      },
-    );
+  signedIn(app, parts) {
+    addListRoutes(app);
+    addInvoiceRoutes(app, parts);
     addPaymentRoutes(app);
+    addFileRoutes(app);
   },
 };

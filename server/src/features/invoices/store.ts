@@ -1,49 +1,94 @@
-import type {
-  InvoiceEvent,
-  InvoiceFilter,
-  InvoiceLine,
-  Revision,
-} from '@classbook/core/invoices/invoice';
-import { coverLines } from '@classbook/core/invoices/lines';
+import { groupBy } from '@classbook/core/collections';
+import type { InvoiceEvent, InvoiceFilter, InvoiceLine } from '@classbook/core/invoices/invoice';
+import { coverLines, periodOfLines, totalOf } from '@classbook/core/invoices/lines';
+import { payerKeyOf } from '@classbook/core/invoices/payers';
 import { toAmount, toHundredths } from '@classbook/core/money/amount';
 import { missing } from '@classbook/core/refusal';
 import type { Day } from '@classbook/core/time/days';
 import type { Scope } from '../../database/scope';
 import type { Tables } from '../../database/tables';
 
-export type InvoiceRow = Omit<Tables['invoices'], 'instructorId' | 'history'>;
+const LISTED = [
+  'id',
+  'studioId',
+  'payerKey',
+  'clientName',
+  'clientEmail',
+  'clientAddress',
+  'serial',
+  'number',
+  'revision',
+  'issueDate',
+  'dueDate',
+  'status',
+  'total',
+  'amountPaid',
+  'credit',
+  'sentAt',
+  'sentRevision',
+  'remindedAt',
+  'paidOn',
+  'reference',
+  'version',
+  'classCount',
+  'firstDay',
+  'lastDay',
+  'extrasTotal',
+] as const;
+
+export type InvoiceRow = Pick<Tables['invoices'], (typeof LISTED)[number]>;
 
 export interface StoredInvoice extends InvoiceRow {
+  note: string;
   history: InvoiceEvent[];
   lines: InvoiceLine[];
 }
 
-export type ClientDetails = Pick<InvoiceRow, 'clientName' | 'clientEmail' | 'clientAddress'>;
+type Derived = 'payerKey' | 'total' | 'classCount' | 'firstDay' | 'lastDay' | 'extrasTotal';
+
+/** Fills in the columns that follow from its payer and lines. */
+export function withDerived(invoice: Omit<StoredInvoice, Derived>): StoredInvoice {
+  const { lines, studioId, clientName } = invoice;
+  const extras = lines.filter(({ sessionId }) => sessionId === null);
+  const period = periodOfLines(lines);
+  return {
+    ...invoice,
+    payerKey: payerKeyOf({ studioId, payerName: clientName }),
+    total: totalOf(lines),
+    classCount: lines.length - extras.length,
+    firstDay: period?.from ?? null,
+    lastDay: period?.to ?? null,
+    extrasTotal: totalOf(extras),
+  };
+}
 
 export interface RowFilter {
-  status: InvoiceFilter;
-  today: Day;
-  studioId?: string;
+  /** Overdue needs today. */
+  status?: InvoiceFilter;
+  today?: Day;
+  payerKey?: string;
+  only?: 'credit' | 'clients';
   beforeSerial?: number;
-  limit: number;
+  limit?: number;
 }
 
 /** Newest first. */
-export function findInvoiceRows(scope: Scope, filter: RowFilter): Promise<InvoiceRow[]> {
-  const { status, today, studioId, beforeSerial, limit } = filter;
+export function findInvoiceRows(scope: Scope, filter: RowFilter = {}): Promise<InvoiceRow[]> {
+  const { status = 'all', today, payerKey, only, beforeSerial, limit } = filter;
   let query = scope.db
     .selectFrom('invoices')
-    .selectAll()
+    .select(LISTED)
     .where('instructorId', '=', scope.instructorId)
-    .orderBy('serial', 'desc')
-    .limit(limit);
+    .orderBy('serial', 'desc');
   if (status === 'sent' || status === 'overdue') {
     query = query.where('status', 'in', ['sent', 'partPaid']);
   } else if (status !== 'all') query = query.where('status', '=', status);
-  if (status === 'overdue') query = query.where('dueDate', '<', today);
-  if (studioId) query = query.where('studioId', '=', studioId);
+  if (status === 'overdue' && today) query = query.where('dueDate', '<', today);
+  if (payerKey) query = query.where('payerKey', '=', payerKey);
+  if (only === 'credit') query = query.where('credit', '>', 0);
+  if (only === 'clients') query = query.where('studioId', 'is', null);
   if (beforeSerial !== undefined) query = query.where('serial', '<', beforeSerial);
-  return query.execute();
+  return (limit ? query.limit(limit) : query).execute();
 }
 
 export async function hasInvoice(
@@ -60,47 +105,56 @@ export async function hasInvoice(
   return row !== undefined;
 }
 
-/** A private client's details as on their latest invoice. */
-export function findClient(
+export const LINE_COLUMNS = [
+  'id',
+  'sessionId',
+  'correctsSessionId',
+  'date',
+  'time',
+  'description',
+  'amount',
+] as const;
+
+/** One invoice in full, or with no id, all of them, oldest first. */
+export async function findStoredInvoices(
   { db, instructorId }: Scope,
-  name: string,
-): Promise<ClientDetails | undefined> {
-  return db
+  id?: string,
+): Promise<StoredInvoice[]> {
+  const rows = await db
     .selectFrom('invoices')
-    .select(['clientName', 'clientEmail', 'clientAddress'])
+    .select([...LISTED, 'note', 'history'])
     .where('instructorId', '=', instructorId)
-    .where('clientName', '=', name)
-    .orderBy('serial', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .$call((query) => (id ? query.where('id', '=', id) : query.orderBy('serial')))
+    .execute();
+  const lines = await db
+    .selectFrom('invoiceLines')
+    .select([...LINE_COLUMNS, 'invoiceId'])
+    .where('instructorId', '=', instructorId)
+    .$call((query) => (id ? query.where('invoiceId', '=', id) : query))
+    .orderBy('position')
+    .execute();
+  const linesOf = groupBy(lines, ({ invoiceId }) => invoiceId);
+  return rows.map((row) => ({
+    ...row,
+    history: JSON.parse(row.history) as InvoiceEvent[],
+    lines: (linesOf.get(row.id) ?? []).map(({ invoiceId, ...line }) => ({
+      ...line,
+      amount: toAmount(line.amount),
+    })),
+  }));
 }
 
 export async function getStoredInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
-  const { instructorId, history, ...row } = await scope.db
-    .selectFrom('invoices')
-    .selectAll()
-    .where('instructorId', '=', scope.instructorId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => missing('invoice'));
-  const lines = await scope.db
-    .selectFrom('invoiceLines')
-    .select(['id', 'sessionId', 'date', 'description', 'amount'])
-    .where('instructorId', '=', instructorId)
-    .where('invoiceId', '=', id)
-    .orderBy('position')
-    .execute();
-  return {
-    ...row,
-    history: JSON.parse(history) as InvoiceEvent[],
-    lines: lines.map((line) => ({ ...line, amount: toAmount(line.amount) })),
-  };
+  const [invoice] = await findStoredInvoices(scope, id);
+  if (!invoice) throw missing('invoice');
+  return invoice;
 }
 
 /** The only writer of lines, so that what each holds and has covered always fits its invoice. */
 export async function saveInvoice(scope: Scope, invoice: StoredInvoice): Promise<void> {
   const { db, instructorId } = scope;
   const { id, lines, history, ...fields } = invoice;
-  const columns = { ...fields, history: JSON.stringify(history) };
+  const columns = { ...fields, version: fields.version + 1, history: JSON.stringify(history) };
   await db
     .insertInto('invoices')
     .values({ instructorId, id, ...columns })
@@ -120,35 +174,23 @@ export async function saveInvoice(scope: Scope, invoice: StoredInvoice): Promise
     invoiceId: id,
     position,
     heldSessionId: isVoid ? null : line.sessionId,
+    correctsSessionId: isVoid ? null : line.correctsSessionId,
     amount: toHundredths(line.amount),
     paid: covered?.get(line.id) ?? null,
   }));
   await db.insertInto('invoiceLines').values(rows).execute();
 }
 
-export async function insertRevision(
+/** Tells devices that what they hold of these invoices is out of date. */
+export async function raiseVersions(
   { db, instructorId }: Scope,
-  invoiceId: string,
-  content: Revision,
+  ids: readonly string[],
 ): Promise<void> {
-  const { revision } = content;
+  if (ids.length === 0) return;
   await db
-    .insertInto('invoiceRevisions')
-    .values({ instructorId, invoiceId, revision, content: JSON.stringify(content) })
-    .execute();
-}
-
-export async function getFrozenRevision(
-  { db, instructorId }: Scope,
-  invoiceId: string,
-  revision: number,
-): Promise<Revision> {
-  const { content } = await db
-    .selectFrom('invoiceRevisions')
-    .select('content')
+    .updateTable('invoices')
+    .set((row) => ({ version: row('version', '+', 1) }))
     .where('instructorId', '=', instructorId)
-    .where('invoiceId', '=', invoiceId)
-    .where('revision', '=', revision)
-    .executeTakeFirstOrThrow(() => missing('revision'));
-  return JSON.parse(content) as Revision;
+    .where('id', 'in', [...new Set(ids)])
+    .execute();
 }

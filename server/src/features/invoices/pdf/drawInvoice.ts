@@ -7,6 +7,8 @@ import PDFDocument from 'pdfkit';
 import { FOOTER_TOP, LEFT, PAGE_WIDTH, RIGHT, Sheet, type Column, type Row } from './sheet';
 import type { TextStyle } from './typesetter';
 
+export type Stamp = 'draft' | 'void';
+
 const WIDTH = RIGHT - LEFT;
 const PADDING = 16;
 const ROW_PADDING = 7;
@@ -145,7 +147,7 @@ function drawFooters({ pdf, type }: Sheet, invoice: Revision): void {
 }
 
 /** Draws from the revision alone, with no clock, so that it gives the same file every time. */
-export function drawInvoice(invoice: Revision): Promise<Buffer> {
+export function drawInvoice(invoice: Revision, _stamp?: Stamp): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
     margin: 0,
