@@ -24,7 +24,13 @@ export const studioFieldsSchema = z.object({
   colour: z.string().regex(/^#[0-9a-f]{6}$/i, 'Give the colour as #RRGGBB.'),
   /** The flat rate on any date that no pay rule covers. */
   defaultRate: amountSchema.nullable(),
-  payRules: z.array(payRuleSchema).max(200),
+  payRules: z
+    .array(payRuleSchema)
+    .max(200, 'A studio has at most 200 changes of pay.')
+    .refine(
+      (rules) => new Set(rules.map(({ from }) => from)).size === rules.length,
+      'Two pay rules cannot start on the same day.',
+    ),
   billingName: line(120),
   billingEmail: optionalEmailSchema,
   copyEmail: optionalEmailSchema,

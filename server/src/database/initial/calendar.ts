@@ -1,5 +1,20 @@
 import type { Kysely } from 'kysely';
+import { instructorsTable, required } from '../columns';
 
-export type CalendarTables = Record<never, never>;
+export interface CalendarTables {
+  calendarFeeds: {
+    instructorId: string;
+    digest: string;
+    createdAt: string;
+    lastReadAt: string | null;
+  };
+}
 
-export async function createCalendarTables(_db: Kysely<unknown>): Promise<void> {}
+export async function createCalendarTables(db: Kysely<unknown>): Promise<void> {
+  await instructorsTable(db, 'calendarFeeds')
+    .addColumn('digest', 'text', (column) => column.notNull().unique())
+    .addColumn('createdAt', 'text', required)
+    .addColumn('lastReadAt', 'text')
+    .addPrimaryKeyConstraint('calendarFeeds_key', ['instructorId'])
+    .execute();
+}

@@ -17,7 +17,7 @@ import { applyEdit } from '../edits/service';
 import { getStudio, listStudios } from '../studios/store';
 import { findSessions, getSession } from './store';
 
-async function loadPriceList(scope: Scope): Promise<PriceList> {
+export async function loadPriceList(scope: Scope): Promise<PriceList> {
   const studios = await listStudios(scope);
   const paysPerHead = studios.some(({ payRules }) =>
     payRules.some(({ kind }) => kind === 'perHead'),

@@ -3,10 +3,11 @@ import {
   studioInputSchema,
   studioSchema,
 } from '@classbook/core/studios/studio';
+import { payChangePreviewSchema, studioTotalsSchema } from '@classbook/core/studios/totals';
 import type { Feature } from '../../http/feature';
 import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
-import { addStudio, updateStudio } from './service';
-import { getStudio, listStudios } from './store';
+import { addStudio, previewStudioChange, updateStudio } from './service';
+import { getStudio, listStudios, totalsAt } from './store';
 
 export const studios: Feature = {
   signedIn(app) {
@@ -21,12 +22,37 @@ export const studios: Feature = {
       async (request, reply) =>
         reply.code(201).send(await request.write((scope) => addStudio(scope, request.body))),
     );
+    const patch = studioFieldsSchema.partial();
     const one = { params: idParams, response: { 200: studioSchema } };
     app.get('/studios/:id', { schema: one }, ({ scope, params }) => getStudio(scope, params.id));
     app.patch(
       '/studios/:id',
-      { schema: { ...one, body: studioFieldsSchema.partial() } },
+      {
+        schema: {
+          ...one,
+          body: patch,
+          description:
+            'A change of pay also changes the rate of the scheduled classes that it reaches.',
+        },
+      },
       (request) => request.write((scope) => updateStudio(scope, request.params.id, request.body)),
+    );
+    app.post(
+      '/studios/:id/preview',
+      {
+        schema: {
+          description: 'What the same PATCH would do to its classes. Changes nothing.',
+          params: idParams,
+          body: patch,
+          response: { 200: payChangePreviewSchema },
+        },
+      },
+      ({ scope, params, body }) => previewStudioChange(scope, params.id, body),
+    );
+    app.get(
+      '/studios/:id/totals',
+      { schema: { params: idParams, response: { 200: studioTotalsSchema } } },
+      async ({ scope, params }) => totalsAt(scope, await getStudio(scope, params.id)),
     );
   },
 };

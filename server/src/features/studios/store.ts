@@ -1,6 +1,9 @@
+import { sumBy } from '@classbook/core/collections';
+import { toAmount } from '@classbook/core/money/amount';
 import { missing } from '@classbook/core/refusal';
 import type { PayRule } from '@classbook/core/studios/payRule';
 import { byName, type Studio } from '@classbook/core/studios/studio';
+import type { StudioTotals } from '@classbook/core/studios/totals';
 import { amountOrNull, hundredthsOrNull } from '../../database/columns';
 import type { Scope } from '../../database/scope';
 import type { Tables } from '../../database/tables';
@@ -42,4 +45,31 @@ export async function saveStudio({ db, instructorId }: Scope, studio: Studio): P
     .values({ instructorId, id, ...columns })
     .onConflict((clash) => clash.columns(['instructorId', 'id']).doUpdateSet(columns))
     .execute();
+}
+
+export async function totalsAt({ db, instructorId }: Scope, { id }: Studio): Promise<StudioTotals> {
+  const byType = await db
+    .selectFrom('sessions')
+    .select(({ fn }) => [
+      'type',
+      fn.countAll().as('count'),
+      fn.sum('rate').as('rates'),
+      fn.sum('bookedAmount').as('booked'),
+      fn.min('start').as('first'),
+    ])
+    .where('instructorId', '=', instructorId)
+    .where('studioId', '=', id)
+    .where('status', '=', 'taught')
+    .groupBy('type')
+    .orderBy('first')
+    .execute();
+  const tally = (rows: typeof byType): StudioTotals['taught'] => ({
+    count: sumBy(rows, ({ count }) => Number(count)),
+    total: toAmount(sumBy(rows, ({ rates, booked }) => Number(rates) + Number(booked))),
+  });
+  return {
+    taught: tally(byType),
+    covers: tally(byType.filter(({ type }) => type === 'cover')),
+    firstTaughtAt: byType[0]?.first ?? null,
+  };
 }
