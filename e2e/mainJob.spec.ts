@@ -47,7 +47,7 @@ test('the main job runs on the real server, and is all there after it is killed'
 }) => {
   test.slow();
   const { settings, drop } = await emptyDatabase();
-  let server = await startProgram('main', settings);
+  let server = await startProgram('classbook', settings);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   try {
@@ -115,7 +115,7 @@ test('the main job runs on the real server, and is all there after it is killed'
     expect(errors).toEqual([]);
 
     await server.stop();
-    server = await startProgram('main', settings);
+    server = await startProgram('classbook', settings);
     const otherDevice = await browser.newPage();
     await enter(otherDevice, server.url, 'Sign in');
     await expectFigures(otherDevice);

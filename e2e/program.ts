@@ -1,9 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+/** CLASSBOOK_PROGRAM names an installed `classbook` to test in place of the checkout's. */
+export const pathOf = (name) =>
+  (name === 'classbook' && process.env.CLASSBOOK_PROGRAM) || `dist/server/${name}.js`;
+
 /** Starts a built server, and resolves once it has printed its address. */
 export async function startProgram(name, settings) {
-  const child = spawn(process.execPath, [`dist/server/${name}.js`], {
+  const child = spawn(process.execPath, [pathOf(name)], {
     env: { PORT: '0', ...settings },
   });
   const exit = once(child, 'exit');

@@ -5,7 +5,7 @@ export async function buildServer(): Promise<void> {
   rmSync('dist/server', { recursive: true, force: true });
   await build({
     entryPoints: {
-      main: 'server/src/main.ts',
+      classbook: 'server/src/cli/main.ts',
       standIn: 'server/src/stand-in/main.ts',
       demo: 'server/src/stand-in/demo.ts',
     },

@@ -23,7 +23,7 @@ const advertised = host === '0.0.0.0' ? (networkAddress() ?? host) : host;
 const url = process.env.PUBLIC_URL || `http://${advertised}:${process.env.PORT || 3000}`;
 
 console.log(`The phone must be able to reach ${url}. Scan Expo’s QR code to open the app.`);
-const server = spawn(process.execPath, ['dist/server/main.js'], {
+const server = spawn(process.execPath, ['dist/server/classbook.js'], {
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { ...process.env, HOST: host, PUBLIC_URL: url },
 });

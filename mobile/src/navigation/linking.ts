@@ -12,15 +12,18 @@ const TAB_PATHS = {
 };
 
 export function linkingAt(stage: Stage): LinkingOptions<StackRoutes> {
-  const screens = SCREENS_AT[stage];
+  const [[first], ...above] = SCREENS_AT[stage];
+  // Any other link waits at the first screen, and opens once she is through.
+  const firstPaths = first === 'Tabs' ? { screens: TAB_PATHS } : { path: '', alias: ['*'] };
   return {
     prefixes: [APP_SCHEME, SERVER_URL],
     config: {
       path: LINK_ROOT,
-      initialRouteName: screens[0][0],
-      screens: Object.fromEntries(
-        screens.map(([name, { path }]) => [name, name === 'Tabs' ? { screens: TAB_PATHS } : path]),
-      ),
+      initialRouteName: first,
+      screens: {
+        [first]: firstPaths,
+        ...Object.fromEntries(above.map(([name, { path }]) => [name, path])),
+      },
     },
   };
 }

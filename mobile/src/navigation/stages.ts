@@ -31,8 +31,7 @@ const OPEN_SCREENS = EVERY_SCREEN.filter(([, { isOpen }]) => isOpen);
 
 /** What can be shown at each stage, its first screen first. */
 export const SCREENS_AT: Record<Stage, [NamedScreen, ...NamedScreen[]]> = {
-  // Any other link waits at these two, and opens once she is through.
-  signedOut: [['SignIn', { path: '*', component: SignInScreen }], ...OPEN_SCREENS],
-  onboarding: [['Onboarding', { path: '*', component: OnboardingScreen }], ...OPEN_SCREENS],
+  signedOut: [['SignIn', { path: '', component: SignInScreen }], ...OPEN_SCREENS],
+  onboarding: [['Onboarding', { path: '', component: OnboardingScreen }], ...OPEN_SCREENS],
   ready: [['Tabs', { path: '', component: Tabs }], ...EVERY_SCREEN],
 };

@@ -25,9 +25,10 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 /** Opens a file, or ':memory:'. A commit is on the disk before it is acknowledged. */
-export function openSqlite(path: string): Db {
+export function openSqlite(path: string, { alone = false }: { alone?: boolean } = {}): Db {
   const database = new SQLite(path);
-  database.pragma('busy_timeout = 5000');
+  database.pragma(alone ? 'busy_timeout = 0' : 'busy_timeout = 5000');
+  if (alone) database.pragma('locking_mode = EXCLUSIVE');
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('fullfsync = ON');

@@ -5,12 +5,16 @@ import { openPostgres, openSqlite } from './connection';
 import { migrate } from './migrate';
 import type { Db } from './tables';
 
-type Location = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
+export type Location = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
+
+export function embeddedFile({ DATA_DIR }: Location): string {
+  return join(DATA_DIR, 'classbook.sqlite');
+}
 
 async function connect({ DATA_DIR, DATABASE_URL }: Location): Promise<Db> {
   if (DATABASE_URL) return openPostgres(DATABASE_URL);
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  return openSqlite(join(DATA_DIR, 'classbook.sqlite'));
+  return openSqlite(embeddedFile({ DATA_DIR }));
 }
 
 /** The database that the settings name, brought up to date. */

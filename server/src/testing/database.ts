@@ -37,3 +37,13 @@ export async function rowsOf(db, instructorId) {
   }
   return rows;
 }
+
+/** Every row of every table, in a form that is the same on both databases. */
+export async function allRows(db) {
+  const rows = {};
+  for (const { name } of await db.introspection.getTables()) {
+    const found = await db.selectFrom(name).selectAll().execute();
+    rows[name] = found.map((row) => JSON.stringify(row)).sort();
+  }
+  return rows;
+}

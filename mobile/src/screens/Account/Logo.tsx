@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 const LOGO: number = require('../../../assets/splash.png');
 
 export function Logo(): ReactElement {
-  return <Image source={LOGO} alt="" style={styles.logo} />;
+  return <Image source={LOGO} accessibilityLabel="Classbook" style={styles.logo} />;
 }
 
 const styles = StyleSheet.create({

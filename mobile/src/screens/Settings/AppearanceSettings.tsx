@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Chip, ChipRow } from '../../components/common/Chip';
+import { StyleSheet, View } from 'react-native';
 import { ProblemText } from '../../components/common/ProblemText';
 import { Segments } from '../../components/common/Segments';
+import { Swatch } from '../../components/common/Swatch';
 import { FormSection } from '../../components/form/FormSection';
 import { prefer, usePreferences, type Preferences } from '../../device/preferences';
 import { useAction } from '../../hooks/useAction';
@@ -25,19 +26,20 @@ export function AppearanceSettings(): ReactElement {
         options={SCHEMES}
         onChange={(next) => choose({ scheme: next })}
       />
-      <ChipRow role="radiogroup" label="Accent">
+      <View role="radiogroup" aria-label="Accent" style={styles.swatches}>
         {(Object.keys(ACCENTS) as AccentName[]).map((name) => (
-          <Chip
+          <Swatch
             key={name}
-            role="radio"
             label={ACCENTS[name].label}
             colour={ACCENTS[name].gradient[0]}
             chosen={name === accent}
             onPress={() => choose({ accent: name })}
           />
         ))}
-      </ChipRow>
+      </View>
       <ProblemText problem={problem} />
     </FormSection>
   );
 }
+
+const styles = StyleSheet.create({ swatches: { flexDirection: 'row' } });
