@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settingsSchema = z
   .object({
     PORT: z
@@ -28,6 +30,20 @@ const settingsSchema = z
       .optional(),
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
     PAYMENT_PROCESSOR: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (list) => list.split(',').every((entry) => proxySchema.safeParse(entry.trim()).success),
+        'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+      )
+      .optional(),
+    IOS_APP_ID: z.string().regex(/^\w{10}\.[\w.-]+$/, 'must look like ABCDE12345.app.classbook').optional(),
+    ANDROID_PACKAGE: z.string().default('app.classbook'),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .toUpperCase()
+      .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be 32 bytes in hex, joined by colons')
+      .optional(),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],

@@ -26,3 +26,8 @@ export function formatPrice(item: Priced, currency: string, payee: string): stri
   const price = formatMoney(item.price, currency);
   return item.clientsPayDirectly ? `${price}, payable to ${payee}` : price;
 }
+
+export const PRIVATE_SESSION = 'Private session';
+export const SLOT_GONE = 'That time is no longer free. Choose another.';
+export const CARDS_OFF = 'This cannot be booked online yet, since card payments are not set up.';
+export const BEING_CHECKED = 'Your payment is being checked.';
