@@ -4,28 +4,17 @@ import { toHundredths, type Hundredths } from '@classbook/core/money/amount';
 import type { Instant } from '@classbook/core/time/days';
 import { isWithin, type Span } from '@classbook/core/time/periods';
 import type { Scope } from '../../database/scope';
-import { findEvents } from '../events/store';
 
-interface Takings {
+export interface BookingReceipt {
   at: Instant;
   title: string;
+  clientName: string;
   /** Negative for a refund. */
   amount: Hundredths;
 }
 
-/** Each event's ticket income at its start, less refunds. */
-export async function ticketIncomeBetween(scope: Scope, span: Span): Promise<Takings[]> {
-  const events = await findEvents(scope, { startsWithin: span });
-  return events
-    .map(({ start, title, income }) => ({ at: start, title, amount: toHundredths(income) }))
-    .filter(({ amount }) => amount !== 0);
-}
-
 /** Money by the moment it moved: card payments, tickets paid at check-in, and their refunds. */
-export async function bookingReceiptsBetween(
-  scope: Scope,
-  span: Span,
-): Promise<(Takings & { clientName: string })[]> {
+export async function bookingReceiptsBetween(scope: Scope, span: Span): Promise<BookingReceipt[]> {
   const rows = await scope.db
     .selectFrom('bookings as b')
     .leftJoin('events as e', (join) =>
