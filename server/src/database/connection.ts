@@ -27,12 +27,18 @@ class TransactionalAdapter extends SqliteAdapter {
 /** Opens a file, or ':memory:'. A commit is on the disk before it is acknowledged. */
 export function openSqlite(path: string, { alone = false }: { alone?: boolean } = {}): Db {
   const database = new SQLite(path);
-  database.pragma(alone ? 'busy_timeout = 0' : 'busy_timeout = 5000');
-  if (alone) database.pragma('locking_mode = EXCLUSIVE');
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('fullfsync = ON');
-  database.pragma('foreign_keys = ON');
+  try {
+    database.pragma(alone ? 'busy_timeout = 0' : 'busy_timeout = 5000');
+    if (alone) database.pragma('locking_mode = EXCLUSIVE');
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    database.pragma('fullfsync = ON');
+    database.pragma('foreign_keys = ON');
+  } catch (error) {
+    // Left open, it would keep its lock on the file.
+    database.close();
+    throw error;
+  }
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new ImmediateDriver({ database });
   dialect.createAdapter = () => new TransactionalAdapter();
