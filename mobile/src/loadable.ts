@@ -1,3 +1,6 @@
+/** The problem when there is no connection, and no copy to fall back on. */
+export const NOT_ON_DEVICE = 'This is not on this device, so it needs a connection.';
+
 /** Data on its way. With both data and a problem, the data is the last that was seen. */
 export interface Loadable<Data> {
   data: Data | undefined;

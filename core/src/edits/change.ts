@@ -13,20 +13,19 @@ export type Change<Item extends Identified> =
   | { op: 'update'; record: Item; set: Partial<Item> }
   | { op: 'remove'; record: Item };
 
-function isSame(a: unknown, b: unknown): boolean {
-  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return a === b;
-  const [entries, others] = [Object.entries(a), new Map(Object.entries(b))];
-  return (
-    entries.length === others.size &&
-    entries.every(([key, value]) => isSame(value, others.get(key)))
-  );
+/** Whether two values would be written as the same JSON, the order of keys aside. */
+export function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
+  const keys = keysOf(a);
+  return keys.length === keysOf(b).length && keys.every((key) => isSame(a[key], b[key]));
 }
 
 function keysOf<Item extends object>(item: Item): (keyof Item)[] {
   return Object.keys(item) as (keyof Item)[];
 }
 
-function pick<Item>(item: Item, keys: readonly (keyof Item)[]): Partial<Item> {
+export function pick<Item>(item: Item, keys: readonly (keyof Item)[]): Partial<Item> {
   return Object.fromEntries(keys.map((key) => [key, item[key]])) as Partial<Item>;
 }
 

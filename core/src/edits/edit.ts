@@ -31,9 +31,33 @@ export const editSchema: z.ZodType<Edit> = z.object({
   sessions: changesSchema(sessionSchema, sessionFieldsSchema.partial()),
 });
 
-export const STUDIO_KIND = { noun: 'studio', editable: studioFieldsSchema.keyof().options };
-export const TIME_OFF_KIND = { noun: 'time off', editable: timeOffFieldsSchema.keyof().options };
-export const SESSION_KIND = { noun: 'class', editable: sessionFieldsSchema.keyof().options };
+export interface Kind<Item> {
+  noun: string;
+  editable: readonly (keyof Item)[];
+  /** Fields that only make sense together, so that a clash on one is decided for them all. */
+  bound: readonly (keyof Item)[][];
+}
+
+export const STUDIO_KIND: Kind<Studio> = {
+  noun: 'studio',
+  editable: studioFieldsSchema.keyof().options,
+  bound: [],
+};
+export const TIME_OFF_KIND: Kind<TimeOff> = {
+  noun: 'time off',
+  editable: timeOffFieldsSchema.keyof().options,
+  bound: [['from', 'to']],
+};
+export const SESSION_KIND: Kind<Session> = {
+  noun: 'class',
+  editable: sessionFieldsSchema.keyof().options,
+  bound: [
+    ['type', 'studioId'],
+    ['start', 'end', 'timeZone', 'moved'],
+    ['rate', 'rateSource', 'headcount'],
+    ['status', 'cancellationFee', 'timeOffId', 'paidDirectlyOn'],
+  ],
+};
 
 /** The edit that undoes another. A studio, once added, stays: studios are archived, never removed. */
 export function invertEdit({ studios = [], timeOff = [], sessions = [] }: Edit): Edit {

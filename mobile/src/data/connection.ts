@@ -1,6 +1,19 @@
 import { useConnection } from './client/api';
+import { describeProblem } from './problems';
+import { useSyncState } from './replica/syncing';
+
+export { catchUp } from './replica/syncing';
 
 /** True from a request that got no answer until the next one that does. */
 export function useIsOffline(): boolean {
   return useConnection(({ isOffline }) => isOffline);
+}
+
+export function useIsSyncing(): boolean {
+  return useSyncState(({ isSyncing }) => isSyncing);
+}
+
+/** Why the last sync failed, or null when it did not. */
+export function useSyncProblem(): string | null {
+  return useSyncState(({ error }) => (error ? describeProblem(error).message : null));
 }

@@ -1,66 +1,50 @@
-import { applyChange } from '@classbook/core/edits/change';
-import { editSchema, idsIn, type Edit } from '@classbook/core/edits/edit';
-import { checkSessionChange } from '@classbook/core/sessions/checks';
-import { useMemo } from 'react';
-import { newId } from '../device/newId';
+import type { Side } from '@classbook/core/edits/clashes';
+import type { Edit } from '@classbook/core/edits/edit';
 import { currentAccountId } from './client/grant';
-import { keepCommand, removeCommand, useOutbox, type Command } from './outbox/outbox';
-import { sendInBackground, sendOutbox } from './outbox/send';
+import { sendable, type Command } from './outbox/command';
+import { replica } from './replica/current';
+import { catchUp, syncIn, syncNow } from './replica/syncing';
+import { useView } from './replica/useView';
 
+export { pendingEditOf } from './outbox/command';
 export type QueuedEdit = Command;
 
+/** Lets the edit be drawn first, and a burst of them share a request. */
+const SEND_AFTER_MS = 120;
+
 /** Resolves once the edit is safe on the device. It reaches the server when it can. */
-export async function saveEdit(label: string, unchecked: Edit): Promise<void> {
-  const accountId = currentAccountId();
-  if (!accountId) throw new Error('Sign in to save this.');
-  const edit = editSchema.parse(unchecked);
-  if (idsIn(edit).length === 0) return;
-  const now = new Date().toISOString();
-  for (const change of edit.sessions ?? []) {
-    checkSessionChange(
-      change.op === 'add' ? null : change.record,
-      applyChange(undefined, change),
-      now,
-    );
-  }
-  const position = (useOutbox.getState().commands.at(-1)?.position ?? 0) + 1;
-  await keepCommand({ version: 1, id: newId(), accountId, position, label, edit, refusal: null });
-  sendInBackground();
+export async function saveEdit(label: string, edit: Edit): Promise<void> {
+  if (!currentAccountId()) throw new Error('Sign in to save this.');
+  await replica().save(label, edit);
+  syncIn(SEND_AFTER_MS);
 }
 
-export function sendQueuedEdits(): Promise<void> {
-  return sendOutbox();
+/** Rejects when there are some and the server cannot be reached. */
+export async function sendQueuedEdits(): Promise<void> {
+  await replica().reload();
+  if (sendable(replica().view().commands).length > 0) await syncNow();
 }
 
+/** Oldest first, refused ones included. */
 export function useQueuedEdits(): QueuedEdit[] {
-  return useOutbox(({ commands }) => commands);
-}
-
-/** Everything queued that has not been refused, as one edit to show on top of the cache. */
-export function pendingEditOf(commands: readonly Command[]): Required<Edit> {
-  const edits = commands.filter(({ refusal }) => !refusal).map(({ edit }) => edit);
-  return {
-    studios: edits.flatMap(({ studios = [] }) => studios),
-    timeOff: edits.flatMap(({ timeOff = [] }) => timeOff),
-    sessions: edits.flatMap(({ sessions = [] }) => sessions),
-  };
-}
-
-export function usePendingIds(): Set<string> {
-  const commands = useQueuedEdits();
-  return useMemo(() => new Set(commands.flatMap(({ edit }) => idsIn(edit))), [commands]);
-}
-
-export async function retryEdit(command: QueuedEdit): Promise<void> {
-  await keepCommand({ ...command, refusal: null });
-  sendInBackground();
-}
-
-export async function discardEdit(command: QueuedEdit): Promise<void> {
-  await removeCommand(command);
-  sendInBackground();
+  return useView(({ commands }) => commands);
 }
 
 export function countQueuedEdits(): number {
-  return useOutbox.getState().commands.length;
+  return replica().view().commands.length;
+}
+
+export function usePendingIds(): Set<string> {
+  return useView(({ pendingIds }) => pendingIds);
+}
+
+/** Sends a refused edit again. Where it clashed with another device's, `side` says whose stays. */
+export async function resendEdit(command: QueuedEdit, side?: Side): Promise<void> {
+  await replica().resend(command, side);
+  void catchUp();
+}
+
+export async function discardEdit(command: QueuedEdit): Promise<void> {
+  await replica().discard(command);
+  void catchUp();
 }

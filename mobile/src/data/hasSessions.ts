@@ -1,10 +1,8 @@
-import { api } from './client/api';
-import { useRead } from './client/useRead';
+import { useView } from './replica/useView';
 
-/** Whether the server holds any class at all, on any date. Undefined until that is known. */
+/** Whether she has any class at all, on any date, queued or not. Undefined until that is known. */
 export function useHasSessions(): boolean | undefined {
-  return useRead(['sessions', 'any'], async () => {
-    const { items } = await api.get<{ items: unknown[] }>('/sessions', { limit: 1 });
-    return items.length > 0;
-  }).data;
+  return useView(({ head, months, sessionsIn }) =>
+    head ? months.some((month) => sessionsIn(month)?.length !== 0) : undefined,
+  );
 }

@@ -1,17 +1,8 @@
-import { applyChanges } from '@classbook/core/edits/change';
-import { byName, type Studio } from '@classbook/core/studios/studio';
-import { useMemo } from 'react';
+import type { Studio } from '@classbook/core/studios/studio';
 import type { Loadable } from '../loadable';
-import { api } from './client/api';
-import { useRead } from './client/useRead';
-import { pendingEditOf, useQueuedEdits } from './edits';
+import { useSynced, useView } from './replica/useView';
 
 export function useStudios(): Loadable<Studio[]> {
-  const { data: stored, ...state } = useRead(['studios'], () => api.getAll<Studio>('/studios'));
-  const queued = useQueuedEdits();
-  const data = useMemo(
-    () => stored && applyChanges(stored, pendingEditOf(queued).studios).sort(byName),
-    [stored, queued],
-  );
-  return { ...state, data };
+  const studios = useView((view) => view.studios);
+  return useSynced(studios, studios === undefined);
 }

@@ -1,14 +1,15 @@
 import { conflict } from '@classbook/core/refusal';
+import { addMinutes, MINUTES_PER_DAY } from '@classbook/core/time/days';
 import type { Scope } from '../database/scope';
 import { digestOf } from '../secrets';
 
 /** Keeps a write's answer in the same transaction, so that a repeat gets it and changes nothing. */
 export async function onlyOnce<Result>(
   scope: Scope,
-  { key, request }: { key: string; request: string },
+  { key, request, days = 30 }: { key: string; request: string; days?: number },
   work: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {
-  const { db, instructorId } = scope;
+  const { db, instructorId, now } = scope;
   const fingerprint = digestOf(request);
   const receipt = await db
     .selectFrom('receipts')
@@ -23,8 +24,14 @@ export async function onlyOnce<Result>(
 
   const result = await work(scope);
   await db
+    .deleteFrom('receipts')
+    .where('instructorId', '=', instructorId)
+    .where('expiresAt', '<', now)
+    .execute();
+  const expiresAt = addMinutes(now, days * MINUTES_PER_DAY);
+  await db
     .insertInto('receipts')
-    .values({ instructorId, key, fingerprint, answer: JSON.stringify({ result }) })
+    .values({ instructorId, key, fingerprint, expiresAt, answer: JSON.stringify({ result }) })
     .execute();
   return result;
 }

@@ -20,7 +20,7 @@ export async function serveWebApp(app: App, root: string): Promise<void> {
         },
       });
       web.setNotFoundHandler((request, reply) => {
-        if (request.method !== 'GET' || /^[^?]*\.\w+(\?|$)/.test(request.url))
+        if (!['GET', 'HEAD'].includes(request.method) || /^[^?]*\.\w+(\?|$)/.test(request.url))
           throw missing('file');
         return reply.code(200).sendFile('index.html');
       });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import type { Loadable } from '../../loadable';
+import { NOT_ON_DEVICE, type Loadable } from '../../loadable';
 import { space } from '../../theme/metrics';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -16,10 +16,16 @@ export function Loaded<Data>({ state, children }: Props<Data>): ReactElement {
   const { data, problem } = state;
   const retry = { label: 'Retry', onPress: () => void state.retry() };
   if (data === undefined) {
-    return problem === null ? (
-      <ActivityIndicator aria-label="Loading" style={styles.spinner} />
+    if (problem === null) return <ActivityIndicator aria-label="Loading" style={styles.spinner} />;
+    return problem === NOT_ON_DEVICE ? (
+      <EmptyState
+        icon="offline"
+        title="Not on this device"
+        hint="Loading it needs a connection."
+        action={retry}
+      />
     ) : (
-      <EmptyState icon="offline" title="This could not be loaded" hint={problem} action={retry} />
+      <EmptyState icon="warning" title="This could not be loaded" hint={problem} action={retry} />
     );
   }
   return (

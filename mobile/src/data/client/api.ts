@@ -1,26 +1,36 @@
 import type { Page } from '@classbook/core/fields';
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { create as createStore } from 'zustand';
 import { SERVER_URL } from '../../device/addresses';
+import { Unreachable } from '../problems';
 import { dropGrant, useGrantStore } from './grant';
 
 const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 
 export const useConnection = createStore(() => ({ isOffline: false }));
 
+/** A network's sign-in page, or a proxy with nothing behind it, answers in the server's place. */
+function isOwn({ status, headers }: AxiosResponse): boolean {
+  const type = String(headers['content-type']);
+  return status >= 300 ? type.includes('json') || status === 413 : !type.includes('html');
+}
+
 async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   const { grant } = useGrantStore.getState();
   const headers = { ...request.headers, ...(grant && { Authorization: `Bearer ${grant.token}` }) };
-  try {
-    const { data } = await http.request<Reply>({ ...request, headers });
-    useConnection.setState({ isOffline: false });
-    return data;
-  } catch (error) {
-    useConnection.setState({ isOffline: isAxiosError(error) && !error.response });
-    const isSignedOut = isAxiosError(error) && error.response?.status === 401;
-    if (isSignedOut && grant && grant === useGrantStore.getState().grant) await dropGrant();
+  const outcome = await http.request<Reply>({ ...request, headers }).catch((error: unknown) => {
+    if (isAxiosError(error)) return error;
     throw error;
-  }
+  });
+  const failure = isAxiosError(outcome) ? outcome : null;
+  const response = isAxiosError(outcome) ? outcome.response : outcome;
+  const isOffline = !response || !isOwn(response);
+  useConnection.setState({ isOffline });
+  if (isOffline) throw new Unreachable(failure?.code === 'ECONNABORTED');
+  if (response.status === 401 && grant && grant === useGrantStore.getState().grant)
+    await dropGrant();
+  if (failure) throw failure;
+  return response.data as Reply;
 }
 
 export const api = {

@@ -1,20 +1,32 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Loadable } from '../../loadable';
-import { describeProblem } from '../problems';
-import { ownKey, queryClient } from './cache';
+import { loadProblemOf } from '../problems';
+import { catchUp } from '../replica/syncing';
+import { ownKey, queryClient, readCached, type Kept } from './cache';
 
 /** Cached data at once, from memory or disk, then the server's. */
 export function useRead<Data>(key: readonly unknown[], fetch: () => Promise<Data>): Loadable<Data> {
   const { data, error, refetch } = useQuery({ queryKey: ownKey(key), queryFn: fetch });
-  return { data, problem: error && describeProblem(error).message, retry: refetch };
+  return useMemo(
+    () => ({
+      data,
+      problem: loadProblemOf(error, data !== undefined),
+      retry: () => Promise.all([refetch(), catchUp()]),
+    }),
+    [data, error, refetch],
+  );
 }
 
 /** Fetches again whatever is cached under these nouns. */
 export async function refresh(...nouns: string[]): Promise<void> {
-  await Promise.all(
-    nouns.map((noun) => queryClient.invalidateQueries({ queryKey: ownKey([noun]) })),
-  );
+  await Promise.all([
+    ...nouns.map((noun) => queryClient.invalidateQueries({ queryKey: ownKey([noun]) })),
+    nouns.some((noun) => ['sessions', 'studios'].includes(noun)) && catchUp(),
+  ]);
 }
+
+let prefetched: Kept['reads'] = {};
 
 /** Fetches a read ahead of its screen, unless the copy on the device is still current. */
 export async function prefetch<Data>(
@@ -22,7 +34,18 @@ export async function prefetch<Data>(
   fetch: () => Promise<Data>,
   isCurrent?: (kept: Data) => boolean,
 ): Promise<Data> {
-  const kept = queryClient.getQueryData<Data>(ownKey(key));
+  const queryKey = ownKey(key);
+  prefetched[hashKey(queryKey)] = !isCurrent;
+  const kept = await readCached<Data>(queryKey);
   if (kept !== undefined && isCurrent?.(kept)) return kept;
-  return queryClient.fetchQuery({ queryKey: ownKey(key), queryFn: fetch });
+  // A list that a screen has fetched again since the books changed is not fetched twice.
+  const staleTime = isCurrent ? 0 : 30_000;
+  return queryClient.fetchQuery({ queryKey, queryFn: fetch, staleTime });
+}
+
+/** The reads that some work prefetches. */
+export async function prefetchedBy(work: () => Promise<unknown>): Promise<Kept['reads']> {
+  prefetched = {};
+  await work();
+  return prefetched;
 }

@@ -1,56 +1,62 @@
-import { editSchema } from '@classbook/core/edits/edit';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
-import { create } from 'zustand';
-import { freeCacheStorage } from '../client/cache';
+import { compareText } from '@classbook/core/collections';
+import {
+  bytesIn,
+  keysUnder,
+  MAX_ROW_BYTES,
+  readRows,
+  removeRows,
+  tryWrite,
+  type Disk,
+} from '../client/disk';
+import { readCommand, type Command } from './command';
 
-const commandSchema = z.object({
-  version: z.literal(1),
-  /** Also its Idempotency-Key. */
-  id: z.string(),
-  accountId: z.string(),
-  position: z.number(),
-  label: z.string(),
-  edit: editSchema,
-  /** Why the server refused it. */
-  refusal: z.string().nullable(),
-});
-export type Command = z.infer<typeof commandSchema>;
+export const OUTBOX_PREFIX = 'outbox/';
 
-/** The signed-in account's edits that the server has not accepted, oldest first. */
-export const useOutbox = create<{ commands: Command[] }>(() => ({ commands: [] }));
-
-const prefixOf = (accountId: string): string => `outbox/${accountId}/`;
-const keyOf = ({ accountId, id }: Command): string => prefixOf(accountId) + id;
-const byPosition = (a: Command, b: Command): number => a.position - b.position;
-const allBut = ({ id }: Command): Command[] =>
-  useOutbox.getState().commands.filter((other) => other.id !== id);
-
-export async function openOutbox(accountId: string): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-    key.startsWith(prefixOf(accountId)),
-  );
-  const rows = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  // A row that this release cannot read stays on the device for one that can.
-  const commands = rows.flatMap(
-    ([, row]) => commandSchema.safeParse(JSON.parse(row ?? 'null')).data ?? [],
-  );
-  useOutbox.setState({ commands: commands.sort(byPosition) });
+/** One account's edits that the server has not accepted, a row each. They never expire. */
+export interface Outbox {
+  /** Oldest first. A command keeps its identity until its row changes. */
+  read: () => Promise<Command[]>;
+  keep: (command: Command) => Promise<void>;
+  remove: (commands: readonly Command[]) => Promise<void>;
 }
 
-/** On the disk first: nothing shows as saved that a restart would lose. */
-export async function keepCommand(command: Command): Promise<void> {
-  const write = (): Promise<void> => AsyncStorage.setItem(keyOf(command), JSON.stringify(command));
-  // What is cached can be fetched again, so it gives way to an edit.
-  await write()
-    .catch(() => freeCacheStorage().then(write))
-    .catch(() => {
-      throw new Error('This could not be saved. The device’s storage may be full.');
-    });
-  useOutbox.setState({ commands: [...allBut(command), command].sort(byPosition) });
+export function inOrder(commands: Command[]): Command[] {
+  return commands.sort((a, b) => a.position - b.position || compareText(a.id, b.id));
 }
 
-export async function removeCommand(command: Command): Promise<void> {
-  await AsyncStorage.removeItem(keyOf(command));
-  useOutbox.setState({ commands: allBut(command) });
+/** `makeRoom` gives up something that can be fetched again, and says whether there was anything. */
+export function outboxOn(disk: Disk, accountId: string, makeRoom: () => Promise<boolean>): Outbox {
+  const prefix = `${OUTBOX_PREFIX}${accountId}/`;
+  let byRow = new Map<string, Command>();
+
+  return {
+    async read() {
+      const known = byRow;
+      const rows = await readRows(disk, await keysUnder(disk, prefix));
+      byRow = new Map();
+      for (const [key, row] of rows) {
+        if (row !== null)
+          byRow.set(row, known.get(row) ?? readCommand(key.slice(prefix.length), row));
+      }
+      return inOrder([...byRow.values()]);
+    },
+
+    async keep(command) {
+      const row = JSON.stringify(command);
+      if (bytesIn(row) > MAX_ROW_BYTES) {
+        throw new Error('That is too much to save at once. Change fewer classes at a time.');
+      }
+      while (!(await tryWrite(disk, prefix + command.id, row))) {
+        if (await makeRoom()) continue;
+        throw new Error('This could not be saved, because the device’s storage is full.');
+      }
+      byRow.set(row, command);
+    },
+
+    remove: (commands) =>
+      removeRows(
+        disk,
+        commands.map(({ id }) => prefix + id),
+      ),
+  };
 }

@@ -1,46 +1,82 @@
-import { countOf } from '@classbook/core/words';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
-import { Dialog } from '../../components/common/Dialog';
-import { Notice } from '../../components/common/Notice';
+import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
-import { discardEdit, retryEdit, useQueuedEdits } from '../../data/edits';
+import { useAccount } from '../../data/account';
+import { catchUp } from '../../data/connection';
 import { useAction } from '../../hooks/useAction';
-import { space } from '../../theme/metrics';
+import { useNavigate } from '../../navigation/routes';
+import { CONTROL_HEIGHT, PRESSED_OPACITY, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { useSyncSummary, type SyncSummary } from './useSyncSummary';
 
-/** Stays in view, under every screen, while the server has refused a queued edit. */
-export function SyncStatus(): ReactNode {
-  const refused = useQueuedEdits().filter(({ refusal }) => refusal);
-  const [isOpen, setOpen] = useState(false);
-  const { run, problem } = useAction();
-  const [first] = refused;
-  if (!first) return null;
+/** A sync that ends sooner is not worth moving the screen for. */
+const SLOW_SYNC_MS = 2500;
 
-  const decide = (choice: typeof retryEdit): void =>
-    void run(() => choice(first).then(() => setOpen(false)));
+function Strip({ kind, icon, headline }: SyncSummary): ReactElement {
+  const { colours } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigate();
+  const { onboarded } = useAccount();
+  const { run, busy } = useAction();
+  const tone = kind === 'attention' ? 'owed' : 'secondary';
+  const open = (): void => navigation.navigate('Sync', undefined, { pop: true });
   return (
-    <SafeAreaView edges={['bottom']} style={styles.strip}>
-      <Notice
-        message={`${countOf(refused.length, 'change needs', 'changes need')} attention`}
-        action={{ label: 'Review', onPress: () => setOpen(true) }}
-      />
-      <Dialog
-        visible={isOpen}
-        title={first.label}
-        onClose={() => setOpen(false)}
-        actions={
-          <>
-            <Button kind="danger" label="Discard" onPress={() => decide(discardEdit)} />
-            <Button kind="solid" label="Try again" onPress={() => decide(retryEdit)} />
-          </>
-        }
+    <View
+      role="region"
+      aria-label="Sync status"
+      aria-live="polite"
+      style={[
+        styles.strip,
+        { paddingBottom: bottom, backgroundColor: colours.card, borderColor: colours.outline },
+      ]}
+    >
+      <Pressable
+        role="button"
+        disabled={!onboarded}
+        onPress={open}
+        style={({ pressed }) => [styles.summary, pressed && { opacity: PRESSED_OPACITY }]}
       >
-        <Text variant="body">{problem ?? first.refusal}</Text>
-      </Dialog>
-    </SafeAreaView>
+        <Icon name={icon} size={18} colour={colours[tone]} />
+        <Text variant="label" tone={tone} style={styles.headline}>
+          {headline}
+        </Text>
+      </Pressable>
+      {kind === 'attention' && onboarded && <Button kind="text" label="Review" onPress={open} />}
+      {(kind === 'offline' || kind === 'failing') && (
+        <Button kind="text" label="Retry" busy={busy} onPress={() => void run(catchUp)} />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ strip: { padding: space.sm } });
+/** One quiet line under every screen, for as long as anything is not synced. */
+export function SyncStatus(): ReactNode {
+  const summary = useSyncSummary();
+  const [isSlow, setSlow] = useState(false);
+  const isSyncing = summary.kind === 'syncing';
+  useEffect(() => {
+    if (!isSyncing) return;
+    const timer = setTimeout(() => setSlow(true), SLOW_SYNC_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [isSyncing]);
+  return summary.kind === 'synced' || (isSyncing && !isSlow) ? null : <Strip {...summary} />;
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
+  summary: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+  },
+  headline: { flex: 1 },
+});

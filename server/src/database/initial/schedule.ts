@@ -105,6 +105,7 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
     sessions_by_start: ['start', 'id'],
     sessions_by_studio: ['studioId', 'start', 'id'],
     sessions_by_series: ['seriesId', 'start', 'id'],
+    sessions_by_direct_payment: ['paidDirectlyOn'],
   };
   for (const [name, columns] of Object.entries(indexes)) {
     await db.schema

@@ -45,6 +45,11 @@ export const probes = {
     [`/sessions/${own.session.id}`, { studioId: studio.id }],
   ],
   'DELETE /sessions/:id': ({ session }) => [[`/sessions/${session.id}?scope=series`]],
+  'POST /sync': ({ session }) => {
+    const edit = { sessions: [{ op: 'update', record: session, set: { title: 'Mine' } }] };
+    const request = { since: null, from: '2026-01', tags: { '2027-01': null } };
+    return [['/sync', { ...request, edits: [{ id: randomUUID(), edit }] }, 200]];
+  },
   'POST /edits': ({ studio, session, timeOff }, own) => [
     ['/edits', { studios: [{ op: 'update', record: studio, set: { name: 'Mine' } }] }],
     ['/edits', { sessions: [{ op: 'update', record: own.session, set: { studioId: studio.id } }] }],

@@ -1,12 +1,14 @@
 import { indexById } from '@classbook/core/collections';
 import { mergeChange, type Change } from '@classbook/core/edits/change';
 import { SESSION_KIND, STUDIO_KIND, TIME_OFF_KIND, type Edit } from '@classbook/core/edits/edit';
+import { monthOf, type Month } from '@classbook/core/edits/months';
 import { conflict, invalid, missing } from '@classbook/core/refusal';
 import { checkSessionChange } from '@classbook/core/sessions/checks';
 import { UNBILLED, type Session } from '@classbook/core/sessions/session';
 import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { MAX_STUDIOS, type Studio } from '@classbook/core/studios/studio';
 import type { Scope } from '../../database/scope';
+import { noteClassEdits } from '../invoices/editedClasses';
 import { deleteSessions, findSessions, saveSessions } from '../sessions/store';
 import { listStudios, saveStudio } from '../studios/store';
 import { deleteTimeOff, insertTimeOff, listTimeOff } from '../timeOff/store';
@@ -48,9 +50,10 @@ async function changeSessions(
   scope: Scope,
   changes: Change<Session>[],
   studios: Studios,
-): Promise<void> {
+): Promise<Month[]> {
   const ids = [...new Set(changes.map(({ record }) => record.id))];
-  const sessions = indexById(await findSessions(scope, { ids }));
+  const before = await findSessions(scope, { ids });
+  const sessions = indexById(before);
   for (const change of changes) {
     const stored = sessions.get(change.record.id);
     const merged = mergeChange(stored, change, SESSION_KIND);
@@ -66,11 +69,16 @@ async function changeSessions(
     ids.filter((id) => !sessions.has(id)),
   );
   await saveSessions(scope, [...sessions.values()]);
+  await noteClassEdits(scope, before, sessions);
+  return [...before, ...sessions.values()].map(({ start }) => monthOf(start));
 }
 
-/** The one way in which studios, time off and classes are changed. Needs a locked scope. */
-export async function applyEdit(scope: Scope, edit: Edit): Promise<void> {
+/**
+ * The one way in which studios, time off and classes are changed. Needs a locked scope, and gives
+ * the months whose classes it touched.
+ */
+export async function applyEdit(scope: Scope, edit: Edit): Promise<Month[]> {
   const studios = await changeStudios(scope, edit.studios ?? []);
   await changeTimeOff(scope, edit.timeOff ?? [], studios);
-  await changeSessions(scope, edit.sessions ?? [], studios);
+  return changeSessions(scope, edit.sessions ?? [], studios);
 }

@@ -1,6 +1,6 @@
 import { idSchema, line, type Page } from '@classbook/core/fields';
 import { invalid } from '@classbook/core/refusal';
-import { searchKey } from '@classbook/core/sessions/search';
+import { studiosNamed } from '@classbook/core/sessions/search';
 import { sessionTypeSchema, type Session } from '@classbook/core/sessions/session';
 import { addDays, daySchema } from '@classbook/core/time/days';
 import { instantAt, zoneSchema } from '@classbook/core/time/zones';
@@ -38,9 +38,7 @@ async function boundsOf(
 }
 
 async function searchFor(scope: Scope, text: string): Promise<SessionFilter['search']> {
-  const studios = await listStudios(scope);
-  const named = studios.filter(({ name }) => searchKey(name).includes(searchKey(text)));
-  return { text, studioIds: named.map(({ id }) => id) };
+  return { text, studioIds: studiosNamed(text, await listStudios(scope)) };
 }
 
 export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<Session>> {

@@ -1,4 +1,5 @@
 import { inChunks } from '@classbook/core/collections';
+import { spanOfMonth, type Month } from '@classbook/core/edits/months';
 import { missing } from '@classbook/core/refusal';
 import { searchKey } from '@classbook/core/sessions/search';
 import type { Session, SessionType } from '@classbook/core/sessions/session';
@@ -28,6 +29,15 @@ export interface SessionFilter {
 
 // Keeps a statement under both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 1000;
+
+const IS_BILLABLE = sql<SqlBool>`(
+  (s.status = 'taught' or s.status = 'cancelled' and s."cancellationFee" is not null)
+  and s."paidDirectlyOn" is null and s."bookedAmount" is null
+  and not exists (
+    select 1 from "invoiceLines" held
+    where held."instructorId" = s."instructorId" and held."heldSessionId" = s.id
+  )
+)`;
 
 /** Classes in order of start, each with its place on a live invoice. */
 export async function findSessions(scope: Scope, filter: SessionFilter): Promise<Session[]> {
@@ -59,20 +69,10 @@ export async function findSessions(scope: Scope, filter: SessionFilter): Promise
   if (studioId !== undefined) query = query.where('s.studioId', studioId ? '=' : 'is', studioId);
   if (seriesId) query = query.where('s.seriesId', '=', seriesId);
   if (type) query = query.where('s.type', '=', type);
-  if (only) {
-    query = query.where((row) => {
-      const billable = row.and([
-        row.or([
-          row('s.status', '=', 'taught'),
-          row('s.status', '=', 'cancelled').and('s.cancellationFee', 'is not', null),
-        ]),
-        row('s.paidDirectlyOn', 'is', null),
-        row('s.bookedAmount', 'is', null),
-        row('line.id', 'is', null),
-      ]);
-      const unconfirmed = row('s.status', '=', 'scheduled').and('s.start', '<=', scope.now);
-      return only === 'billable' ? billable : row.or([billable, unconfirmed]);
-    });
+  if (only === 'billable') query = query.where(IS_BILLABLE);
+  if (only === 'outstanding') {
+    const isUnconfirmed = sql`s.status = 'scheduled' and s.start <= ${scope.now}`;
+    query = query.where(sql<SqlBool>`(${IS_BILLABLE} or ${isUnconfirmed})`);
   }
   if (search) {
     const pattern = `%${searchKey(search.text).replace(/[!%_]/g, '!$&')}%`;
@@ -90,6 +90,24 @@ export async function findSessions(scope: Scope, filter: SessionFilter): Promise
   }
   if (limit) query = query.limit(limit);
   return (await query.execute()).map(toSession);
+}
+
+/** The months that hold a class or, given `openBefore`, one still to confirm or invoice. */
+export async function listMonths(
+  { db, instructorId }: Scope,
+  { openBefore }: { openBefore?: Month } = {},
+): Promise<Month[]> {
+  let query = db
+    .selectFrom('sessions as s')
+    .select(sql<Month>`substr(s.start, 1, 7)`.as('month'))
+    .distinct()
+    .where('s.instructorId', '=', instructorId);
+  if (openBefore) {
+    query = query
+      .where('s.start', '<', spanOfMonth(openBefore).start)
+      .where(sql<SqlBool>`(s.status = 'scheduled' or ${IS_BILLABLE})`);
+  }
+  return (await query.execute()).map(({ month }) => month).sort();
 }
 
 export async function getSession(scope: Scope, id: string): Promise<Session> {

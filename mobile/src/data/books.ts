@@ -1,0 +1,62 @@
+import type { Account } from '@classbook/core/account/account';
+import { dayOf } from '@classbook/core/time/zones';
+import { deviceZone } from '../device/clock';
+import {
+  KEPT_KEY,
+  keptReads,
+  ownKey,
+  queryClient,
+  readCached,
+  storeInCache,
+  type Kept,
+} from './client/cache';
+import { currentAccountId } from './client/grant';
+import { prefetchedBy } from './client/useRead';
+import { replica } from './replica/current';
+
+/** Each prefetches the reads that its screens need offline. */
+const KEEPERS: (() => Promise<void>)[] = [];
+
+/** Changes whenever a read other than the schedule may have. Invoices fall overdue by the day. */
+function stampOfBooks(): string {
+  const now = new Date().toISOString();
+  const homeZone = queryClient.getQueryData<Account>(ownKey(['account']))?.timeZone;
+  const zones = [deviceZone(), homeZone ?? deviceZone()];
+  return [
+    replica().view().head?.booksChangedAt,
+    ...zones.map((zone) => `${dayOf(now, zone)} ${zone}`),
+  ].join();
+}
+
+/** Brings the kept lists into memory, so that their screens open with no wait. */
+export async function readKeptLists(): Promise<void> {
+  for (const [hash, isList] of Object.entries(keptReads()?.reads ?? {})) {
+    if (isList) await readCached(JSON.parse(hash) as unknown[]);
+  }
+}
+
+async function readBooksAgain(): Promise<void> {
+  const accountId = currentAccountId();
+  while (accountId && accountId === currentAccountId()) {
+    const stamp = stampOfBooks();
+    if (stamp === keptReads()?.stamp) return;
+    await readKeptLists();
+    await queryClient.invalidateQueries();
+    const reads = await prefetchedBy(() => Promise.all(KEEPERS.map((keep) => keep())));
+    const { error } = queryClient.getQueryState(ownKey(['account'])) ?? {};
+    if (error) throw error;
+    if (accountId === currentAccountId())
+      await storeInCache<Kept>(ownKey(KEPT_KEY), { stamp, reads });
+  }
+}
+
+let reading: Promise<void> | null = null;
+
+/** After a sync: fetches invoices, earnings and the rest again if, and only if, they may differ. */
+export async function catchUpBooks(): Promise<void> {
+  await (reading ??= readBooksAgain().finally(() => (reading = null)));
+  await queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}

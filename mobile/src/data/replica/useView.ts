@@ -1,0 +1,73 @@
+import type { Month } from '@classbook/core/edits/months';
+import type { Session } from '@classbook/core/sessions/session';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { Loadable } from '../../loadable';
+import { loadProblemOf } from '../problems';
+import { replica } from './current';
+import { catchUp, useSyncState } from './syncing';
+import type { View } from './view';
+
+/**
+ * A part of the schedule, which renders again only when that part changes. A screen that is out of
+ * sight hears of changes when it comes back.
+ */
+export function useView<Part>(select: (view: View) => Part): Part {
+  const screen = useContext(NavigationContext);
+  const source = replica();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stopHearingChanges = source.subscribe(
+        () => screen?.isFocused() !== false && onChange(),
+      );
+      const stopHearingFocus = screen?.addListener('focus', onChange);
+      return () => {
+        stopHearingChanges();
+        stopHearingFocus?.();
+      };
+    },
+    [source, screen],
+  );
+  const selectStably = useShallow(select);
+  return useSyncExternalStore(subscribe, () => selectStably(source.view()));
+}
+
+/** Keeps the previous list for as long as it has the same items. */
+export function useSameItems<List>(list: List): List {
+  return useShallow((items: List) => items)(list);
+}
+
+/** Data that the sync supplies. Its failure is a problem only for what the device lacks. */
+export function useSynced<Data>(data: Data | undefined, isLacking: boolean): Loadable<Data> {
+  const problem = useSyncState(({ error }) => (isLacking ? loadProblemOf(error, false) : null));
+  return useMemo(() => ({ data, problem, retry: catchUp }), [data, problem]);
+}
+
+/** The classes of some months, in order: from memory, else the disk, else the server. */
+export function useMonths(monthsOf: (view: View) => readonly Month[]): Loadable<Session[]> {
+  const months = useView(monthsOf);
+  const lists = useView(({ sessionsIn, head }) => (head ? months.map(sessionsIn) : [undefined]));
+  const isLacking = useView(({ lacks, head }) => !head || months.some(lacks));
+  const sessions = useMemo(
+    () =>
+      lists.every((list) => list !== undefined) ? ([] as Session[]).concat(...lists) : undefined,
+    [lists],
+  );
+  const isComplete = sessions !== undefined;
+
+  useEffect(() => replica().watch(months), [months]);
+  useEffect(() => {
+    if (isComplete) return;
+    void (isLacking ? catchUp() : replica().read(months));
+  }, [months, isComplete, isLacking]);
+  return useSynced(sessions, isLacking);
+}
+
+/** The same load, with data derived from its own. */
+export function useWithData<Data>(
+  { problem, retry }: Loadable<unknown>,
+  data: Data | undefined,
+): Loadable<Data> {
+  return useMemo(() => ({ data, problem, retry }), [data, problem, retry]);
+}
