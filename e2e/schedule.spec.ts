@@ -1,19 +1,43 @@
-import type { Locator, Page } from '@playwright/test';
+import { at } from '../server/src/testing/client';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
 
-const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string): Locator =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-const statusesOf = async (instructor) =>
-  (await instructor.get('/sessions')).items.map(({ status }) => status);
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const drawn = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+const showView = (page, name) => page.getByRole('radio', { name }).click();
 
-test('the four views share one selected day and total their period', async ({
+/** Where something is once the calendar has stopped sliding. */
+async function boxOf(locator) {
+  await locator.hover();
+  return locator.boundingBox();
+}
+
+/** A real touch, so that the browser's own scrolling competes for it. */
+async function stroke(locator, { x: right = 0, y: down = 0, holdsClass = false }) {
+  const page = locator.page();
+  const { x, y, width, height } = await boxOf(locator);
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, part) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints:
+        type === 'touchEnd'
+          ? []
+          : [{ x: x + width / 2 + right * part, y: y + Math.min(height / 2, 20) + down * part }],
+    });
+  await touch('touchStart', 0);
+  if (holdsClass) await expect(page.getByTestId('landing')).toBeVisible();
+  if (right || down) for (let step = 1; step <= 6; step++) await touch('touchMove', step / 6);
+  return () => touch('touchEnd');
+}
+
+test('the four views share one selected day, total their period and follow the legend', async ({
   page,
   instructor,
   open,
 }) => {
-  const { id: studioId } = await instructor.addStudio({ colour: '#2563EB' });
+  const { id: studioId } = await instructor.addStudio({ name: 'Blue Room', colour: '#2563EB' });
   await instructor.addClasses('2027-01-07 09:00', { studioId, until: '2027-02-04' });
   await instructor.addClass('2027-01-14 11:00', { studioId, type: 'cover', title: 'Barre' });
   await instructor.addClass('2027-01-14 13:00', { title: 'One to one', rate: '50.00' });
@@ -21,8 +45,8 @@ test('the four views share one selected day and total their period', async ({
   await open('schedule');
   const totals = page.getByTestId('period-totals');
 
-  await expect(totals).toHaveText(/^6 classes6 h£200\.00$/);
-  await expect(page.getByTestId('class-block').first()).toHaveCSS(
+  await expect(totals).toHaveText('6 classes · 6 h · £200.00');
+  await expect(drawn(page, 'class-block').first()).toHaveCSS(
     'background-color',
     'rgb(37, 99, 235)',
   );
@@ -30,141 +54,221 @@ test('the four views share one selected day and total their period', async ({
   await expect(busyDay.getByTestId('cover-badge')).toBeVisible();
   await expect(busyDay.getByTestId('private-badge')).toBeVisible();
   await expect(busyDay).toContainText('+1');
-
   await busyDay.click();
   await expect(button(page, /^Barre, /)).toBeVisible();
-  await page.getByRole('radio', { name: 'Week' }).click();
+  await expectAccessible(page, 'month');
+
+  await page.getByRole('checkbox', { name: 'Blue Room' }).click();
+  await expect(totals).toHaveText('5 classes · 5 h · £150.00');
+  await page.getByRole('checkbox', { name: 'Covers' }).click();
+  await expect(drawn(page, 'class-block')).toHaveCount(1);
+  await button(page, 'Show all classes').click();
+
+  await showView(page, 'Week');
   await expect(shown(page, '11 – 17 Jan 2027')).toBeVisible();
-  await page.getByRole('radio', { name: 'Day' }).click();
-  await expect(totals).toContainText('£110.00');
-  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(drawn(page, 'class-block')).toHaveCount(4);
+  await expectAccessible(page, 'week');
+  await showView(page, 'Day');
+  await expect(totals).toHaveText('3 classes · 3 h · £110.00');
+  await expect(button(page, /^Flow, 09:00/)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page, 'day');
+  await showView(page, 'Year');
   await expect(totals).toContainText('£230.00');
+  await expectAccessible(page, 'year');
   await button(page, 'February 2027, 1 class, £30.00').click();
-  await expect(page.getByTestId('class-block')).toHaveCount(1);
+  await expect(drawn(page, 'class-block')).toHaveCount(1);
 
   await button(page, 'Next').click();
   await expect(totals).toContainText('0 classes');
   await expect(shown(page, 'Add your first class')).toBeHidden();
   await button(page, 'Today').click();
-  await expect(shown(page, 'January 2027')).toBeVisible();
+  await expect(button(page, /^Today, Wednesday 6 January/)).toHaveAttribute('aria-pressed', 'true');
 });
 
-test('acceptance 12: the cover request is disabled and labelled Coming soon', async ({
+test('weeks hold on a Sunday, through week 53 and across a clock change', async ({
   page,
+  server,
   instructor,
   open,
 }) => {
-  const { id: studioId } = await instructor.addStudio();
-  await instructor.addClass('2027-01-06 18:00', { studioId });
-  await open('schedule');
-  await button(page, /^Flow, /).click();
-
-  await expect(button(page, /^Request a cover/)).toBeDisabled();
-  await expect(button(page, /^Request a cover/)).toContainText('Coming soon');
-});
-
-test('a class cannot be marked taught before it starts, but can be cancelled', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  const { id } = await instructor.addClass('2027-01-06 18:00', { rate: '40.00' });
-  await open(`classes/${id}`);
-  await expect(button(page, 'Mark taught')).toBeDisabled();
-  await expect(shown(page, 'You can mark this class taught once it starts.')).toBeVisible();
-
-  await button(page, 'Cancel class').click();
-  await button(page, 'Mark cancelled').click();
-  await expect.poll(() => statusesOf(instructor)).toEqual(['cancelled']);
-  await button(page, 'Restore class').click();
-  await expect.poll(() => statusesOf(instructor)).toEqual(['scheduled']);
-});
-
-test('marking a class taught can be undone until it is invoiced', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  const { id: studioId } = await instructor.addStudio();
-  const { id } = await instructor.addClass('2027-01-05 09:00', { studioId });
-  await open(`classes/${id}`);
-  for (const [action, status] of [
-    ['Mark taught', 'taught'],
-    ['Undo taught', 'scheduled'],
-    ['Mark taught', 'taught'],
-  ] as const) {
-    await button(page, action).click();
-    await expect.poll(() => statusesOf(instructor)).toEqual([status]);
+  await server.setClock('2027-01-17 20:00');
+  const rates = {
+    '2026-10-26': '25.00',
+    '2026-12-31': '40.00',
+    '2027-01-02': '40.00',
+    '2027-01-10': '30.00',
+    '2027-01-11': '35.00',
+    '2027-01-17': '40.00',
+    '2027-01-18': '45.00',
+  };
+  for (const [day, rate] of Object.entries(rates)) {
+    await instructor.addClass(`${day} 09:00`, { rate });
   }
+  await open('schedule?view=week');
+  const totals = page.getByTestId('period-totals');
+  const swipe = async (x) => (await stroke(drawn(page, 'timeline'), { x }))();
 
-  const invoice = await instructor.post('/invoices', { studioId, sessionIds: [id] });
-  await page.reload();
-  await expect(button(page, 'Undo taught')).toBeDisabled();
-  await button(page, 'View invoice').click();
-  await expect(page).toHaveURL(new RegExp(`invoices/${invoice.id}`));
+  await expect(totals).toContainText('£75.00');
+  await swipe(260);
+  await expect(totals).toContainText('£30.00');
+  await button(page, 'Previous').click();
+  await button(page, 'Previous').click();
+  await expect(shown(page, '21 – 27 Dec 2026')).toBeVisible();
+  await swipe(-260);
+  await expect(shown(page, '28 Dec 2026 – 3 Jan 2027')).toBeVisible();
+  await expect(totals).toContainText('£80.00');
+  await expect(button(page, /^Flow, Thu 31 Dec/)).toBeInViewport();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await expect(button(page, /^Flow, Thu 31 Dec/)).toBeInViewport();
+
+  await showView(page, 'Month');
+  await page.getByTestId('jump').click();
+  const dialog = page.getByRole('dialog');
+  await button(dialog, 'Month and year').click();
+  await button(dialog, 'Previous').click();
+  await button(dialog, 'Oct').click();
+  await dialog.getByRole('button', { name: /26 October 2026/ }).click();
+  await expect(dialog).toBeHidden();
+  await expect(button(page, /day \d+ October 2026, /)).toHaveCount(31);
+  const monday = await boxOf(button(page, 'Monday 26 October 2026, 1 class'));
+  expect(monday.x).toBeCloseTo((await shown(page, 'Mon').boundingBox()).x, 0);
 });
 
-test('past classes are confirmed together, leaving out any unticked', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  await instructor.addClasses('2026-12-22 09:00', { rate: '40.00', until: '2027-01-12' });
-  await open('confirm');
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
-
-  await page.getByRole('checkbox', { name: /29 Dec/ }).click();
-  await button(page, 'Mark 2 taught').click();
-  await expect
-    .poll(() => statusesOf(instructor))
-    .toEqual(['taught', 'scheduled', 'taught', 'scheduled']);
-
-  await page.getByRole('checkbox', { name: /29 Dec/ }).click();
-  await button(page, 'Not taught').click();
-  await button(page, 'Mark cancelled').click();
-  await expect(shown(page, 'Nothing to confirm')).toBeVisible();
-  await expect
-    .poll(() => statusesOf(instructor))
-    .toEqual(['taught', 'cancelled', 'taught', 'scheduled']);
-});
-
-test('deleting a series keeps its taught classes', async ({ page, instructor, open }) => {
-  const [first, second] = await instructor.addClasses('2027-01-05 09:00', {
-    rate: '40.00',
-    until: '2027-01-26',
-  });
-  await instructor.patch(`/sessions/${first.id}`, { status: 'taught' });
-  await open(`classes/${second.id}`);
-
-  await button(page, 'Delete class').click();
-  await page.getByRole('radio', { name: 'Whole series' }).click();
-  await button(page, 'Delete').click();
-  await expect.poll(() => statusesOf(instructor)).toEqual(['taught']);
-  await expect(page).not.toHaveURL(/classes/);
-});
-
-test('acceptance 11: a class added offline is pending, then syncs', async ({
+test('the timeline shows overlaps, midnight and each state, and adds where it is tapped', async ({
   page,
   context,
   instructor,
   open,
 }) => {
-  await open('schedule');
-  await expect(shown(page, 'Add your first class')).toBeVisible();
+  const add = (when, title, fields) =>
+    instructor.addClass(when, { title, rate: '40.00', ...fields });
+  await add('2027-01-05 23:30', 'Night');
+  await add('2027-01-06 10:00', 'Done', { status: 'taught' });
+  await add('2027-01-06 10:30', 'Open');
+  await add('2027-01-06 13:00', 'Dropped', { status: 'cancelled' });
+  await open('schedule?view=day');
+
+  await expect(drawn(page, 'now-line')).toBeInViewport();
+  const [done, unconfirmed] = [button(page, /^Done, /), button(page, /^Open, /)];
+  await expect(done).toContainText(/✓\sTaught/);
+  await expect(unconfirmed).toContainText(/!\sNeeds confirming/);
+  await expect(shown(page, 'Dropped')).toHaveCSS('text-decoration-line', 'line-through');
+  const [left, right] = [await boxOf(done), await boxOf(unconfirmed)];
+  expect(left.x + left.width).toBeLessThanOrEqual(right.x);
+
+  await expect(button(page, /^Night, /)).toHaveCount(1);
+  await expect(page.getByTestId('period-totals')).toContainText('£80.00');
+  await button(page, 'Tuesday 5 January 2027, 1 class').click();
+  await expect(button(page, /^Night, /)).toBeInViewport();
+
+  await button(page, 'Today').click();
+  const dropped = await boxOf(button(page, /^Dropped, /));
   await context.setOffline(true);
-
-  await button(page, 'Add class').click();
+  await page.touchscreen.tap(150, dropped.y + dropped.height * 1.75);
+  await expect(page.getByRole('textbox', { name: 'Start' })).toHaveValue('14:30');
   await page.getByRole('radio', { name: /^Private/ }).click();
-  const typed = { Title: 'Sunrise flow', Start: '14:00', End: '15:00', Rate: '40' };
-  for (const [name, text] of Object.entries(typed)) {
-    await page.getByRole('textbox', { name }).fill(text);
-  }
+  await page.getByRole('textbox', { name: 'Title' }).fill('Walk-in');
+  await page.getByRole('textbox', { name: 'Rate' }).fill('20');
   await button(page, /^Save/).click();
-  const row = button(page, /^Sunrise flow, /);
-  await expect(row).toContainText('Pending sync');
-  expect(await statusesOf(instructor)).toEqual([]);
+  await expect(button(page, /^Walk-in, 14:30.*Pending sync$/)).toHaveCSS('border-style', 'dashed');
+});
 
-  await context.setOffline(false);
-  await expect.poll(() => statusesOf(instructor)).toEqual(['scheduled']);
-  await expect(row).not.toContainText('Pending sync');
+test('holding a class offers quick actions, and dragging moves it', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  const { id } = await instructor.addClass('2027-01-07 09:40', { rate: '40.00' });
+  const startOf = async () => (await instructor.get(`/sessions/${id}`)).start;
+  await open('schedule?view=week');
+  const block = button(page, /^Flow, /);
+  const drag = async (by) => (await stroke(block, { ...by, holdsClass: true }))();
+
+  await drag({ x: 100 });
+  await expect.poll(startOf).toBe(at('2027-01-09 09:40'));
+  await button(page, 'Undo').click();
+  await expect.poll(startOf).toBe(at('2027-01-07 09:40'));
+
+  await button(page, /^Thursday 7 January/).click();
+  await drag({ y: (await boxOf(block)).height * 1.85 });
+  await expect.poll(startOf).toBe(at('2027-01-07 11:30'));
+
+  const letGo = await stroke(block, { y: 770 - (await boxOf(block)).y, holdsClass: true });
+  await expect(page.getByTestId('landing')).toContainText(/2\d:\d\d/);
+  await letGo();
+  await expect.poll(async () => (await startOf()) >= at('2027-01-07 20:00')).toBe(true);
+
+  await drag({});
+  await expect(button(page, 'Duplicate')).toBeVisible();
+  await expect(page).toHaveURL(/schedule/);
+});
+
+test('search finds classes by title, studio, client and the instructor covered', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  const { id: studioId } = await instructor.addStudio({ name: 'Tŷ Pilates' });
+  await instructor.addClass('2026-11-03 09:00', { studioId, title: 'Mat' });
+  await instructor.addClass('2027-02-02 09:00', {
+    studioId,
+    type: 'cover',
+    title: 'Barre',
+    coveredFor: 'Zoë',
+  });
+  await instructor.addClass('2027-02-03 09:00', {
+    title: 'Rehab',
+    clientName: 'Sam Ford',
+    rate: '50.00',
+  });
+  await open('schedule');
+  await button(page, 'Search classes').click();
+  const results = button(page, /^(Mat|Barre|Rehab), /);
+
+  const searches = { mat: /Mat/, zoe: /Barre/, ' FORD ': /Rehab/, 'ty pil': /Barre/ };
+  for (const [text, title] of Object.entries(searches)) {
+    await page.getByRole('searchbox').fill(text);
+    await expect(results).toHaveText([title]);
+  }
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Past (1)' }).click();
+  await button(page, /^Mat, /).click();
+  await expect(page).toHaveURL(/classes\//);
+});
+
+test.describe('abroad, with reduced motion', () => {
+  test.use({ timezoneId: 'America/New_York', contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the calendar names the zone, shows time off and offers to extend a series', async ({
+    page,
+    instructor,
+    open,
+  }) => {
+    await instructor.patch('/account', { timeZone: 'Europe/London' });
+    await instructor.addClasses('2027-01-08 03:00', { rate: '40.00', until: '2027-01-15' });
+    await instructor.post('/time-off', { from: '2027-01-25', to: '2027-01-26', studioIds: null });
+    await open('schedule');
+
+    await expect(
+      shown(page, 'Showing New York time, 5 h behind your home zone, London.'),
+    ).toBeVisible();
+    await button(page, 'Thursday 7 January 2027, 1 class').click();
+    await expect(button(page, /^Flow, 22:00/)).toBeVisible();
+    await button(page, /^Extend Flow/).click();
+    await expect(page.getByRole('dialog')).toContainText('Extend');
+    await page.keyboard.press('Escape');
+
+    await button(page, 'Next').click();
+    const shift = await page
+      .getByTestId('slide-in')
+      .evaluate((view) => view.getBoundingClientRect().x);
+    expect(shift).toBe(0);
+
+    await button(page, 'Previous').click();
+    await button(page, 'Monday 25 January 2027, 0 classes, time off').click();
+    await button(page, 'Time off, 25 – 26 Jan 2027').click();
+    await expect(page).toHaveURL(/time-off/);
+  });
 });

@@ -1,79 +1,91 @@
-import type { ClockMinutes } from '../time/days';
+import { MINUTES_PER_DAY, type ClockMinutes } from '../time/days';
 import type { Piece } from './pieces';
 
-const HOURS_PER_DAY = 24;
-const WORKING_DAY = [8, 19];
-const FEW_HOURS = 6;
-const HEIGHTS = { quiet: 26, leastBusy: 60, mostBusy: 84 };
+const ROW_MINUTES = 30;
+const ROW_STARTS = Array.from(
+  { length: MINUTES_PER_DAY / ROW_MINUTES },
+  (_, at) => at * ROW_MINUTES,
+);
+const ROW_HEIGHTS = { quiet: 9, leastBusy: 22, mostBusy: 38 };
+/** Always shown in a week with fewer than six busy hours, to leave somewhere to tap. */
+const WORKING_DAY = [7 * 60, 20 * 60];
+const FEW_ROWS = 12;
 
-export interface HourRow {
-  hour: number;
+interface Row {
+  from: ClockMinutes;
   top: number;
   height: number;
 }
 
-/** The hours that a timeline shows, in order, and how tall each is. */
+/** The half hours that a timeline shows, in order, and how tall each is. */
 export interface HourScale {
-  rows: HourRow[];
+  rows: Row[];
   height: number;
 }
 
 const clamp = (value: number, least: number, most: number): number =>
   Math.min(Math.max(value, least), most);
 
-function scaleOf(first: number, heights: number[]): HourScale {
-  const rows: HourRow[] = [];
-  let top = 0;
-  for (const height of heights) {
-    rows.push({ hour: first + rows.length, top, height });
-    top += height;
+function scaleOf(starts: ClockMinutes[], heightOf: (from: ClockMinutes) => number): HourScale {
+  const scale: HourScale = { rows: [], height: 0 };
+  for (const from of starts) {
+    scale.rows.push({ from, top: scale.height, height: heightOf(from) });
+    scale.height += heightOf(from);
   }
-  return { rows, height: top };
+  return scale;
 }
 
 export function wholeDay(hourHeight: number): HourScale {
-  return scaleOf(0, Array<number>(HOURS_PER_DAY).fill(hourHeight));
+  return scaleOf(ROW_STARTS, () => (hourHeight * ROW_MINUTES) / 60);
 }
 
 /**
- * From an hour before the first class to an hour after the last, or the working day when there are few.
- * Hours in which nothing is taught shrink first, so that mornings and evenings share a screen.
+ * From just before the first class to just after the last, as near as can be to `room` tall. Times
+ * when nothing is taught all week shrink first, so that mornings and evenings share a screen.
  */
 export function fitHours(pieces: readonly Piece[], room: number): HourScale {
-  const isBusy = (hour: number): boolean =>
-    pieces.some(({ from, to }) => from < (hour + 1) * 60 && to > hour * 60);
-  const busy = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour).filter(isBusy);
-  const usual = busy.length < FEW_HOURS ? WORKING_DAY : [];
-  const first = Math.max(Math.min(...busy, ...usual) - 1, 0);
-  const last = Math.min(Math.max(...busy, ...usual) + 1, HOURS_PER_DAY - 1);
-
-  const count = last - first + 1;
-  const quietCount = count - busy.length;
-  const share = (room - quietCount * HEIGHTS.quiet) / Math.max(busy.length, 1);
-  const busyHeight = clamp(Math.floor(share), HEIGHTS.leastBusy, HEIGHTS.mostBusy);
-  const rest = (room - busy.length * busyHeight) / Math.max(quietCount, 1);
-  const quietHeight = clamp(Math.floor(rest), HEIGHTS.quiet, busyHeight);
-  return scaleOf(
-    first,
-    Array.from({ length: count }, (_, at) =>
-      busy.includes(first + at) ? busyHeight : quietHeight,
-    ),
+  const busy = ROW_STARTS.filter((start) =>
+    pieces.some(({ from, to }) => from < start + ROW_MINUTES && to > start),
   );
+  const wanted = busy.length < FEW_ROWS ? [...busy, ...WORKING_DAY] : busy;
+  const first = Math.floor((Math.min(...wanted) - ROW_MINUTES) / 60) * 60;
+  const last = Math.max(...wanted) + 60;
+  const starts = ROW_STARTS.filter((start) => start >= first && start <= last);
+
+  const quietCount = starts.length - busy.length;
+  const share = (room - quietCount * ROW_HEIGHTS.quiet) / Math.max(busy.length, 1);
+  const busyHeight = clamp(Math.floor(share), ROW_HEIGHTS.leastBusy, ROW_HEIGHTS.mostBusy);
+  const rest = (room - busy.length * busyHeight) / Math.max(quietCount, 1);
+  const quietHeight = clamp(Math.floor(rest), ROW_HEIGHTS.quiet, busyHeight);
+  return scaleOf(starts, (start) => (busy.includes(start) ? busyHeight : quietHeight));
 }
 
 export function showsTime({ rows }: HourScale, minutes: ClockMinutes): boolean {
-  return rows.some(({ hour }) => hour === Math.floor(minutes / 60));
+  return rows.some(({ from }) => from <= minutes && minutes < from + ROW_MINUTES);
 }
 
 /** Times outside the scale land on its nearer end. */
 export function offsetOf({ rows, height }: HourScale, minutes: ClockMinutes): number {
-  const row = rows.find(({ hour }) => minutes < (hour + 1) * 60);
-  return row ? row.top + Math.max(minutes / 60 - row.hour, 0) * row.height : height;
+  const row = rows.find(({ from }) => minutes < from + ROW_MINUTES);
+  return row ? row.top + (Math.max(minutes - row.from, 0) / ROW_MINUTES) * row.height : height;
 }
 
 /** The reverse of `offsetOf`, unrounded. */
 export function minutesAt({ rows, height }: HourScale, offset: number): number {
-  const inside = clamp(offset, 0, height - 1);
-  const row = rows.find(({ top, height: rowHeight }) => inside < top + rowHeight);
-  return row ? (row.hour + (inside - row.top) / row.height) * 60 : 0;
+  const inside = clamp(offset, 0, height - 0.01);
+  const row = rows.find((each) => inside < each.top + each.height);
+  return row ? row.from + ((inside - row.top) / row.height) * ROW_MINUTES : 0;
+}
+
+const MORNING = 8 * 60;
+
+/**
+ * The time at the top when a day opens: a little before its first class. Today, given the time, that
+ * is a little before now, or before a class that is under way or ended in the last two hours.
+ */
+export function openingTime(pieces: readonly Piece[], now: ClockMinutes | null): ClockMinutes {
+  const lately = (now ?? 0) - 2 * 60;
+  const first = Math.min(...pieces.filter(({ to }) => to > lately).map(({ from }) => from));
+  if (now === null) return Math.max((pieces.length > 0 ? first : MORNING) - 30, 0);
+  return Math.max(Math.min(first, now) - 30, 0);
 }

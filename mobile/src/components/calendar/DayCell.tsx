@@ -1,95 +1,110 @@
+import { timeOffOn } from '@classbook/core/calendar/days';
 import type { Session } from '@classbook/core/sessions/session';
-import { partsOf, type Day } from '@classbook/core/time/days';
-import { formatLongDay } from '@classbook/core/time/format';
-import { countClasses } from '@classbook/core/words';
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { radius } from '../../theme/metrics';
+import type { Day } from '@classbook/core/time/days';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import { fonts } from '../../theme/fonts';
 import { useTheme } from '../../theme/useTheme';
-import { Text } from '../common/Text';
-import { ClassBlock } from './ClassBlock';
-import { colourOf, type StudiosById } from './classColour';
-import { tallyOf } from './tally';
+import { blockLook } from './blockLook';
+import { CLIPPED } from './clipped';
+import { DateDisc } from './DateDisc';
+import { dayLabel } from './dayLabel';
+import type { Lens } from './lens';
+import { timeOffWash } from './timeOffWash';
+import { TypeBadge } from './TypeBadge';
 
 const MAX_BLOCKS = 3;
 
 interface Props {
   day: Day;
   sessions: readonly Session[];
-  studios: StudiosById;
+  lens: Lens;
   isSelected: boolean;
-  isToday: boolean;
   onSelect: (day: Day) => void;
+  /** For a tap on the day that is already selected. */
+  onOpen: (day: Day) => void;
+  onHold: (day: Day) => void;
 }
 
 /** The whole cell is the target: a single block is too small for a thumb. */
-export function DayCell({
+export const DayCell = memo(function DayCell({
   day,
   sessions,
-  studios,
+  lens,
   isSelected,
-  isToday,
   onSelect,
+  onOpen,
+  onHold,
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const theme = useTheme();
+  const { colours } = theme;
+  const isToday = day === lens.today;
+  const isOff = timeOffOn(day, lens.timeOff).length > 0;
   const hidden = sessions.length - MAX_BLOCKS;
   return (
     <Pressable
       role="button"
-      aria-label={`${isToday ? 'Today, ' : ''}${formatLongDay(day)}, ${countClasses(tallyOf(sessions).count)}`}
+      aria-label={dayLabel(day, sessions, { isToday, isOff })}
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      onPress={() => onSelect(day)}
+      onPress={() => (isSelected ? onOpen : onSelect)(day)}
+      onLongPress={() => onHold(day)}
       style={({ pressed }) => [
         styles.cell,
+        isOff && { backgroundColor: timeOffWash(colours) },
         (pressed || isSelected) && { backgroundColor: colours.raised },
       ]}
     >
-      <View
-        style={[
-          styles.disc,
-          isToday && { borderColor: colours.accentText },
-          isSelected && { backgroundColor: colours.accent, borderColor: colours.accent },
-        ]}
-      >
-        <Text
-          variant="label"
-          tone={isSelected ? 'onAccent' : isToday ? 'accentText' : 'text'}
-          maxFontSizeMultiplier={1.2}
-        >
-          {partsOf(day).date}
-        </Text>
-      </View>
-      {sessions.slice(0, MAX_BLOCKS).map((session) => (
-        <ClassBlock key={session.id} session={session} colour={colourOf(session, studios)} />
-      ))}
+      <DateDisc day={day} isSelected={isSelected} isToday={isToday} size="small" />
+      {sessions.slice(0, MAX_BLOCKS).map((session) => {
+        const look = blockLook(session, lens, theme);
+        return (
+          <Text
+            key={session.id}
+            testID="class-block"
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.block, CLIPPED, look.box, look.words]}
+          >
+            {look.marks && `${look.marks}\u00a0`}
+            {session.type !== 'studio' && <TypeBadge type={session.type} look={look.badge} />}
+            {session.title}
+          </Text>
+        );
+      })}
       {hidden > 0 && (
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} style={styles.more}>
+        <Text allowFontScaling={false} style={[styles.more, { color: colours.secondary }]}>
           +{hidden}
+        </Text>
+      )}
+      {isOff && (
+        <Text maxFontSizeMultiplier={1.2} style={[styles.off, { color: colours.positive }]}>
+          Off
         </Text>
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  cell: {
-    flex: 1,
-    minHeight: 48,
-    gap: 2,
-    paddingHorizontal: 1,
-    paddingVertical: 2,
-    borderRadius: radius.field,
-  },
-  disc: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 26,
-    height: 26,
-    borderRadius: 13,
+  cell: { width: `${100 / 7}%`, minHeight: 52, gap: 1, padding: 1, paddingVertical: 2 },
+  block: {
+    paddingLeft: 2,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderRadius: 4,
+    overflow: 'hidden',
+    fontFamily: fonts.prose,
+    fontSize: 10,
+    lineHeight: 12,
   },
-  more: { fontSize: 10, lineHeight: 12, textAlign: 'center' },
+  more: {
+    position: 'absolute',
+    top: 8,
+    right: 2,
+    fontFamily: fonts.prose,
+    fontSize: 10,
+    lineHeight: 12,
+  },
+  off: { fontFamily: fonts.heading, fontSize: 10, lineHeight: 14, textAlign: 'center' },
 });

@@ -1,39 +1,49 @@
-import { groupBy } from '@classbook/core/collections';
+import { counted, tallyOf } from '@classbook/core/calendar/tally';
 import { formatMoney } from '@classbook/core/money/currency';
-import type { Session } from '@classbook/core/sessions/session';
+import { needsConfirming, type Session } from '@classbook/core/sessions/session';
 import type { Day } from '@classbook/core/time/days';
 import { formatPeriod, monthName } from '@classbook/core/time/format';
+import { daysIn, periodOf } from '@classbook/core/time/periods';
 import { countClasses } from '@classbook/core/words';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
-import { colourOf, type StudiosById } from './classColour';
-import { tallyOf } from './tally';
+import { MARKS } from './blockLook';
+import type { Lens } from './lens';
+import { MINI_MONTH, miniMonthOf } from './miniMonth';
 
 interface Props {
   month: Day;
-  sessions: readonly Session[];
-  studios: StudiosById;
-  currency: string;
-  isCurrent: boolean;
+  sessionsByDay: ReadonlyMap<Day, Session[]>;
+  lens: Lens;
   onPress: () => void;
 }
 
-/** A month's totals, over a bar that shows each studio's share of its classes. */
-export function MonthTile({
-  month,
-  sessions,
-  studios,
-  currency,
-  isCurrent,
-  onPress,
-}: Props): ReactElement {
+/** "C 3  P 4  ! 2": a day's square is too small for marks, so the month counts them. */
+function markCounts(sessions: readonly Session[], { now, pendingIds }: Lens): string {
+  const held = counted(sessions);
+  const groups = [
+    [MARKS.cover, held.filter(({ type }) => type === 'cover')],
+    [MARKS.private, held.filter(({ type }) => type === 'private')],
+    [MARKS.toConfirm, held.filter((session) => needsConfirming(session, now))],
+    [MARKS.pending, sessions.filter(({ id }) => pendingIds.has(id))],
+  ] as const;
+  return groups
+    .flatMap(([mark, { length }]) => (length > 0 ? `${mark}\u00a0${length}` : []))
+    .join(' · ');
+}
+
+export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): ReactElement {
   const { colours } = useTheme();
+  const days = daysIn(periodOf('month', month));
+  const sessions = days.flatMap((day) => sessionsByDay.get(day) ?? []);
   const { count, earnings } = tallyOf(sessions);
-  const total = formatMoney(earnings, currency);
-  const shares = groupBy(sessions, (session) => colourOf(session, studios));
+  const total = formatMoney(earnings, lens.currency);
+  const { byColour, empty, off, today } = miniMonthOf(days, sessionsByDay, lens);
+  const marks = markCounts(sessions, lens);
   return (
     <Pressable
       role="button"
@@ -43,38 +53,37 @@ export function MonthTile({
         styles.tile,
         {
           backgroundColor: pressed ? colours.raised : colours.card,
-          borderColor: isCurrent ? colours.accentText : colours.outline,
+          borderColor: today ? colours.accentText : colours.outline,
         },
       ]}
     >
-      <Text variant="label" tone={isCurrent ? 'accentText' : 'text'}>
-        {monthName(month).slice(0, 3)}
+      <Text variant="label" tone={today ? 'accentText' : 'text'} numberOfLines={1}>
+        {monthName(month)}
       </Text>
-      <Text tone={count > 0 ? 'text' : 'faint'} numberOfLines={1} adjustsFontSizeToFit>
+      <Svg
+        aria-hidden
+        style={styles.picture}
+        viewBox={`0 0 ${MINI_MONTH.width} ${MINI_MONTH.height}`}
+      >
+        {empty ? <Path d={empty} fill={colours.raised} /> : null}
+        {[...byColour].map(([colour, path]) => (
+          <Path key={colour} d={path} fill={colour} />
+        ))}
+        {off ? <Path d={off} stroke={colours.positive} strokeWidth={1.5} /> : null}
+        {today ? <Path d={today} fill="none" stroke={colours.text} strokeWidth={1.5} /> : null}
+      </Svg>
+      <Text variant="label" tone={count > 0 ? 'text' : 'faint'}>
         {total}
       </Text>
-      <Text variant="caption" tone="faint">
-        {countClasses(count)}
+      <Text tone="faint" style={styles.facts}>
+        {marks ? `${countClasses(count)}\n${marks}` : countClasses(count)}
       </Text>
-      <View style={[styles.bar, { backgroundColor: colours.raised }]}>
-        {[...shares.keys()].sort().map((colour) => (
-          <View
-            key={colour}
-            style={{ flex: tallyOf(shares.get(colour) ?? []).count, backgroundColor: colour }}
-          />
-        ))}
-      </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 2, padding: space.md, borderWidth: 1, borderRadius: radius.panel },
-  bar: {
-    flexDirection: 'row',
-    height: 6,
-    marginTop: space.xs,
-    borderRadius: 3,
-    overflow: 'hidden',
-  },
+  tile: { flex: 1, padding: space.sm, borderWidth: 1, borderRadius: radius.panel },
+  picture: { width: '100%', aspectRatio: MINI_MONTH.width / MINI_MONTH.height, marginVertical: 2 },
+  facts: { fontSize: 11, lineHeight: 14 },
 });

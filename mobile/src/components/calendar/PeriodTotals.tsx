@@ -1,47 +1,36 @@
+import { tallyOf } from '@classbook/core/calendar/tally';
 import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
-import { formatDuration } from '@classbook/core/time/format';
+import { formatHours } from '@classbook/core/time/format';
 import { countClasses } from '@classbook/core/words';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
+import { memo, type ReactElement } from 'react';
 import { Text } from '../common/Text';
-import { tallyOf } from './tally';
 
 interface Props {
-  sessions: readonly Session[];
+  /** Undefined until they have loaded, which must not read as zero. */
+  sessions: readonly Session[] | undefined;
   currency: string;
 }
 
-export function PeriodTotals({ sessions, currency }: Props): ReactElement {
-  const { colours } = useTheme();
-  const { count, minutes, earnings } = tallyOf(sessions);
+export const PeriodTotals = memo(function PeriodTotals({
+  sessions,
+  currency,
+}: Props): ReactElement {
+  if (!sessions) {
+    return (
+      <Text variant="caption" tone="faint">
+        …
+      </Text>
+    );
+  }
+  const { count, minutes, earnings, isEstimate } = tallyOf(sessions);
   return (
-    <View
-      testID="period-totals"
-      accessible
-      style={[styles.strip, { backgroundColor: colours.raised }]}
-    >
-      <Text variant="label" tone="secondary">
-        {countClasses(count)}
+    <Text testID="period-totals" variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
+      {`${countClasses(count)} · ${formatHours(minutes)} · `}
+      <Text variant="label" maxFontSizeMultiplier={1.4}>
+        {formatMoney(earnings, currency)}
       </Text>
-      <Text variant="label" tone="secondary">
-        {formatDuration(minutes)}
-      </Text>
-      <Text variant="label">{formatMoney(earnings, currency)}</Text>
-    </View>
+      {isEstimate && '\u00a0est.'}
+    </Text>
   );
-}
-
-const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-  },
 });

@@ -1,75 +1,27 @@
-import { valueOf } from '@classbook/core/earnings/classValue';
-import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
-import type { Studio } from '@classbook/core/studios/studio';
-import { minutesBetween, type Instant } from '@classbook/core/time/days';
-import { formatClock, formatDuration, formatShortDay } from '@classbook/core/time/format';
-import { wallClockOf } from '@classbook/core/time/zones';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { uses24Hours } from '../../device/locale';
 import { PRIVATE_COLOUR } from '../../theme/contrast';
 import { space } from '../../theme/metrics';
 import { Capsule } from '../common/Capsule';
 import { EdgeRow } from '../common/EdgeRow';
 import { Text } from '../common/Text';
+import { describeClass, type ClassSetting } from './describeClass';
 import { StatusCapsule } from './StatusCapsule';
-import { statusOf } from './statusOf';
 
-const BADGES = { studio: null, cover: 'Cover', private: 'Private' } as const;
-
-interface Props {
+interface Props extends ClassSetting {
   session: Session;
-  studio?: Studio;
-  now: Instant;
-  isPending: boolean;
-  currency: string;
-  zone: string;
-  showDate?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 }
 
-function priceText(session: Session, currency: string): string | null {
-  if (session.status === 'cancelled') {
-    return session.cancellationFee && `${formatMoney(session.cancellationFee, currency)} fee`;
-  }
-  const price = formatMoney(valueOf(session), currency);
-  return session.rateSource === 'estimate' ? `${price} estimated` : price;
-}
-
-export function ClassRow({
-  session,
-  studio,
-  now,
-  isPending,
-  currency,
-  zone,
-  showDate = false,
-  onPress,
-  onLongPress,
-}: Props): ReactElement {
-  const { day, minutes } = wallClockOf(session.start, zone);
-  const facts = [
-    showDate && formatShortDay(day),
-    formatClock(minutes, uses24Hours),
-    formatDuration(minutesBetween(session.start, session.end)),
-    priceText(session, currency),
-  ].filter(Boolean);
-  const place = [studio?.name, session.clientName].filter(Boolean).join(' · ');
-  const badge = BADGES[session.type];
-  const spoken = [
-    session.title,
-    ...facts,
-    place,
-    badge,
-    statusOf(session, now).label,
-    isPending && 'Pending sync',
-  ];
+export function ClassRow({ session, onPress, onLongPress, ...setting }: Props): ReactElement {
+  const { studio, now } = setting;
+  const { facts, place, badge, pending, spoken } = describeClass(session, setting);
   return (
     <EdgeRow
       colour={studio?.colour ?? PRIVATE_COLOUR}
-      label={spoken.filter(Boolean).join(', ')}
+      label={spoken}
       onPress={onPress}
       onLongPress={onLongPress}
     >
@@ -84,14 +36,14 @@ export function ClassRow({
         <StatusCapsule session={session} now={now} />
       </View>
       <Text variant="caption" tone="secondary">
-        {facts.join(' · ')}
+        {facts}
       </Text>
       <View style={styles.line}>
         <Text variant="caption" tone="faint" numberOfLines={1} style={styles.words}>
           {place}
         </Text>
         {badge && <Capsule label={badge} tone="neutral" />}
-        {isPending && <Capsule label="Pending sync" tone="owed" />}
+        {pending && <Capsule label={pending} tone="owed" />}
       </View>
     </EdgeRow>
   );

@@ -4,7 +4,7 @@ import { formatShortDay } from '@classbook/core/time/format';
 import { countClasses } from '@classbook/core/words';
 import type { ReactElement } from 'react';
 import { studioOf, type StudiosById } from '../../components/calendar/classColour';
-import { tallyOf } from '../../components/calendar/tally';
+import { tallyOf } from '@classbook/core/calendar/tally';
 import { ClassRow } from '../../components/classes/ClassRow';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { useAccount } from '../../data/account';
@@ -16,10 +16,11 @@ interface Props {
   day: Day;
   sessions: readonly Session[];
   studios: StudiosById;
+  onHold?: (session: Session) => void;
 }
 
 /** One day's heading and its classes. */
-export function DayAgenda({ day, sessions, studios }: Props): ReactElement {
+export function DayAgenda({ day, sessions, studios, onHold }: Props): ReactElement {
   const { navigate } = useNavigate();
   const { currency } = useAccount();
   const pendingIds = usePendingIds();
@@ -42,6 +43,7 @@ export function DayAgenda({ day, sessions, studios }: Props): ReactElement {
           currency={currency}
           zone={deviceZone()}
           onPress={() => navigate('ClassDetail', { id: session.id })}
+          onLongPress={onHold && (() => onHold(session))}
         />
       ))}
     </>

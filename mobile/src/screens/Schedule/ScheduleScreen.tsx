@@ -1,81 +1,61 @@
-import type { Day } from '@classbook/core/time/days';
-import { formatPeriod } from '@classbook/core/time/format';
-import { periodOf, stepPeriod, type PeriodKind } from '@classbook/core/time/periods';
-import { useMemo, useState, type ReactElement } from 'react';
-import { AddButton } from '../../components/common/AddButton';
-import { EmptyState } from '../../components/common/EmptyState';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
-import { PeriodPager } from '../../components/common/PeriodPager';
-import { Screen } from '../../components/common/Screen';
-import { Segments } from '../../components/common/Segments';
-import { useHasSessions } from '../../data/hasSessions';
-import { useSessions } from '../../data/sessions';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useStudios } from '../../data/studios';
-import { useToday } from '../../device/clock';
-import { allOf } from '../../loadable';
-import { useNavigate, type ScreenProps } from '../../navigation/routes';
-import { PeriodView } from './PeriodView';
-import { useSelectedDay } from './useSelectedDay';
-
-const VIEWS: { value: PeriodKind; label: string }[] = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-];
+import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/useTheme';
+import { CalendarBody } from './CalendarBody';
+import { usePlace } from './usePlace';
 
 const HELP =
-  'Every class is a block in its studio’s colour. C marks a cover and P a private session. Tap a day to list its classes, then a class to open it. The totals leave out cancelled classes.';
+  'Swipe to the next day, week, month or year, or tap the date to jump. Tap an empty time to add a class. Hold a class for quick actions, or hold and drag to move it. Tap names in the legend to see only those classes. Totals follow the legend and leave out cancelled classes.';
 
-export function ScheduleScreen(props: ScreenProps<'Schedule'>): ReactElement {
-  const { navigate } = useNavigate();
-  const today = useToday();
-  const [kind, setKind] = useState<PeriodKind>('month');
-  const [selected, select] = useSelectedDay(props);
-  const range = useMemo(() => periodOf(kind, selected), [kind, selected]);
-  const state = allOf({ sessions: useSessions(range), studios: useStudios() });
-  const hasSessions = useHasSessions();
+export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactElement {
+  const { colours } = useTheme();
+  const state = useStudios();
+  const [place, go] = usePlace(route.params);
 
-  const addClass = (): void => navigate('ClassEditor', { day: selected });
-  const openMonth = (day: Day): void => {
-    select(day);
-    setKind('month');
-  };
+  // Read at the tap, so that paging does not redraw the header.
+  const day = useRef(place.day);
+  useEffect(() => {
+    day.current = place.day;
+  }, [place.day]);
+  const header = useMemo(
+    () => (
+      <ScreenHeader
+        title="Schedule"
+        help={HELP}
+        actions={
+          <>
+            <IconButton
+              icon="search"
+              label="Search classes"
+              onPress={() => navigation.navigate('ClassSearch')}
+            />
+            <IconButton
+              icon="timeOff"
+              label="Time off"
+              onPress={() => navigation.navigate('TimeOff', { day: day.current ?? undefined })}
+            />
+          </>
+        }
+      />
+    ),
+    [navigation],
+  );
 
   return (
-    <Screen
-      title="Schedule"
-      help={HELP}
-      onRefresh={state.retry}
-      floating={<AddButton label="Add class" onPress={addClass} aboveTabs />}
-    >
-      <Segments label="Calendar view" value={kind} options={VIEWS} onChange={setKind} />
-      <PeriodPager
-        title={formatPeriod(kind, selected)}
-        onPrevious={() => select(stepPeriod(kind, selected, -1))}
-        onNext={() => select(stepPeriod(kind, selected, 1))}
-        onToday={selected === today ? undefined : () => select(today)}
-      />
-      <Loaded state={state}>
-        {({ sessions, studios }) =>
-          sessions.length === 0 && hasSessions === false ? (
-            <EmptyState
-              icon="schedule"
-              title="Add your first class"
-              hint="Tap + to add a weekly class, a cover or a private session. Each shows here in its studio’s colour."
-            />
-          ) : (
-            <PeriodView
-              kind={kind}
-              selected={selected}
-              sessions={sessions}
-              studios={studios}
-              onSelect={select}
-              onOpenMonth={openMonth}
-            />
-          )
-        }
-      </Loaded>
-    </Screen>
+    <View style={[styles.screen, { backgroundColor: colours.page }]}>
+      {header}
+      {state.data ? (
+        <CalendarBody studios={state.data} place={place} go={go} />
+      ) : (
+        <Loaded state={state}>{() => null}</Loaded>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

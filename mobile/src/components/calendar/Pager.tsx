@@ -1,0 +1,51 @@
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import PagerView from 'react-native-pager-view';
+import type { PagerProps } from './pagerProps';
+
+/** The native pager flickers if its pages shift, so it gets a long fixed row of mostly empty ones. */
+const REACH = 30;
+const POSITIONS = Array.from({ length: 2 * REACH + 1 }, (_, position) => position);
+
+export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
+  const pager = useRef<PagerView>(null);
+  const [middle, setMiddle] = useState(page);
+  if (Math.abs(page - middle) >= REACH) setMiddle(page);
+  const first = middle - REACH;
+
+  const nativePage = useRef(page);
+  const isDragged = useRef(false);
+  useLayoutEffect(() => {
+    if (nativePage.current === page) return;
+    nativePage.current = page;
+    isDragged.current = false;
+    pager.current?.setPageWithoutAnimation(page - first);
+  }, [page, first]);
+
+  return (
+    <PagerView
+      key={middle}
+      ref={pager}
+      initialPage={REACH}
+      style={styles.fill}
+      onPageScrollStateChanged={({ nativeEvent }) => {
+        if (nativeEvent.pageScrollState === 'dragging') isDragged.current = true;
+      }}
+      onPageSelected={({ nativeEvent }) => {
+        // Pages set from here are reported too, and late enough to undo a second quick tap.
+        const landed = first + nativeEvent.position;
+        if (!isDragged.current || landed === nativePage.current) return;
+        nativePage.current = landed;
+        onSwipe(landed);
+      }}
+    >
+      {POSITIONS.map((position) => (
+        <View key={position} collapsable={false} aria-hidden={first + position !== page}>
+          {Math.abs(first + position - page) <= 1 && renderPage(first + position)}
+        </View>
+      ))}
+    </PagerView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,54 @@
+import { useLayoutEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import type { PagerProps } from './pagerProps';
+
+/** Three pages in a snapping row, which is put back in the middle after each swipe. */
+export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
+  const row = useRef<HTMLDivElement>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  useLayoutEffect(() => {
+    const element = row.current;
+    if (!element) return;
+    // Called before the next paint, and again on a resize or on coming back from another tab.
+    const centre = new ResizeObserver(() => element.scrollTo({ left: element.clientWidth }));
+    centre.observe(element);
+    return () => centre.disconnect();
+  }, [page]);
+
+  const followScroll = ({ scrollLeft, clientWidth }: HTMLElement): void => {
+    if (clientWidth === 0) return;
+    const position = Math.round(scrollLeft / clientWidth);
+    const isAtRest = Math.abs(scrollLeft - position * clientWidth) < 2;
+    setIsSwiping(!isAtRest);
+    if (isAtRest && isSwiping && position !== 1) onSwipe(page + position - 1);
+  };
+
+  return (
+    <div ref={row} style={ROW} onScroll={({ currentTarget }) => followScroll(currentTarget)}>
+      {[page - 1, page, page + 1].map((each) => (
+        <div key={each} style={each === page || isSwiping ? PAGE : HIDDEN_PAGE}>
+          {renderPage(each)}
+        </div>
+      ))}
+    </div>
+  );
+}
+
+const ROW: CSSProperties = {
+  flex: 1,
+  minHeight: 0,
+  display: 'flex',
+  overflow: 'auto hidden',
+  overscrollBehaviorX: 'contain',
+  scrollSnapType: 'x mandatory',
+  scrollbarWidth: 'none',
+};
+const PAGE: CSSProperties = {
+  flex: '0 0 100%',
+  display: 'flex',
+  flexDirection: 'column',
+  contain: 'strict',
+  scrollSnapAlign: 'start',
+  scrollSnapStop: 'always',
+};
+const HIDDEN_PAGE: CSSProperties = { ...PAGE, visibility: 'hidden' };

@@ -1,0 +1,41 @@
+import type { Day } from '@classbook/core/time/days';
+import { periodNumber, stepPeriod, type PeriodKind } from '@classbook/core/time/periods';
+import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { SLIDE_MS } from '../../animations/SlideIn';
+import { Pager } from './Pager';
+
+interface Props {
+  kind: PeriodKind;
+  selected: Day;
+  onSelect: (day: Day) => void;
+  /** Draws the period that holds a day. Memoise it, so that paging to it draws nothing again. */
+  Page: ComponentType<{ day: Day }>;
+}
+
+/** The selected period at once, and those beside it when the motion has ended. */
+export function PeriodPages({ kind, selected, onSelect, Page }: Props): ReactElement {
+  const [settled, setSettled] = useState<Day | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(selected)), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [selected]);
+
+  const shown = periodNumber(kind, selected);
+  const dayOn = (page: number): Day | null => {
+    if (page === shown) return selected;
+    if (settled === null) return null;
+    const steps = page - periodNumber(kind, settled);
+    return Math.abs(steps) <= 1 ? stepPeriod(kind, settled, steps) : null;
+  };
+
+  return (
+    <Pager
+      page={shown}
+      onSwipe={(page) => onSelect(stepPeriod(kind, selected, page - shown))}
+      renderPage={(page) => {
+        const day = dayOn(page);
+        return day && <Page day={day} />;
+      }}
+    />
+  );
+}

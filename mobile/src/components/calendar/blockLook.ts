@@ -1,0 +1,42 @@
+import { stageOf } from '@classbook/core/earnings/classValue';
+import type { Session } from '@classbook/core/sessions/session';
+import type { TextStyle } from 'react-native';
+import { inkOn, tint } from '../../theme/contrast';
+import type { Theme } from '../../theme/palettes';
+import { colourOf } from './classColour';
+import type { Lens } from './lens';
+
+export const MARKS = { taught: '✓', toConfirm: '!', pending: '↻', cover: 'C', private: 'P' };
+
+/** How a class is painted. Every state has a mark or a shape, so colour is never the only cue. */
+export interface BlockLook {
+  colour: string;
+  box: Pick<TextStyle, 'backgroundColor' | 'borderColor' | 'borderStyle'>;
+  words: Pick<TextStyle, 'color' | 'textDecorationLine'>;
+  /** Ink and ground changed over. */
+  badge: Pick<TextStyle, 'color' | 'backgroundColor'>;
+  /** Its state, and whether it waits to sync. */
+  marks: string;
+}
+
+/** Solid until taught, then a wash of the same colour. Hollow and struck through once cancelled. */
+export function blockLook(session: Session, lens: Lens, { colours, isDark }: Theme): BlockLook {
+  const colour = colourOf(session, lens.studios);
+  const stage = stageOf(session, lens.now);
+  const isSolid = stage === 'forecast' || stage === 'toConfirm';
+  const isPending = lens.pendingIds.has(session.id);
+  const wash = stage === 'actual' ? tint(colour, isDark ? 0.34 : 0.24) : colours.card;
+  const ink = isSolid ? inkOn(colour) : stage === 'actual' ? colours.text : colours.secondary;
+  const mark = stage === 'actual' ? MARKS.taught : stage === 'toConfirm' ? MARKS.toConfirm : '';
+  return {
+    colour,
+    box: {
+      backgroundColor: isSolid ? colour : wash,
+      borderColor: isPending ? ink : stage === null ? colour : 'transparent',
+      borderStyle: isPending ? 'dashed' : 'solid',
+    },
+    words: { color: ink, textDecorationLine: stage === null ? 'line-through' : 'none' },
+    badge: { color: isSolid ? colour : colours.card, backgroundColor: ink },
+    marks: isPending ? MARKS.pending + mark : mark,
+  };
+}

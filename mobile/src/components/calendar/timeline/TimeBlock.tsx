@@ -1,0 +1,70 @@
+import type { Piece } from '@classbook/core/calendar/pieces';
+import type { Session } from '@classbook/core/sessions/session';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { PRESSED_OPACITY, TOUCH_TARGET } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
+import { describeClass } from '../../classes/describeClass';
+import { blockLook } from '../blockLook';
+import { studioOf } from '../classColour';
+import type { Lens } from '../lens';
+import { NarrowFace, WideFace } from './BlockFaces';
+import { frameOf, type Grid } from './geometry';
+import { HOLD_MS, leaveToGesture } from './useTimelineTouch';
+
+const QUICK_ACTIONS = [{ name: 'longpress', label: 'Quick actions' }];
+
+interface Props {
+  piece: Piece;
+  grid: Grid;
+  lens: Lens;
+  onOpen: (session: Session) => void;
+  onHold: (session: Session) => void;
+}
+
+export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
+  const { piece, grid, lens, onOpen, onHold } = props;
+  const { session } = piece;
+  const look = blockLook(session, lens, useTheme());
+  const isNarrow = grid.days.length > 1;
+  const words = describeClass(session, {
+    ...lens,
+    studio: studioOf(session, lens.studios),
+    isPending: lens.pendingIds.has(session.id),
+    showDate: isNarrow,
+  });
+  const frame = frameOf(grid, piece);
+  const height = frame.height - 1;
+  const slop = Math.max(TOUCH_TARGET - height, 0) / 2;
+  const Face = isNarrow ? NarrowFace : WideFace;
+  return (
+    <Pressable
+      testID="class-block"
+      role="button"
+      aria-label={words.spoken}
+      accessibilityActions={QUICK_ACTIONS}
+      onAccessibilityAction={() => onHold(session)}
+      hitSlop={{ top: slop, bottom: slop }}
+      onPress={() => onOpen(session)}
+      onLongPress={leaveToGesture}
+      delayLongPress={HOLD_MS}
+      style={({ pressed }) => [
+        styles.block,
+        isNarrow ? styles.narrow : styles.wide,
+        look.box,
+        { ...frame, height },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Face session={session} look={look} words={words} zone={lens.zone} height={height} />
+    </Pressable>
+  );
+});
+
+// Scaled a little, to part blocks that sit side by side without a wrapper view for each.
+const styles = StyleSheet.create({
+  block: { marginTop: 1, borderWidth: 1, overflow: 'hidden' },
+  narrow: { paddingLeft: 2, borderRadius: 6, transform: [{ scaleX: 0.96 }] },
+  wide: { paddingHorizontal: 10, borderRadius: 10, transform: [{ scaleX: 0.985 }] },
+  pressed: { opacity: PRESSED_OPACITY },
+});

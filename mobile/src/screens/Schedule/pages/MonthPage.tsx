@@ -1,0 +1,59 @@
+import type { Day } from '@classbook/core/time/days';
+import { periodOf } from '@classbook/core/time/periods';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MonthGrid } from '../../../components/calendar/MonthGrid';
+import { space } from '../../../theme/metrics';
+import { useCalendar } from '../calendarContext';
+import { DayAgenda } from '../DayAgenda';
+import { EndingSeries } from '../EndingSeries';
+import { FirstClass } from '../FirstClass';
+import { TimeOffNote } from '../TimeOffNote';
+import { useSessionsByDay } from '../usePeriod';
+import { PageScroll } from './PageScroll';
+
+export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactElement {
+  const { lens, actions, isNew } = useCalendar();
+  const month = periodOf('month', day);
+  const state = useSessionsByDay(month);
+  // Off the foot of the screen at first, so it is drawn after the rest.
+  const isThisMonth = useDeferredValue(month.from === periodOf('month', lens.today).from, false);
+  return (
+    <PageScroll state={state}>
+      {(sessionsByDay) => (
+        <>
+          <MonthGrid
+            selected={day}
+            sessionsByDay={sessionsByDay}
+            lens={lens}
+            onSelect={actions.onSelect}
+            onOpen={actions.onOpenDay}
+            onHold={actions.onAddOn}
+          />
+          <View style={styles.agenda}>
+            {isNew ? (
+              <FirstClass />
+            ) : (
+              <DayAgenda
+                day={day}
+                sessions={sessionsByDay.get(day) ?? []}
+                studios={lens.studios}
+                onHold={actions.onHold}
+              />
+            )}
+            <TimeOffNote day={day} />
+            {isThisMonth && <EndingSeries />}
+          </View>
+        </>
+      )}
+    </PageScroll>
+  );
+});
+
+const styles = StyleSheet.create({
+  agenda: {
+    gap: space.sm,
+    paddingTop: space.xs,
+    paddingHorizontal: space.lg,
+  },
+});
