@@ -1,8 +1,8 @@
 import { compareText } from '../collections';
 import type { Hundredths } from '../money/amount';
-import type { Session, SessionType } from '../sessions/session';
+import type { SessionType } from '../sessions/session';
 import type { Instant } from '../time/days';
-import { paidOf, stageOf, valueOf, type Stage } from './classValue';
+import { paidOf, stageOf, valueOf, type Earner, type Stage } from './classValue';
 
 /** Income by the kind of work, and its sum. */
 export interface Split {
@@ -11,6 +11,8 @@ export interface Split {
   covers: Hundredths;
   private: Hundredths;
 }
+
+export type Kind = Exclude<keyof Split, 'total'>;
 
 export interface StudioSplit extends Split {
   /** Null for private sessions that have no studio. */
@@ -29,13 +31,13 @@ export type Earnings = Record<Measure, Breakdown>;
 type Tally = Map<string | null, StudioSplit>;
 
 const NOTHING: Split = { total: 0, classes: 0, covers: 0, private: 0 };
-const KIND_OF: Record<SessionType, keyof Split> = {
+export const KIND_OF: Record<SessionType, Kind> = {
   studio: 'classes',
   cover: 'covers',
   private: 'private',
 };
 
-function count(tally: Tally, { studioId, type }: Session, amount: Hundredths): void {
+function count(tally: Tally, { studioId, type }: Earner, amount: Hundredths): void {
   const split = tally.get(studioId) ?? { studioId, ...NOTHING };
   split.total += amount;
   split[KIND_OF[type]] += amount;
@@ -57,7 +59,7 @@ function toBreakdown(tally: Tally): Breakdown {
 }
 
 /** What these classes earn. The app and the server both ask here, so their figures agree. */
-export function earningsOf(sessions: readonly Session[], now: Instant): Earnings {
+export function earningsOf(sessions: readonly Earner[], now: Instant): Earnings {
   const tallies: Record<Measure, Tally> = {
     all: new Map(),
     actual: new Map(),
@@ -81,4 +83,16 @@ export function earningsOf(sessions: readonly Session[], now: Instant): Earnings
     forecast: toBreakdown(tallies.forecast),
     paid: toBreakdown(tallies.paid),
   };
+}
+
+/** One studio's part of a figure; null is for private sessions that have no studio. */
+export function partAt(breakdown: Breakdown, studioId: string | null): Split {
+  return breakdown.byStudio.find((split) => split.studioId === studioId) ?? NOTHING;
+}
+
+/** Whether a class is one of those that add up to a figure. */
+export function isBehind(measure: Measure, session: Earner, now: Instant): boolean {
+  if (measure === 'paid') return paidOf(session) > 0;
+  const stage = stageOf(session, now);
+  return measure === 'all' ? stage !== null : stage === measure;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../fields';
 import { toAmount, totalSchema, type Hundredths } from '../money/amount';
 import type { Breakdown, Earnings } from './earnings';
+import type { OtherIncome } from './otherIncome';
 
 const breakdownSchema = z.object({
   total: totalSchema,
@@ -18,6 +19,15 @@ export const earningsReportSchema = z.object({
   forecast: breakdownSchema.describe('Scheduled and still ahead'),
   paid: breakdownSchema.describe('How much of the total is paid, by the date of the class'),
   received: totalSchema.describe('Money that came in, by the date of the payment'),
+  otherIncome: z
+    .object({
+      total: totalSchema,
+      tickets: totalSchema,
+      fees: totalSchema.describe('Late-cancellation fees'),
+      extras: totalSchema.describe('Extra lines and discounts on sent invoices'),
+      differences: totalSchema.describe('Between invoice lines and the rates of their classes'),
+    })
+    .describe('Stands beside the total, never inside it'),
 });
 export type EarningsReport = z.infer<typeof earningsReportSchema>;
 
@@ -35,7 +45,11 @@ function inAmounts(breakdown: Breakdown): z.infer<typeof breakdownSchema> {
 }
 
 /** Earnings as the API gives them. */
-export function toReport(earnings: Earnings, received: Hundredths): EarningsReport {
+export function toReport(
+  earnings: Earnings,
+  other: OtherIncome,
+  received: Hundredths,
+): EarningsReport {
   return {
     total: toAmount(earnings.all.total),
     actual: inAmounts(earnings.actual),
@@ -43,5 +57,12 @@ export function toReport(earnings: Earnings, received: Hundredths): EarningsRepo
     forecast: inAmounts(earnings.forecast),
     paid: inAmounts(earnings.paid),
     received: toAmount(received),
+    otherIncome: {
+      total: toAmount(other.total),
+      tickets: toAmount(other.tickets),
+      fees: toAmount(other.fees),
+      extras: toAmount(other.extras),
+      differences: toAmount(other.differences),
+    },
   };
 }

@@ -1,8 +1,6 @@
-import { groupBy } from '../collections';
-import type { Session } from '../sessions/session';
-import type { Day, Instant } from '../time/days';
-import { daysIn, periodOf, type DayRange, type PeriodKind } from '../time/periods';
-import { dayOf } from '../time/zones';
+import { addDays, type Instant } from '../time/days';
+import { isWithin, periodOf, spanOf, type DayRange, type PeriodKind } from '../time/periods';
+import type { Earner } from './classValue';
 import { earningsOf, type Earnings } from './earnings';
 
 export interface TrendStep {
@@ -17,21 +15,33 @@ interface TrendQuery {
   now: Instant;
 }
 
-/** A range's earnings by day, week or month. The first and last steps are cut to fit the range. */
-export function trendOf(
-  sessions: readonly Session[],
-  { range, step, zone, now }: TrendQuery,
-): TrendStep[] {
-  const byDay = groupBy(sessions, ({ start }) => dayOf(start, zone));
-  const steps: TrendStep[] = [];
-  let last: Day = '';
-  for (const from of daysIn(range)) {
-    if (from <= last) continue;
+/** A range's days, weeks or months. The first and last are cut to fit it. */
+export function stepsOf(range: DayRange, step: PeriodKind): DayRange[] {
+  const steps: DayRange[] = [];
+  for (let from = range.from; from <= range.to;) {
     const { to } = periodOf(step, from);
-    last = to < range.to ? to : range.to;
-    const part = { from, to: last };
-    const within = daysIn(part).flatMap((day) => byDay.get(day) ?? []);
-    steps.push({ range: part, earnings: earningsOf(within, now) });
+    steps.push({ from, to: to < range.to ? to : range.to });
+    from = addDays(to, 1);
   }
   return steps;
+}
+
+/** The classes that start on these days. */
+export function startingIn<Item extends { start: Instant }>(
+  sessions: readonly Item[],
+  range: DayRange,
+  zone: string,
+): Item[] {
+  const span = spanOf(range, zone);
+  return sessions.filter(({ start }) => isWithin(start, span));
+}
+
+export function trendOf(
+  sessions: readonly Earner[],
+  { range, step, zone, now }: TrendQuery,
+): TrendStep[] {
+  return stepsOf(range, step).map((part) => ({
+    range: part,
+    earnings: earningsOf(startingIn(sessions, part, zone), now),
+  }));
 }

@@ -1,62 +1,62 @@
 import type { Earnings, Measure } from '@classbook/core/earnings/earnings';
 import { formatMoney } from '@classbook/core/money/currency';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/metrics';
+import type { ReactElement, ReactNode } from 'react';
+import { useTheme } from '../../theme/useTheme';
 import { HeadlineCard } from '../common/HeadlineCard';
-import { Text } from '../common/Text';
-import { Figure } from './Figure';
-import { MEASURES } from './measures';
+import { Figure, FigureRow, LeadFigure } from './Figure';
+import { MEASURES, STAGES } from './measures';
+import { ShareBar } from './ShareBar';
 
 interface Props {
-  title: string;
-  detail?: string;
   earnings: Earnings;
-  /** The subtotals beneath the total. */
-  measures: readonly Measure[];
+  detail: string;
   currency: string;
+  onOpen: (measure: Measure) => void;
+  /** Stands under the total. */
+  change: ReactNode;
+  /** Stands beside Paid. */
+  beside: ReactNode;
 }
 
+/** The total, the stages that add up to it, and how much of it is paid. */
 export function EarningsHeadline({
-  title,
-  detail,
   earnings,
-  measures,
+  detail,
   currency,
+  onOpen,
+  change,
+  beside,
 }: Props): ReactElement {
-  const total = formatMoney(earnings.all.total, currency);
+  const { colours } = useTheme();
+  const stages = STAGES.filter((stage) => stage !== 'toConfirm' || earnings[stage].total > 0);
+  const figureOf = (measure: Measure): ReactElement => (
+    <Figure
+      key={measure}
+      {...MEASURES[measure]}
+      value={formatMoney(earnings[measure].total, currency)}
+      onPress={() => onOpen(measure)}
+    />
+  );
   return (
     <HeadlineCard>
-      <View
-        accessible
-        role="group"
-        aria-label={[`${title}: ${total}`, detail].filter(Boolean).join(', ')}
-      >
-        <Text variant="label" tone="secondary">
-          {title}
-        </Text>
-        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-          {total}
-        </Text>
-        {detail ? (
-          <Text variant="caption" tone="secondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      <View style={styles.figures}>
-        {measures.map((measure) => (
-          <Figure
-            key={measure}
-            {...MEASURES[measure]}
-            value={formatMoney(earnings[measure].total, currency)}
-          />
-        ))}
-      </View>
+      <LeadFigure
+        label={MEASURES.all.label}
+        value={formatMoney(earnings.all.total, currency)}
+        detail={detail}
+        onPress={() => onOpen('all')}
+      />
+      <ShareBar
+        shares={stages.map((stage) => ({
+          colour: colours[MEASURES[stage].tone],
+          value: earnings[stage].total,
+        }))}
+      />
+      <FigureRow>{stages.map(figureOf)}</FigureRow>
+      <FigureRow>
+        {figureOf('paid')}
+        {beside}
+      </FigureRow>
+      {change}
     </HeadlineCard>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginTop: space.sm },
-});

@@ -1,51 +1,56 @@
-import type { Day } from '@classbook/core/time/days';
-import { formatPeriod } from '@classbook/core/time/format';
-import { periodOf, stepPeriod } from '@classbook/core/time/periods';
-import { useState, type ReactElement } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
-import { PeriodPager } from '../../components/common/PeriodPager';
 import { Screen } from '../../components/common/Screen';
-import { Segments } from '../../components/common/Segments';
+import { useExtras } from '../../data/earnings';
 import { useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
-import { useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
+import type { ScreenProps } from '../../navigation/routes';
+import { DeeperViews } from './DeeperViews';
 import { PeriodEarnings } from './PeriodEarnings';
-import { PERIOD_OPTIONS, type EarningsPeriod } from './periods';
+import { PeriodPicker } from './PeriodPicker';
+import { useAfterFirstPaint } from './useAfterFirstPaint';
+import { usePeriod } from './usePeriod';
 
 const HELP =
   'Actual is what you have marked taught. To confirm has started but is not marked yet, and ' +
   'forecast is still ahead. Together they make the total. Paid is how much of that total has ' +
-  'been paid, whenever the money arrived. Cancelled classes count for nothing.';
+  'been paid, whenever the money arrived. Fees, extras and tickets stand beside it as other ' +
+  'income. Tap any figure or bar to see its classes.';
 
-export function EarningsScreen(): ReactElement {
-  const today = useToday();
-  const [period, setPeriod] = useState<EarningsPeriod>('week');
-  // Null follows today, also past midnight.
-  const [pagedTo, setPagedTo] = useState<Day | null>(null);
-  const day = pagedTo ?? today;
-  const range = periodOf(period, day);
-  const state = allOf({ sessions: useSessions(range), studios: useStudios() });
+export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>): ReactElement {
+  const picking = usePeriod('week');
+  const { period } = picking;
+  const state = allOf({ sessions: useSessions(period.range), studios: useStudios() });
+  const extras = useExtras(period.range);
+  const isSettled = useAfterFirstPaint();
 
-  const isCurrent = (other: Day): boolean =>
-    periodOf(period, other).from === periodOf(period, today).from;
-  const page = (count: number): void => {
-    const next = stepPeriod(period, day, count);
-    setPagedTo(isCurrent(next) ? null : next);
-  };
+  const showThisWeek = useEffectEvent(() => {
+    picking.choose('week');
+    picking.goTo(null);
+    navigation.dispatch(CommonActions.setParams({ show: undefined }));
+  });
+  const asked = route.params?.show;
+  useEffect(() => {
+    if (asked) showThisWeek();
+  }, [asked]);
 
   return (
-    <Screen title="Earnings" help={HELP} onRefresh={state.retry}>
-      <Segments label="Period" value={period} options={PERIOD_OPTIONS} onChange={setPeriod} />
-      <PeriodPager
-        title={formatPeriod(period, day)}
-        onPrevious={() => page(-1)}
-        onNext={() => page(1)}
-        onToday={isCurrent(day) ? undefined : () => setPagedTo(null)}
-      />
+    <Screen
+      title="Earnings"
+      help={HELP}
+      actions={
+        <IconButton icon="rise" label="Outlook" onPress={() => navigation.navigate('Outlook')} />
+      }
+      onRefresh={() => Promise.all([state.retry(), extras.retry()])}
+    >
+      <PeriodPicker {...picking} />
       <Loaded state={state}>
-        {(data) => <PeriodEarnings period={period} range={range} {...data} />}
+        {(data) => <PeriodEarnings period={period} extras={extras} {...data} />}
       </Loaded>
+      {isSettled && <DeeperViews />}
     </Screen>
   );
 }

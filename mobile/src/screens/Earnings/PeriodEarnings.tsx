@@ -1,65 +1,75 @@
 import { earningsOf } from '@classbook/core/earnings/earnings';
-import { trendOf } from '@classbook/core/earnings/trend';
+import type { Extra } from '@classbook/core/earnings/ledger';
+import { otherIncomeOf } from '@classbook/core/earnings/otherIncome';
+import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
-import type { DayRange } from '@classbook/core/time/periods';
 import { countClasses } from '@classbook/core/words';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SectionLabel } from '../../components/common/SectionLabel';
 import { EarningsHeadline } from '../../components/earnings/EarningsHeadline';
-import { STAGES } from '../../components/earnings/measures';
-import { TrendChart } from '../../components/earnings/TrendChart';
+import { Figure } from '../../components/earnings/Figure';
 import { useAccount } from '../../data/account';
-import { deviceZone, useNow, useToday } from '../../device/clock';
+import { useNow, useToday } from '../../device/clock';
+import type { Loadable } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
-import { CHARTS, type EarningsPeriod } from './periods';
+import { ChangeOnPrevious } from './ChangeOnPrevious';
+import { PeriodChart } from './PeriodChart';
 import { Splits } from './Splits';
+import { PERIOD_NOUNS, type Period } from './usePeriod';
 
 interface Props {
-  period: EarningsPeriod;
-  range: DayRange;
+  period: Period;
   sessions: readonly Session[];
   studios: readonly Studio[];
+  extras: Loadable<Extra[]>;
 }
 
-export function PeriodEarnings({ period, range, sessions, studios }: Props): ReactElement {
+export function PeriodEarnings({ period, sessions, studios, extras }: Props): ReactElement {
   const { navigate } = useNavigate();
   const { currency } = useAccount();
   const now = useNow();
   const today = useToday();
-  const earnings = earningsOf(sessions, now);
+  const { range } = period;
+  const earnings = useMemo(() => earningsOf(sessions, now), [sessions, now]);
   const counted = sessions.filter(({ status }) => status !== 'cancelled');
   const estimates = counted.filter(({ rateSource }) => rateSource === 'estimate').length;
-  const { step, labelOf } = CHARTS[period];
-  const addClass = (): void =>
-    navigate('ClassEditor', { day: today >= range.from && today <= range.to ? today : range.from });
+  const other = extras.data && formatMoney(otherIncomeOf(sessions, extras.data).total, currency);
 
   return (
     <>
       <EarningsHeadline
-        title="Total"
-        detail={countClasses(counted.length) + (estimates > 0 ? `, ${estimates} estimated` : '')}
         earnings={earnings}
-        measures={[...STAGES, 'paid']}
+        detail={countClasses(counted.length) + (estimates > 0 ? `, ${estimates} estimated` : '')}
         currency={currency}
+        onOpen={(measure) => navigate('Breakdown', { ...range, measure })}
+        change={<ChangeOnPrevious period={period} sessions={sessions} />}
+        beside={
+          <Figure
+            label="Other income"
+            value={other ?? (extras.problem === null ? '…' : 'Not loaded')}
+            onPress={() => navigate('OtherIncome', range)}
+          />
+        }
       />
       {counted.length === 0 ? (
         <EmptyState
           icon="earnings"
-          title={`Nothing earned or forecast in this ${period}`}
+          title={`Nothing earned or forecast in this ${PERIOD_NOUNS[period.name]}`}
           hint="A class counts toward your forecast as soon as it is in the schedule."
-          action={{ label: 'Add a class', onPress: addClass }}
+          action={{
+            label: 'Add a class',
+            onPress: () => navigate('ClassEditor', { day: period.holdsToday ? today : range.from }),
+          }}
         />
       ) : (
         <>
-          <SectionLabel title={`By ${step}`} />
-          <TrendChart
-            steps={trendOf(counted, { range, step, zone: deviceZone(), now })}
-            labelOf={labelOf}
-            currency={currency}
+          <PeriodChart period={period} sessions={sessions} studios={studios} earnings={earnings} />
+          <Splits
+            earnings={earnings}
+            studios={studios}
+            onOpen={(part) => navigate('Breakdown', { ...range, ...part })}
           />
-          <Splits earnings={earnings} studios={studios} />
         </>
       )}
     </>

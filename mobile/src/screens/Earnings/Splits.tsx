@@ -1,72 +1,81 @@
-import { indexById } from '@classbook/core/collections';
-import type { Earnings, Measure, StudioSplit } from '@classbook/core/earnings/earnings';
+import {
+  partAt,
+  type Earnings,
+  type Kind,
+  type Measure,
+  type StudioSplit,
+} from '@classbook/core/earnings/earnings';
 import type { Hundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
 import type { Studio } from '@classbook/core/studios/studio';
 import type { ReactElement } from 'react';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { SplitRow } from '../../components/earnings/SplitRow';
+import { KINDS, MEASURES, sourceOf, STAGES } from '../../components/earnings/measures';
+import { MoneyRow, MoneyRows } from '../../components/earnings/MoneyRow';
 import { useAccount } from '../../data/account';
-import { useNavigate } from '../../navigation/routes';
-import { PRIVATE_COLOUR } from '../../theme/contrast';
-import { useTheme } from '../../theme/useTheme';
 
-const KINDS = [
-  { kind: 'classes', name: 'Studio classes' },
-  { kind: 'covers', name: 'Covers' },
-  { kind: 'private', name: 'Private sessions' },
-] as const;
+/** In a link, the row for private sessions that have no studio. */
+export const NO_STUDIO = 'none';
 
-/** What a studio's total is made of, unless it is ordinary classes alone. */
-function mixOf(split: StudioSplit, currency: string): string | undefined {
-  if (split.studioId === null || split.classes === split.total) return undefined;
-  return KINDS.filter(({ kind }) => split[kind] > 0)
-    .map(({ kind, name }) => `${name} ${formatMoney(split[kind], currency)}`)
-    .join(' · ');
-}
+const PARTS = [...STAGES, 'paid'] as const;
 
 interface Props {
   earnings: Earnings;
   studios: readonly Studio[];
+  /** The figure to split. The total also shows each row's actual, forecast and paid. */
+  measure?: Measure;
+  onOpen: (part: { studio: string } | { kind: Kind }) => void;
 }
 
-/** The same earnings twice over: by studio, then by kind of work. */
-export function Splits({ earnings, studios }: Props): ReactElement {
-  const { navigate } = useNavigate();
+/** The same earnings twice over: by studio, then by type of work. */
+export function Splits({ earnings, studios, measure = 'all', onOpen }: Props): ReactElement {
   const { currency } = useAccount();
-  const { colours } = useTheme();
-  const studiosById = indexById(studios);
-  const shareOf = (measure: Measure, studioId: string | null): Hundredths =>
-    earnings[measure].byStudio.find((split) => split.studioId === studioId)?.total ?? 0;
+  // No line breaks between a word and its amount.
+  const named = (name: string, amount: Hundredths): string =>
+    `${name} ${formatMoney(amount, currency)}`.replaceAll(' ', '\u00a0');
+  const partsOf = (amountOf: (part: Measure) => Hundredths): string[] =>
+    PARTS.filter((part) => measure === 'all' && amountOf(part) > 0).map((part) =>
+      named(MEASURES[part].label, amountOf(part)),
+    );
+  const mixOf = (split: StudioSplit): string => {
+    if (split.studioId === null || split.classes === split.total) return '';
+    const kinds = KINDS.filter(({ kind }) => split[kind] > 0);
+    return kinds.map(({ kind, name }) => named(name, split[kind])).join(' · ');
+  };
 
   return (
     <>
       <SectionLabel title="By studio" />
-      {earnings.all.byStudio.map((split) => {
-        const { studioId } = split;
-        const studio = studioId === null ? undefined : studiosById.get(studioId);
-        return (
-          <SplitRow
-            key={studioId ?? 'private'}
-            name={studioId === null ? 'Private clients' : (studio?.name ?? 'Another studio')}
-            detail={mixOf(split, currency)}
-            colour={studio?.colour ?? PRIVATE_COLOUR}
-            amountOf={(measure) => shareOf(measure, studioId)}
-            currency={currency}
-            onPress={studio && (() => navigate('StudioDetail', { id: studio.id }))}
+      <MoneyRows>
+        {earnings[measure].byStudio.map((split) => {
+          const { name, colour } = sourceOf(split.studioId, studios);
+          const parts = partsOf((part) => partAt(earnings[part], split.studioId).total);
+          const studio = split.studioId ?? NO_STUDIO;
+          return (
+            <MoneyRow
+              key={studio}
+              name={name}
+              colour={colour}
+              amount={formatMoney(split.total, currency)}
+              detail={[parts.join(' · '), mixOf(split)].filter(Boolean).join('\n')}
+              onPress={() => onOpen({ studio })}
+            />
+          );
+        })}
+      </MoneyRows>
+      <SectionLabel title="By type" />
+      <MoneyRows>
+        {KINDS.map(({ kind, name, colour }) => (
+          <MoneyRow
+            key={kind}
+            name={name}
+            colour={colour}
+            amount={formatMoney(earnings[measure][kind], currency)}
+            detail={partsOf((part) => earnings[part][kind]).join(' · ')}
+            onPress={() => onOpen({ kind })}
           />
-        );
-      })}
-      <SectionLabel title="By kind of work" />
-      {KINDS.map(({ kind, name }) => (
-        <SplitRow
-          key={kind}
-          name={name}
-          colour={colours.outline}
-          amountOf={(measure) => earnings[measure][kind]}
-          currency={currency}
-        />
-      ))}
+        ))}
+      </MoneyRows>
     </>
   );
 }

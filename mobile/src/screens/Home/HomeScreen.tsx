@@ -1,59 +1,97 @@
+import { startingIn } from '@classbook/core/earnings/trend';
+import type { Session } from '@classbook/core/sessions/session';
+import type { Studio } from '@classbook/core/studios/studio';
+import { addDays } from '@classbook/core/time/days';
 import { periodOf } from '@classbook/core/time/periods';
 import type { ReactElement } from 'react';
 import { AddButton } from '../../components/common/AddButton';
+import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { useHasSessions } from '../../data/hasSessions';
 import { useInvoices } from '../../data/invoices';
 import { useOutstanding, useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
-import { useToday } from '../../device/clock';
+import { deviceZone, useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
+import { useAfterFirstPaint } from '../Earnings/useAfterFirstPaint';
+import { NextEvent } from '../Events/NextEvent';
 import { ConfirmNotice } from './ConfirmNotice';
+import { EndingNotice } from './EndingNotice';
+import { FirstSteps } from './FirstSteps';
+import { Glance } from './Glance';
 import { OverdueInvoices } from './OverdueInvoices';
 import { WeekAgenda } from './WeekAgenda';
 import { WeekHeadline } from './WeekHeadline';
 
 const HELP =
   'This week runs from Monday to Sunday, and counts every class that is not cancelled. ' +
-  'Once a class has started, confirm that you taught it so that it can be invoiced.';
+  'Once a class has started, confirm that you taught it so that it can be invoiced. ' +
+  'Hold a class for quick actions. The arrow above shows what you can expect next month.';
 
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigate();
   const today = useToday();
   const week = periodOf('week', today);
-  const schedule = allOf({ sessions: useSessions(week), studios: useStudios() });
+  const nextWeek = { from: addDays(today, 1), to: addDays(today, 7) };
+  const schedule = allOf({
+    sessions: useSessions({ from: week.from, to: nextWeek.to }),
+    studios: useStudios(),
+  });
+  const hasSessions = useHasSessions();
+  const isSettled = useAfterFirstPaint();
   // Loaded apart, so that the week shows even when these cannot be had.
   const outstanding = useOutstanding();
   const overdue = useInvoices({ status: 'overdue' });
   const reminders = allOf({ outstanding, overdue });
   const retry = (): Promise<unknown> => Promise.all([schedule.retry(), reminders.retry()]);
+  const listed = { from: week.from, to: today === week.to ? nextWeek.from : week.to };
+
+  function contentOf(sessions: Session[], studios: Studio[]): ReactElement {
+    const isNew = hasSessions === false && sessions.length === 0;
+    return (
+      <>
+        <WeekHeadline sessions={sessions} />
+        {reminders.problem !== null && (schedule.problem === null || !reminders.data) && (
+          <Notice
+            message="Overdue invoices and classes to confirm could not be checked."
+            action={{ label: 'Retry', onPress: () => void retry() }}
+          />
+        )}
+        <ConfirmNotice outstanding={outstanding.data ?? []} />
+        {isNew ? (
+          <>
+            <FirstSteps hasStudio={studios.length > 0} />
+            <NextEvent />
+          </>
+        ) : (
+          <>
+            <Glance sessions={sessions} nextWeek={nextWeek} />
+            <WeekAgenda sessions={startingIn(sessions, listed, deviceZone())} studios={studios}>
+              <OverdueInvoices invoices={overdue.data ?? []} studios={studios} />
+              {isSettled && <EndingNotice />}
+              {isSettled && <NextEvent />}
+            </WeekAgenda>
+          </>
+        )}
+      </>
+    );
+  }
 
   return (
     <Screen
       title="Home"
       help={HELP}
+      actions={<IconButton icon="rise" label="Outlook" onPress={() => navigate('Outlook')} />}
       onRefresh={retry}
       floating={
         <AddButton label="Add class" onPress={() => navigate('ClassEditor', { day: today })} />
       }
     >
       <Loaded state={{ ...schedule, retry }}>
-        {({ sessions, studios }) => (
-          <>
-            <WeekHeadline week={week} sessions={sessions} />
-            {reminders.problem !== null && (schedule.problem === null || !reminders.data) && (
-              <Notice
-                message="Overdue invoices and classes to confirm could not be checked."
-                action={{ label: 'Retry', onPress: () => void retry() }}
-              />
-            )}
-            <ConfirmNotice outstanding={outstanding.data ?? []} />
-            <OverdueInvoices invoices={overdue.data ?? []} studios={studios} />
-            <WeekAgenda sessions={sessions} studios={studios} />
-          </>
-        )}
+        {({ sessions, studios }) => contentOf(sessions, studios)}
       </Loaded>
     </Screen>
   );

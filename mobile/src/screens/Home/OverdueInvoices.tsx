@@ -11,7 +11,7 @@ import { useAccount } from '../../data/account';
 import { useNavigate } from '../../navigation/routes';
 import { PRIVATE_COLOUR } from '../../theme/contrast';
 
-// More would push today's classes off the screen.
+// More would push the week's classes far down the screen.
 const MAX_SHOWN = 2;
 
 interface Props {
@@ -41,8 +41,8 @@ export function OverdueInvoices({ invoices, studios }: Props): ReactNode {
       {invoices.length > MAX_SHOWN && (
         <Button
           kind="text"
-          label={`${invoices.length - MAX_SHOWN} more in Invoices`}
-          onPress={() => navigate('Tabs', { screen: 'Invoices' })}
+          label={`${invoices.length - MAX_SHOWN} more overdue`}
+          onPress={() => navigate('Tabs', { screen: 'Invoices', params: { filter: 'overdue' } })}
         />
       )}
     </>

@@ -1,49 +1,63 @@
-import { groupBy, indexById } from '@classbook/core/collections';
+import { groupByDay } from '@classbook/core/calendar/days';
+import { counted } from '@classbook/core/calendar/tally';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
-import { dayOf } from '@classbook/core/time/zones';
-import type { ReactElement } from 'react';
+import { addDays, type Day } from '@classbook/core/time/days';
+import { formatShortDay } from '@classbook/core/time/format';
+import { countClasses } from '@classbook/core/words';
+import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/common/EmptyState';
+import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { deviceZone, useToday } from '../../device/clock';
 import { space } from '../../theme/metrics';
-import { DayAgenda } from '../Schedule/DayAgenda';
+import { useAfterFirstPaint } from '../Earnings/useAfterFirstPaint';
+import { useClassRows } from './useClassRows';
 
 interface Props {
+  /** This week's classes, and on a Sunday, tomorrow's too. */
   sessions: readonly Session[];
   studios: readonly Studio[];
+  /** Stands between today and the other days. */
+  children: ReactNode;
 }
 
 /** Today first, then the days ahead, then those already gone. */
-export function WeekAgenda({ sessions, studios }: Props): ReactElement {
-  const today = useToday();
-  if (sessions.length === 0) {
+export function WeekAgenda({ sessions, studios, children }: Props): ReactElement {
+  const [today, zone] = [useToday(), deviceZone()];
+  const { rowOf, sheet } = useClassRows(studios, { showDate: false });
+  const isSettled = useAfterFirstPaint();
+  const byDay = useMemo(() => groupByDay(sessions, zone), [sessions, zone]);
+  const days = isSettled ? [...byDay.keys()] : [];
+  const earlier = days.filter((day) => day < today);
+  const names = { [today]: 'Today, ', [addDays(today, 1)]: 'Tomorrow, ' };
+
+  function agendaOf(day: Day): ReactElement {
+    const classes = byDay.get(day) ?? [];
+    const { length } = counted(classes);
     return (
-      <EmptyState
-        icon="schedule"
-        title="No classes this week"
-        hint="Tap + to add one. Its rate counts toward the week at once."
-      />
+      <Fragment key={day}>
+        <SectionLabel
+          title={(names[day] ?? '') + formatShortDay(day)}
+          detail={length > 0 ? countClasses(length) : 'No classes'}
+        />
+        {classes.map(rowOf)}
+      </Fragment>
     );
   }
 
-  const studiosById = indexById(studios);
-  const byDay = groupBy(sessions, ({ start }) => dayOf(start, deviceZone()));
-  const ahead = [...byDay.keys()].filter((day) => day > today);
-  const earlier = [...byDay.keys()].filter((day) => day < today);
-  const agendaOf = (day: string): ReactElement => (
-    <DayAgenda key={day} day={day} sessions={byDay.get(day) ?? []} studios={studiosById} />
-  );
   return (
     <>
-      {[today, ...ahead].map(agendaOf)}
+      {agendaOf(today)}
+      {children}
+      {days.filter((day) => day > today).map(agendaOf)}
       {earlier.length > 0 && (
         <Text role="heading" variant="heading" style={styles.earlier}>
           Earlier this week
         </Text>
       )}
       {earlier.map(agendaOf)}
+      {sheet}
     </>
   );
 }

@@ -1,0 +1,65 @@
+import { groupBy } from '../collections';
+import { prorate, toHundredths, type Hundredths } from '../money/amount';
+import { nextInSeries } from '../sessions/create';
+import { lastOf } from '../sessions/extend';
+import type { PriceList } from '../sessions/pricing';
+import { byStart, type Session } from '../sessions/session';
+import { ruleOn } from '../studios/payRule';
+import { addMinutes, MINUTES_PER_DAY, weekdayOf, type Instant } from '../time/days';
+import { wallClockOf } from '../time/zones';
+
+const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+
+/** A weekly class that is still running. */
+export interface Regular {
+  last: Session;
+  /** Its latest class at the usual time. */
+  usual: Session;
+}
+
+/** Covers stop when the other instructor is back, even weekly ones. */
+export function isRegular({ seriesId, type }: Session): boolean {
+  return seriesId !== null && type !== 'cover';
+}
+
+export function worthAMonth({ rate }: Session): Hundredths {
+  return prorate(toHundredths(rate), 52, 12);
+}
+
+function slotOf({ usual }: Regular): string {
+  const { day, minutes } = wallClockOf(usual.start, usual.timeZone);
+  return [weekdayOf(day), minutes, usual.studioId, usual.clientName].join();
+}
+
+/** Series that have not yet missed a week. Of several in one slot, the latest has taken over. */
+export function regularsOf(sessions: readonly Session[], now: Instant): Regular[] {
+  const since = addMinutes(now, -MINUTES_PER_WEEK);
+  const running = sessions.filter((session) => session.start > since && isRegular(session));
+  const regulars = [...groupBy(running, ({ seriesId }) => seriesId).values()]
+    .flatMap((series) => {
+      const last = lastOf(series);
+      return last ? [{ last, usual: lastOf(series.filter(({ moved }) => !moved)) ?? last }] : [];
+    })
+    .sort((a, b) => byStart(a.last, b.last));
+  return [...new Map(regulars.map((regular) => [slotOf(regular), regular])).values()];
+}
+
+/**
+ * The classes that would follow a series' last, never to be saved. They are priced only when the
+ * pay rule changes and keep their UTC time, which is close enough and many times faster.
+ */
+export function carryOn({ last, usual }: Regular, until: Instant, prices: PriceList): Session[] {
+  const rules = prices.studios.find(({ id }) => id === usual.studioId)?.payRules ?? [];
+  const ruleAt = (start: Instant): unknown => ruleOn(rules, start.slice(0, 10));
+  const classes: Session[] = [];
+  let priced: Session | undefined;
+  for (let weeks = (last.seriesIndex ?? 0) - (usual.seriesIndex ?? 0) + 1; ; weeks++) {
+    const start = addMinutes(usual.start, weeks * MINUTES_PER_WEEK);
+    if (start >= until) return classes;
+    if (!priced || ruleAt(start) !== ruleAt(priced.start)) {
+      priced = nextInSeries(usual, weeks, prices);
+    }
+    const end = addMinutes(usual.end, weeks * MINUTES_PER_WEEK);
+    classes.push({ ...priced, id: `${last.id}+${weeks}`, start, end });
+  }
+}

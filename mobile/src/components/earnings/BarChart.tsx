@@ -1,0 +1,106 @@
+import type { Hundredths } from '@classbook/core/money/amount';
+import { symbolOf } from '@classbook/core/money/currency';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, TOUCH_TARGET } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Text } from '../common/Text';
+import type { Share } from './ShareBar';
+import { Tappable } from './Tappable';
+
+const TRACK_HEIGHT = 112;
+/** The opacity of money that is not yet earned. */
+export const LIGHTER = 0.4;
+
+export interface Bar {
+  label: string;
+  /** The bar in words, for a screen reader. */
+  spoken: string;
+  total: Hundredths;
+  /** From the foot up. */
+  shares: readonly Share[];
+  /** Holds today, or is the one chosen. */
+  isMarked: boolean;
+  onPress?: () => void;
+}
+
+/** "£85", "£1.2k", "£14k": short enough to stand over a bar. */
+function roughly(total: Hundredths, currency: string): string {
+  const symbol = symbolOf(currency);
+  const units = Math.round(total / 100);
+  const [divisor, suffix] = units >= 999_500 ? [1e6, 'm'] : units >= 1000 ? [1e3, 'k'] : [1, ''];
+  const scaled = units / divisor;
+  return `${symbol.length > 1 ? '' : symbol}${Number(scaled.toFixed(scaled < 10 ? 1 : 0))}${suffix}`;
+}
+
+interface Props {
+  label: string;
+  bars: readonly Bar[];
+  currency: string;
+}
+
+/** Rounded tracks that scroll sideways when there are too many for a thumb to tell apart. */
+export function BarChart({ label, bars, currency }: Props): ReactElement {
+  const { colours } = useTheme();
+  const { width } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const scale = TRACK_HEIGHT / Math.max(1, ...bars.map(({ total }) => total));
+  const marked = bars.findIndex(({ isMarked }) => isMarked);
+  const offset = Math.max(0, (marked + 3) * TOUCH_TARGET - width);
+
+  // Scrolling forces a layout, so it is left alone unless the marked bar would be out of view.
+  useEffect(() => {
+    if (offset > 0) scroller.current?.scrollTo({ x: offset + TOUCH_TARGET, animated: false });
+  }, [offset]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      role="group"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.bars}
+    >
+      {bars.map((bar, place) => (
+        <Tappable key={place} label={bar.spoken} onPress={bar.onPress} style={styles.slot}>
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} style={styles.small}>
+            {bar.total > 0 ? roughly(bar.total, currency) : ' '}
+          </Text>
+          <View style={[styles.track, { backgroundColor: colours.raised }]}>
+            {bar.shares.map(
+              ({ colour, value }, index) =>
+                value > 0 && (
+                  <View key={index} style={{ height: value * scale, backgroundColor: colour }} />
+                ),
+            )}
+          </View>
+          <Text
+            variant="label"
+            tone={bar.isMarked ? 'onAccent' : 'secondary'}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.small, styles.name, bar.isMarked && { backgroundColor: colours.accent }]}
+          >
+            {bar.label}
+          </Text>
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -space.md },
+  bars: { flexGrow: 1 },
+  slot: { flexGrow: 1, width: TOUCH_TARGET, alignItems: 'center', gap: space.xs },
+  track: {
+    width: 18,
+    height: TRACK_HEIGHT,
+    flexDirection: 'column-reverse',
+    borderRadius: 9,
+    overflow: 'hidden',
+  },
+  small: { fontSize: 11, lineHeight: 18 },
+  name: { paddingHorizontal: space.xs, borderRadius: 9, overflow: 'hidden' },
+});

@@ -1,0 +1,53 @@
+import { compareWith } from '@classbook/core/earnings/comparison';
+import { formatMoney } from '@classbook/core/money/currency';
+import type { Session } from '@classbook/core/sessions/session';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Text } from '../../components/common/Text';
+import { useAccount } from '../../data/account';
+import { useSessions } from '../../data/sessions';
+import { deviceZone, useNow } from '../../device/clock';
+import { PERIOD_NOUNS, type Period } from './usePeriod';
+
+interface Props {
+  period: Period;
+  sessions: readonly Session[];
+}
+
+function Change({ period, sessions }: Props): ReactElement {
+  const { currency } = useAccount();
+  const now = useNow();
+  const previous = useSessions(period.previous);
+  const noun = PERIOD_NOUNS[period.name];
+  if (!previous.data) return <Line>{previous.problem && `The ${noun} before is not loaded`}</Line>;
+
+  const { isSoFar, before, change } = compareWith(
+    { range: period.range, sessions },
+    { range: period.previous, sessions: previous.data },
+    { now, zone: deviceZone() },
+  );
+  const against = isSoFar ? `this point last ${noun}` : `the ${noun} before`;
+  if (change === 0) return <Line>{`Level with ${against}`}</Line>;
+  const percent = before > 0 ? ` (${Math.round((Math.abs(change) / before) * 100)}%)` : '';
+  return (
+    <Line>
+      <Text variant="label" tone={change > 0 ? 'positive' : 'owed'}>
+        {`${change > 0 ? 'Up' : 'Down'} ${formatMoney(Math.abs(change), currency)}${percent}`}
+      </Text>
+      {` on ${against}`}
+    </Line>
+  );
+}
+
+function Line({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <Text variant="caption" tone="secondary">
+      {children ?? ' '}
+    </Text>
+  );
+}
+
+/** Follows a frame behind, since it needs a second period's classes. Its line is kept meanwhile. */
+export function ChangeOnPrevious({ period, sessions }: Props): ReactElement {
+  const settled = useDeferredValue<Period | null>(period, null);
+  return settled === period ? <Change period={period} sessions={sessions} /> : <Line />;
+}

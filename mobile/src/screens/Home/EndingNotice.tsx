@@ -1,0 +1,19 @@
+import { countOf } from '@classbook/core/words';
+import type { ReactNode } from 'react';
+import { Notice } from '../../components/common/Notice';
+import { useSessionsFrom } from '../../data/sessions';
+import { useToday } from '../../device/clock';
+import { useNavigate } from '../../navigation/routes';
+import { useEnding } from '../Earnings/outlook/useEnding';
+
+export function EndingNotice(): ReactNode {
+  const { navigate } = useNavigate();
+  const { undecided } = useEnding(useSessionsFrom(useToday()).data);
+  if (undecided.length === 0) return null;
+  return (
+    <Notice
+      message={`${countOf(undecided.length, 'weekly class ends', 'weekly classes end')} soon`}
+      action={{ label: 'Review', onPress: () => navigate('Outlook') }}
+    />
+  );
+}
