@@ -110,7 +110,7 @@ test('a link outlives a mail scanner, signs in on a press, and works once', asyn
 
   for (const method of ['HEAD', 'GET', 'GET'])
     expect((await fetch(link, { method })).status).toBe(200);
-  const scanner = await browser.newPage();
+  const scanner = await (await browser.newContext()).newPage();
   await scanner.goto(link);
   await expect(scanner.getByRole('button', { name: 'Continue' })).toBeVisible();
 
@@ -120,7 +120,7 @@ test('a link outlives a mail scanner, signs in on a press, and works once', asyn
   await press(scanner, 'Continue');
   await expect(scanner.getByText(/has been used or has expired/)).toBeVisible();
   await expectAccessible(scanner);
-  await scanner.close();
+  await scanner.context().close();
 });
 
 test('a forgotten password is replaced through a link', async ({ page, server, instructor }) => {

@@ -1,3 +1,4 @@
+import { PASSWORD } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
 
@@ -78,4 +79,32 @@ test('a reminder follows its class, and opens it', async ({ page, open, instruct
     .toEqual(['Reformer: In 15 minutes · Studio A']);
   await page.evaluate(() => globalThis.shown[0].onclick());
   await expect(page).toHaveURL(/\/classes\//);
+});
+
+test('deleting the account offers the export, takes the password and clears the device', async ({
+  page,
+  open,
+  instructor,
+}) => {
+  await instructor.addStudio({ name: 'Lotus Rooms' });
+  await open('settings');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  const download = page.waitForEvent('download');
+  await press(page, 'Export my data');
+  expect((await download).suggestedFilename()).toBe('classbook-export.zip');
+  await expectAccessible(page);
+
+  await field(page, 'Password').fill('not it');
+  await press(page, 'Delete my account');
+  await press(page, 'Delete everything');
+  await expect(page.getByText('That is not your password.')).toBeVisible();
+  await press(page, 'Keep it');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Delete my account');
+  await press(page, 'Delete everything');
+  await expect(field(page, 'E-mail')).toBeVisible();
+  expect((await instructor.send('GET', '/account')).status).toBe(401);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Lotus|example.test/);
 });

@@ -30,7 +30,7 @@ export async function serve(
   }
 }
 
-export function runProgram(program: () => Promise<void>): void {
+export function runProgram(program: () => Promise<unknown>): void {
   program().catch((error: unknown) => {
     console.error(
       error instanceof StartupError ? `Classbook cannot start.\n${error.message}` : error,

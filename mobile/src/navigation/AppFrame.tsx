@@ -15,9 +15,8 @@ function SignedIn(): ReactNode {
   if (!state.data) return <Loaded state={state}>{() => null}</Loaded>;
   return (
     <AccountContext value={state.data}>
-      <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'}>
+      <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'} footer={<SyncStatus />}>
         {state.data.onboarded && <Reminders />}
-        <SyncStatus />
         <Snackbar />
       </AppNavigator>
     </AccountContext>

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/useTheme';
 import { hasLanded, landingOn } from './landing';
 import { linkingAt } from './linking';
@@ -16,9 +17,11 @@ interface Props {
   stage: Stage;
   /** Floats over every screen, and may navigate. */
   children?: ReactNode;
+  /** Takes its own room beneath them. */
+  footer?: ReactNode;
 }
 
-export function AppNavigator({ stage, children }: Props): ReactNode {
+export function AppNavigator({ stage, children, footer }: Props): ReactNode {
   const { isDark, colours } = useTheme();
   const base = isDark ? DarkTheme : DefaultTheme;
   const linking = useMemo(() => linkingAt(stage), [stage]);
@@ -31,12 +34,16 @@ export function AppNavigator({ stage, children }: Props): ReactNode {
       onReady={stage === 'ready' ? hasLanded : undefined}
       documentTitle={{ formatter: () => 'Classbook' }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {SCREENS_AT[stage].map(([name, { component }]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
-        ))}
-      </Stack.Navigator>
-      {children}
+      {/* Its own provider, so that screens do not pad for a home bar that the footer covers. */}
+      <SafeAreaProvider>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          {SCREENS_AT[stage].map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+        {children}
+      </SafeAreaProvider>
+      {footer}
     </NavigationContainer>
   );
 }

@@ -34,6 +34,8 @@ export function openSqlite(path: string, { alone = false }: { alone?: boolean } 
     database.pragma('synchronous = FULL');
     database.pragma('fullfsync = ON');
     database.pragma('foreign_keys = ON');
+    // Or a deleted account would stay readable in the file's free pages.
+    database.pragma('secure_delete = ON');
   } catch (error) {
     // Left open, it would keep its lock on the file.
     database.close();

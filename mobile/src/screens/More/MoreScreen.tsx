@@ -111,6 +111,13 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
         <Divider />
+        <MenuRow
+          icon="sync"
+          label="Sync"
+          detail="Changes waiting on this device"
+          onPress={() => navigation.navigate('Sync')}
+        />
+        <Divider />
         <MenuRow icon="signOut" label="Sign out" onPress={() => setIsLeaving(true)} />
       </FormSection>
       {isLeaving && <SignOutDialog onClose={() => setIsLeaving(false)} />}

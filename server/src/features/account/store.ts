@@ -123,3 +123,8 @@ export async function ownerOfHandle(db: Db, handle: string): Promise<string | un
   const query = db.selectFrom('instructors').select('id').where('handle', '=', handle);
   return (await query.executeTakeFirst())?.id;
 }
+
+/** Every other table's rows go with hers. */
+export async function eraseAccount({ db, instructorId }: Scope): Promise<void> {
+  await db.deleteFrom('instructors').where('id', '=', instructorId).execute();
+}

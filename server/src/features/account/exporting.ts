@@ -1,0 +1,67 @@
+import { zip, type AsyncZippable } from 'fflate';
+import { promisify } from 'node:util';
+import type { Scope } from '../../database/scope';
+import { Figure, toCsv, type Cell } from '../../http/files';
+import { findBookings } from '../bookings/store';
+import { findEvents } from '../events/store';
+import { everyRevisionPdf } from '../invoices/documents';
+import { getAllInvoices } from '../invoices/reading';
+import { listFollowers } from '../profile/followerStore';
+import { findPhoto } from '../profile/store';
+import { findSessions } from '../sessions/store';
+import { listStudios } from '../studios/store';
+import { listTimeOff } from '../timeOff/store';
+import { listPushTokens } from './pushTokens';
+import { getAccount } from './store';
+
+// PDFs and photos are compressed already.
+const AS_IT_IS = { level: 0 } as const;
+
+/** In the forms that the API gives, so with no password, token or link secret. */
+async function recordsOf(scope: Scope): Promise<Record<string, object[]>> {
+  const invoices = await getAllInvoices(scope);
+  return {
+    account: [await getAccount(scope)],
+    studios: await listStudios(scope),
+    sessions: await findSessions(scope, {}),
+    timeOff: await listTimeOff(scope),
+    invoices: invoices.map(({ lines, payments, ...invoice }) => invoice),
+    invoiceLines: invoices.flatMap(({ id, lines }) =>
+      lines.map((line) => ({ invoiceId: id, ...line })),
+    ),
+    payments: invoices.flatMap(({ payments }) => payments),
+    events: await findEvents(scope),
+    bookings: await findBookings(scope),
+    followers: await listFollowers(scope),
+    pushTokens: await listPushTokens(scope),
+  };
+}
+
+function toCell(value: unknown): Cell {
+  if (typeof value === 'string') return /^-\d+\.\d\d$/.test(value) ? new Figure(value) : value;
+  if (typeof value === 'number' || typeof value === 'boolean') return value;
+  return value ? JSON.stringify(value) : null;
+}
+
+function csvOf(records: object[]): string {
+  const fields = Object.keys(records[0] ?? {});
+  return toCsv(
+    fields,
+    records.map((record) => fields.map((field) => toCell(Reflect.get(record, field)))),
+  );
+}
+
+/** One ZIP with every record as JSON and CSV, every revision's PDF, and her photo. */
+export async function exportAccount(scope: Scope): Promise<Uint8Array> {
+  const files: AsyncZippable = {};
+  for (const [name, records] of Object.entries(await recordsOf(scope))) {
+    files[`json/${name}.json`] = Buffer.from(JSON.stringify(records, null, 1));
+    files[`csv/${name}.csv`] = Buffer.from(csvOf(records));
+  }
+  for await (const { name, content } of everyRevisionPdf(scope)) {
+    files[`invoices/${name}`] = [content, AS_IT_IS];
+  }
+  const photo = await findPhoto(scope.db, { instructorId: scope.instructorId });
+  if (photo) files['photo.jpg'] = [photo, AS_IT_IS];
+  return promisify<AsyncZippable, { level: 1 }, Uint8Array>(zip)(files, { level: 1 });
+}
