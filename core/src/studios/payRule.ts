@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { changedFields } from '../edits/change';
 import { amountSchema, prorate, toHundredths, type Amount, type Hundredths } from '../money/amount';
 import { daySchema, type Day } from '../time/days';
 
@@ -60,4 +61,9 @@ export function flatRule(amount: Amount, from: Day | null = null): PayRule {
     maximum: null,
     coverRate: null,
   };
+}
+
+/** Whether two rules pay alike, whenever each starts. */
+export function isSamePay(a: PayRule | null, b: PayRule | null): boolean {
+  return a && b ? Object.keys(changedFields(a, { ...b, from: a.from })).length === 0 : a === b;
 }

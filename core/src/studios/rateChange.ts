@@ -1,13 +1,13 @@
 import { compareText, sumBy } from '../collections';
-import { changedFields, update } from '../edits/change';
+import { update } from '../edits/change';
 import type { Edit } from '../edits/edit';
 import { toHundredths, type Amount, type Hundredths } from '../money/amount';
 import { priceOf, type PriceList } from '../sessions/pricing';
 import type { Session } from '../sessions/session';
 import type { Day } from '../time/days';
 import { dayOf } from '../time/zones';
-import { ruleOn, type PayRule } from './payRule';
-import type { Studio, StudioFields } from './studio';
+import { flatRule, isSamePay, ruleOn, type PayRule } from './payRule';
+import { payOn, type Studio, type StudioFields } from './studio';
 
 export interface RateChange {
   edit: Edit;
@@ -25,9 +25,8 @@ function isRepriceable({ status, rateSource, invoiceId, paidDirectlyOn }: Sessio
 }
 
 function paysDifferently(before: Studio, after: Studio, day: Day, defaultFrom: Day): boolean {
-  const [was, now] = [ruleOn(before.payRules, day), ruleOn(after.payRules, day)];
-  if (was && now) return Object.keys(changedFields(was, now)).length > 0;
-  return was !== now || (before.defaultRate !== after.defaultRate && day >= defaultFrom);
+  const hasRule = [before, after].some(({ payRules }) => ruleOn(payRules, day));
+  return (hasRule || day >= defaultFrom) && !isSamePay(payOn(before, day), payOn(after, day));
 }
 
 /**
@@ -74,10 +73,20 @@ export function planStudioChange(
 }
 
 /** The rules in date order with one added. It replaces any that starts on the same day. */
-export function withRule(rules: readonly PayRule[], rule: PayRule): PayRule[] {
+function withRule(rules: readonly PayRule[], rule: PayRule): PayRule[] {
   return [...rules.filter(({ from }) => from !== rule.from), rule].sort((a, b) =>
     compareText(a.from ?? '', b.from ?? ''),
   );
+}
+
+/** What to change for a studio to pay by a rule from its date. A first flat rate needs no rule. */
+export function payPatch(studio: Studio, rule: PayRule | null): Partial<StudioFields> {
+  if (!rule) return { defaultRate: null };
+  if (isSamePay(payOn(studio, rule.from ?? ''), rule)) return {};
+  const isFirst = studio.defaultRate === null && studio.payRules.length === 0;
+  return isFirst && isSamePay(rule, flatRule(rule.amount))
+    ? { defaultRate: rule.amount }
+    : { payRules: withRule(studio.payRules, rule) };
 }
 
 /** A studio pays by a new rule from that rule's date. Nothing is saved: `edit` does that. */

@@ -8,7 +8,8 @@ import type { Screens } from '../screens';
 export type StudioRoutes = {
   Studios: undefined;
   StudioDetail: { id: string };
-  StudioEditor: { id?: string; only?: 'pay' } | undefined;
+  /** With no `id`, a new studio, which may be given its id and name beforehand. */
+  StudioEditor: { id?: string; only?: 'pay'; newStudioId?: string; name?: string } | undefined;
   ImportCalendar: undefined;
   CalendarFeed: undefined;
 };

@@ -1,11 +1,45 @@
-import type { ReactElement } from 'react';
+import type { ImportResult } from '@classbook/core/imports/calendarImport';
+import { useState, type ReactElement } from 'react';
+import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
+import { usePriceList } from '../../data/sessions';
 import type { ScreenProps } from '../../navigation/routes';
+import { ChooseFile, type ReadFile } from './ChooseFile';
+import type { Choices } from './groupChoices';
+import { ImportDone } from './ImportDone';
+import { MapGroups } from './MapGroups';
 
 export function ImportCalendarScreen({ navigation }: ScreenProps<'ImportCalendar'>): ReactElement {
+  const prices = usePriceList();
+  const [read, setRead] = useState<ReadFile | null>(null);
+  // Kept here, so that her choices outlast a change of dates or an undo.
+  const [choices, setChoices] = useState<Choices>(new Map());
+  const [isMapping, setMapping] = useState(false);
+  const [result, setResult] = useState<ImportResult | null>(null);
+
+  if (result) return <ImportDone result={result} onUndone={() => setResult(null)} />;
+  if (!read || !isMapping) {
+    const review = (next: ReadFile): void => {
+      setRead(next);
+      setMapping(true);
+    };
+    return <ChooseFile earlier={read} onRead={review} />;
+  }
+  if (!prices.data) {
+    return (
+      <Screen title="Import a calendar" onBack={navigation.goBack}>
+        <Loaded state={prices}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Import a calendar" onBack={navigation.goBack}>
-      {null}
-    </Screen>
+    <MapGroups
+      read={read}
+      prices={prices.data}
+      choices={choices}
+      onChoose={setChoices}
+      onBack={() => setMapping(false)}
+      onAdded={setResult}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { USUAL_TERMS_DAYS } from '@classbook/core/invoices/terms';
 import type { Studio } from '@classbook/core/studios/studio';
 import { countOf } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
@@ -6,30 +7,36 @@ import { FactTable } from '../../components/common/FactTable';
 import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
+import { SectionLabel } from '../../components/common/SectionLabel';
 import { Segments } from '../../components/common/Segments';
 import { useAccount } from '../../data/account';
 import { usePendingIds } from '../../data/edits';
 import { useStudios } from '../../data/studios';
+import { useToday } from '../../device/clock';
 import type { ScreenProps } from '../../navigation/routes';
-import { ArchiveButton } from './ArchiveButton';
-import { StudioHistory } from './StudioHistory';
 import { StudioInvoices } from '../Invoices/StudioInvoices';
+import { ArchiveButton } from './detail/ArchiveButton';
+import { PayHistory } from './detail/PayHistory';
+import { StudioHistory } from './detail/StudioHistory';
+import { StudioTotals } from './detail/StudioTotals';
 import { StudioRow } from './StudioRow';
 
-type Records = 'history' | 'invoices';
+type Records = 'history' | 'invoices' | 'terms';
 
 const RECORDS: { value: Records; label: string }[] = [
-  { value: 'history', label: 'Class history' },
+  { value: 'history', label: 'History' },
   { value: 'invoices', label: 'Invoices' },
+  { value: 'terms', label: 'Pay terms' },
 ];
 
 function billingFacts(studio: Studio): { label: string; value: string }[] {
-  const days = studio.paymentTermsDays;
+  const days = studio.paymentTermsDays ?? USUAL_TERMS_DAYS;
   return [
     { label: 'Bill to', value: studio.billingName || studio.name },
     { label: 'E-mail', value: studio.billingEmail },
+    { label: 'Copy to', value: studio.copyEmail },
     { label: 'Address', value: studio.address ?? '' },
-    { label: 'Terms', value: days === null ? '' : countOf(days, 'day') },
+    { label: 'Terms', value: days === 0 ? 'Due on receipt' : `${countOf(days, 'day')} to pay` },
     { label: 'Reference', value: studio.reference },
   ].filter(({ value }) => value !== '');
 }
@@ -42,6 +49,7 @@ export function StudioDetailScreen({
   const studios = useStudios();
   const studio = studios.data?.find((candidate) => candidate.id === id);
   const { currency } = useAccount();
+  const today = useToday();
   const isPending = usePendingIds().has(id);
   const [records, setRecords] = useState<Records>('history');
   const edit = (): void => navigation.navigate('StudioEditor', { id });
@@ -49,6 +57,7 @@ export function StudioDetailScreen({
   return (
     <Screen
       title="Studio"
+      help="Earned counts the classes marked taught. Owed is unpaid on sent invoices, To invoice is taught but on no invoice yet, and Ahead is scheduled. Pay terms has the studio’s pay, with each change and its date."
       onBack={navigation.goBack}
       actions={studio && <IconButton icon="edit" label="Edit studio" onPress={edit} />}
     >
@@ -56,13 +65,18 @@ export function StudioDetailScreen({
         {() =>
           studio ? (
             <>
-              <StudioRow studio={studio} currency={currency} isPending={isPending} />
-              <FactTable facts={billingFacts(studio)} />
+              <StudioRow studio={studio} currency={currency} today={today} isPending={isPending} />
+              <StudioTotals studio={studio} />
               <Segments label="Show" value={records} options={RECORDS} onChange={setRecords} />
-              {records === 'history' ? (
-                <StudioHistory studio={studio} />
-              ) : (
-                <StudioInvoices studioId={id} />
+              {records === 'history' && <StudioHistory studio={studio} />}
+              {records === 'invoices' && <StudioInvoices studioId={id} />}
+              {records === 'terms' && (
+                <>
+                  <SectionLabel title="Pay" />
+                  <PayHistory studio={studio} />
+                  <SectionLabel title="Billing" />
+                  <FactTable facts={billingFacts(studio)} />
+                </>
               )}
               <ArchiveButton studio={studio} />
             </>

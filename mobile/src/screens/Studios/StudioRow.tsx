@@ -1,5 +1,6 @@
-import { formatMoney } from '@classbook/core/money/currency';
-import type { Studio } from '@classbook/core/studios/studio';
+import { describePay } from '@classbook/core/studios/payWords';
+import { payOn, type Studio } from '@classbook/core/studios/studio';
+import type { Day } from '@classbook/core/time/days';
 import { initialsOf } from '@classbook/core/words';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,14 +13,14 @@ import { space } from '../../theme/metrics';
 interface Props {
   studio: Studio;
   currency: string;
+  today: Day;
   isPending: boolean;
   onPress?: () => void;
 }
 
-export function StudioRow({ studio, currency, isPending, onPress }: Props): ReactElement {
-  const { name, colour, defaultRate, billingName, billingEmail, archived } = studio;
-  const rate =
-    defaultRate === null ? 'No default rate' : `${formatMoney(defaultRate, currency)} a class`;
+export function StudioRow({ studio, currency, today, isPending, onPress }: Props): ReactElement {
+  const { name, colour, billingName, billingEmail, archived } = studio;
+  const rate = describePay(payOn(studio, today), currency);
   const contact = [billingName, billingEmail].filter(Boolean).join(' · ') || 'No billing contact';
   const status = isPending ? 'Pending sync' : archived ? 'Archived' : null;
 
@@ -45,8 +46,12 @@ export function StudioRow({ studio, currency, isPending, onPress }: Props): Reac
           <Text variant="caption" tone="faint" numberOfLines={1}>
             {contact}
           </Text>
+          {status && (
+            <View style={styles.status}>
+              <Capsule label={status} tone={isPending ? 'owed' : 'neutral'} />
+            </View>
+          )}
         </View>
-        {status && <Capsule label={status} tone={isPending ? 'owed' : 'neutral'} />}
       </View>
     </EdgeRow>
   );
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   disc: { width: 44, height: 44, borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, gap: 2 },
+  status: { alignSelf: 'flex-start', marginTop: 2 },
 });

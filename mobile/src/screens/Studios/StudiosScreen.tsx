@@ -1,33 +1,42 @@
-import { byName, type Studio } from '@classbook/core/studios/studio';
-import type { ReactElement } from 'react';
+import { searchKey } from '@classbook/core/sessions/search';
+import type { Studio } from '@classbook/core/studios/studio';
+import { useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/common/AddButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
+import { SearchBox } from '../../components/common/SearchBox';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { useAccount } from '../../data/account';
 import { usePendingIds } from '../../data/edits';
 import { useStudios } from '../../data/studios';
+import { useToday } from '../../device/clock';
 import type { ScreenProps } from '../../navigation/routes';
 import { StudioRow } from './StudioRow';
+
+/** Fewer fit on one screen. */
+const SEARCH_FROM = 6;
 
 export function StudiosScreen({ navigation }: ScreenProps<'Studios'>): ReactElement {
   const state = useStudios();
   const pendingIds = usePendingIds();
   const { currency } = useAccount();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const isFound = ({ name, billingName }: Studio): boolean =>
+    searchKey(`${name}\n${billingName}`).includes(searchKey(search.trim()));
 
   function rowsOf(studios: Studio[]): ReactElement[] {
-    return studios
-      .sort(byName)
-      .map((studio) => (
-        <StudioRow
-          key={studio.id}
-          studio={studio}
-          currency={currency}
-          isPending={pendingIds.has(studio.id)}
-          onPress={() => navigation.navigate('StudioDetail', { id: studio.id })}
-        />
-      ));
+    return studios.map((studio) => (
+      <StudioRow
+        key={studio.id}
+        studio={studio}
+        currency={currency}
+        today={today}
+        isPending={pendingIds.has(studio.id)}
+        onPress={() => navigation.navigate('StudioDetail', { id: studio.id })}
+      />
+    ));
   }
 
   return (
@@ -42,7 +51,8 @@ export function StudiosScreen({ navigation }: ScreenProps<'Studios'>): ReactElem
     >
       <Loaded state={state}>
         {(studios) => {
-          const archived = studios.filter((studio) => studio.archived);
+          const found = studios.filter(isFound);
+          const archived = found.filter((studio) => studio.archived);
           return (
             <>
               {studios.length === 0 && (
@@ -52,7 +62,13 @@ export function StudiosScreen({ navigation }: ScreenProps<'Studios'>): ReactElem
                   hint="Tap + to add a place where you teach."
                 />
               )}
-              {rowsOf(studios.filter((studio) => !studio.archived))}
+              {studios.length >= SEARCH_FROM && (
+                <SearchBox label="Search studios" value={search} onChange={setSearch} />
+              )}
+              {studios.length > 0 && found.length === 0 && (
+                <EmptyState icon="search" title="No studio has that name" />
+              )}
+              {rowsOf(found.filter((studio) => !studio.archived))}
               {archived.length > 0 && <SectionLabel title="Archived" />}
               {rowsOf(archived)}
             </>

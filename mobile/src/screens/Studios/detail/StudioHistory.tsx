@@ -1,18 +1,24 @@
+import { groupBy } from '@classbook/core/collections';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
-import { useState, type ReactElement } from 'react';
-import { ClassRow } from '../../components/classes/ClassRow';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Loaded } from '../../components/common/Loaded';
-import { TickRow } from '../../components/form/TickRow';
-import { useAccount } from '../../data/account';
-import { usePendingIds } from '../../data/edits';
-import { useStudioHistory } from '../../data/sessions';
-import { deviceZone, useNow } from '../../device/clock';
-import { useNavigate } from '../../navigation/routes';
+import { formatPeriod } from '@classbook/core/time/format';
+import { dayOf } from '@classbook/core/time/zones';
+import { Fragment, useState, type ReactElement } from 'react';
+import { ClassRow } from '../../../components/classes/ClassRow';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Loaded } from '../../../components/common/Loaded';
+import { SectionLabel } from '../../../components/common/SectionLabel';
+import { TickRow } from '../../../components/form/TickRow';
+import { useAccount } from '../../../data/account';
+import { usePendingIds } from '../../../data/edits';
+import { useStudioHistory } from '../../../data/sessions';
+import { deviceZone, useNow } from '../../../device/clock';
+import { useNavigate } from '../../../navigation/routes';
 
 const PAGE_SIZE = 20;
+
+const monthOf = ({ start }: Session): string => formatPeriod('month', dayOf(start, deviceZone()));
 
 export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
   const navigation = useNavigate();
@@ -47,18 +53,23 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
                 hint="Add them in Schedule, and this studio’s history builds up here."
               />
             )}
-            {sessions.slice(0, shown).map((session) => (
-              <ClassRow
-                key={session.id}
-                session={session}
-                studio={studio}
-                now={now}
-                isPending={pendingIds.has(session.id)}
-                currency={currency}
-                zone={deviceZone()}
-                showDate
-                onPress={() => navigation.navigate('ClassDetail', { id: session.id })}
-              />
+            {[...groupBy(sessions.slice(0, shown), monthOf)].map(([month, classes]) => (
+              <Fragment key={month}>
+                <SectionLabel title={month} />
+                {classes.map((session) => (
+                  <ClassRow
+                    key={session.id}
+                    session={session}
+                    studio={studio}
+                    now={now}
+                    isPending={pendingIds.has(session.id)}
+                    currency={currency}
+                    zone={deviceZone()}
+                    showDate
+                    onPress={() => navigation.navigate('ClassDetail', { id: session.id })}
+                  />
+                ))}
+              </Fragment>
             ))}
             {sessions.length > shown && (
               <Button

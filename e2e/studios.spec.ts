@@ -1,0 +1,196 @@
+import { calendarOf, eventAt } from '../server/src/features/calendar/testing/calendars';
+import { expectAccessible } from './checks';
+import { expect, test } from './fixtures';
+
+const inView = (locator) => locator.filter({ visible: true });
+const button = (page, name) => inView(page.getByRole('button', { name, exact: true }));
+const radio = (page, name) => inView(page.getByRole('radio', { name, exact: true }));
+const field = (page, name) => inView(page.getByRole('textbox', { name, exact: true }));
+const shown = (page, text) => inView(page.getByText(text));
+const classesOf = async (instructor) => (await instructor.get('/sessions')).items;
+
+test('a studio is added with per-head pay and its billing terms', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  await open('studios');
+  await button(page, 'Add studio').click();
+  await field(page, 'Studio name').fill('Core Collective');
+  await radio(page, 'Per head').click();
+  await field(page, 'Base pay').fill('£20');
+  await field(page, 'Plus, a head').fill('3,00');
+  await field(page, 'Heads in the base').fill('4');
+  await expect(shown(page, '£44.00 for 12 people')).toBeVisible();
+  await field(page, 'Minimum').fill('25');
+  await field(page, 'Maximum').fill('24');
+  await field(page, 'Copy invoices to').fill('manager@');
+  await button(page, 'Save studio').click();
+  await expect(shown(page, 'The maximum cannot be below the minimum.')).toBeVisible();
+  await expect(shown(page, 'Enter an e-mail address such as')).toBeVisible();
+  await expectAccessible(page);
+
+  await field(page, 'Maximum').fill('');
+  await field(page, 'Copy invoices to').fill('manager@example.test');
+  await field(page, 'Days to pay').fill('30');
+  await field(page, 'Reference').fill('SUP-7');
+  await button(page, 'Save studio').click();
+  await expect(shown(page, '£20.00 + £3.00 a head above 4')).toBeVisible();
+  await expectAccessible(page);
+  await expect
+    .poll(async () => (await instructor.get('/studios')).items)
+    .toMatchObject([
+      {
+        payRules: [{ from: null, perHead: '3.00', threshold: 4, minimum: '25.00', maximum: null }],
+        copyEmail: 'manager@example.test',
+        paymentTermsDays: 30,
+        reference: 'SUP-7',
+      },
+    ]);
+});
+
+test('a rise is previewed, made offline from its date, and taken back', async ({
+  page,
+  context,
+  instructor,
+  open,
+}) => {
+  const { id: studioId } = await instructor.addStudio({ defaultRate: '35' });
+  await instructor.addClasses('2027-01-25 09:00', { studioId, until: '2027-02-08' });
+  await instructor.addClass('2027-02-09 09:00', { studioId, rate: '50' });
+  const rates = async () => (await classesOf(instructor)).map(({ rate }) => rate).join(' ');
+  await open(`studios/${studioId}`);
+  await expect(page.getByRole('group', { name: 'Ahead £155.00' })).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Edit studio').click();
+  await field(page, 'Default rate').fill('38');
+  await radio(page, '1 Feb').click();
+  await expect(shown(page, '2 scheduled classes change: £6.00 more in all.')).toBeVisible();
+  await expect(shown(page, '1 class with a typed rate')).toBeVisible();
+  await button(page, 'Save studio').click();
+  await expect(page.getByRole('group', { name: 'Ahead £161.00' })).toBeVisible();
+  await context.setOffline(false);
+  await expect.poll(rates).toBe('35.00 38.00 38.00 50.00');
+
+  await radio(page, 'Pay terms').click();
+  await expectAccessible(page);
+  await button(page, 'Remove the pay from 1 Feb 2027').click();
+  await expect(shown(page, '£6.00 less in all.')).toBeVisible();
+  await button(page, 'Remove').click();
+  await expect.poll(rates).toBe('35.00 35.00 35.00 50.00');
+});
+
+test('a studio pages its history, filters covers, and is archived', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  const { id: studioId } = await instructor.addStudio();
+  await instructor.addClasses('2026-07-07 09:00', { studioId, until: '2026-12-01' });
+  const cover = { studioId, type: 'cover', title: 'Yin', status: 'taught' };
+  await instructor.addClass('2027-01-04 09:00', cover);
+  await instructor.addClasses('2027-02-01 09:00', { studioId, until: '2027-02-08' });
+  await open(`studios/${studioId}`);
+  const rows = button(page, /^(Flow|Yin), /);
+
+  await expect(shown(page, '1 class since January 2027, including 1 cover')).toBeVisible();
+  await expect(rows).toHaveCount(20);
+  await button(page, 'Show earlier classes').click();
+  await expect(rows).toHaveCount(23);
+  await page.getByRole('checkbox', { name: 'Covers only' }).click();
+  await expect(rows).toHaveCount(1);
+  await expectAccessible(page);
+
+  await button(page, 'Archive studio').click();
+  await expect(shown(page, 'Still ahead: 2 classes, £60.00')).toBeVisible();
+  await radio(page, 'Delete them').click();
+  await button(page, 'Archive').click();
+  await expect(button(page, 'Restore studio')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'To invoice £30.00' })).toBeVisible();
+  await expect.poll(() => classesOf(instructor)).toHaveLength(23);
+  await button(page, 'Undo').click();
+  await expect.poll(() => classesOf(instructor)).toHaveLength(25);
+});
+
+test('a calendar is previewed, mapped, added once and undone', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  const { id: studioId } = await instructor.addStudio({ name: 'Core' });
+  const weekly = { RRULE: 'FREQ=WEEKLY;COUNT=4' };
+  const calendar = calendarOf(
+    eventAt('20270104T090000', { ...weekly, SUMMARY: 'Reformer', LOCATION: 'Core\\, 1 High St' }),
+    eventAt('20270112T180000', { ...weekly, SUMMARY: 'Yin', LOCATION: 'Lotus Loft\\, Bath' }),
+    eventAt('20270113T120000', { SUMMARY: 'Sam' }),
+    eventAt('20270114T120000', { SUMMARY: 'Dentist' }),
+    eventAt('20270214', { SUMMARY: 'Birthday' }),
+    eventAt('20270230T120000', { SUMMARY: 'Barre' }),
+  );
+  async function choose(text) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Choose an .ics file').click();
+    await (
+      await chooser
+    ).setFiles({ name: 'me.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  }
+  await open('import-calendar');
+  await choose('Subject,Start Date');
+  await expect(shown(page, 'That is not a calendar.')).toBeVisible();
+  await expectAccessible(page);
+
+  await choose(calendar);
+  await expect(shown(page, 'Barre: “20270230T120000” is not a date or time.')).toBeVisible();
+  await expect(shown(page, 'All-day events (1)')).toBeVisible();
+  await expect(page.getByRole('switch', { name: '1 past class was already paid' })).toBeChecked();
+  await button(page, /^Studio for Yin/).click();
+  await button(page, 'Add studio').click();
+  await expect(field(page, 'Studio name')).toHaveValue('Lotus Loft');
+  await field(page, 'Default rate').fill('28');
+  await button(page, 'Save studio').click();
+  await button(page, /^Studio for Sam/).click();
+  await radio(page, 'Private sessions').click();
+  await button(page, 'Add 9 classes').click();
+  await expect(shown(page, 'Check the rate for Sam.')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Rate for Sam').fill('55,50');
+  await button(page, 'Add 9 classes').click();
+  await expect(shown(page, '9 classes added')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect.poll(() => classesOf(instructor)).toEqual([]);
+
+  await button(page, 'Add 9 classes').click();
+  await button(page, 'See my schedule').click();
+  expect((await classesOf(instructor)).slice(0, 4)).toMatchObject([
+    { title: 'Reformer', studioId, status: 'taught', paidDirectlyOn: '2027-01-04' },
+    { title: 'Reformer', status: 'scheduled', seriesIndex: 1 },
+    { title: 'Yin', rate: '28.00' },
+    { title: 'Sam', type: 'private', rate: '55.50' },
+  ]);
+  await open('import-calendar');
+  await choose(calendar);
+  await expect(shown(page, 'Already in your schedule (9)')).toBeVisible();
+});
+
+test('the calendar link is made, copied and turned off', async ({
+  page,
+  context,
+  instructor,
+  open,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await instructor.addClass('2027-01-11 09:00', { rate: '50' });
+  await open('calendar-link');
+  await button(page, 'Make my link').click();
+  await button(page, 'Copy link').click();
+  await expect(shown(page, 'Link copied')).toBeVisible();
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+  expect(await (await fetch(link)).text()).toContain('SUMMARY:Flow (private)');
+  await expectAccessible(page);
+
+  await button(page, 'Turn off the link').click();
+  await button(page, 'Turn off').click();
+  await expect(button(page, 'Make my link')).toBeVisible();
+  expect((await fetch(link)).status).toBe(404);
+});

@@ -1,0 +1,6 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export function readPicked({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}

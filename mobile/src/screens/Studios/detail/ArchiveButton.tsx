@@ -1,0 +1,106 @@
+import { update } from '@classbook/core/edits/change';
+import { describeWorth } from '@classbook/core/sessions/seriesWords';
+import { isSettled } from '@classbook/core/sessions/session';
+import { classesAhead, planArchive, type FutureChoice } from '@classbook/core/studios/archive';
+import type { Studio } from '@classbook/core/studios/studio';
+import { countClasses } from '@classbook/core/words';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/common/Button';
+import { Dialog } from '../../../components/common/Dialog';
+import { Loaded } from '../../../components/common/Loaded';
+import { ProblemText } from '../../../components/common/ProblemText';
+import { Text } from '../../../components/common/Text';
+import { RadioList } from '../../../components/form/RadioList';
+import { useAccount } from '../../../data/account';
+import { useSessionsFrom } from '../../../data/sessions';
+import { saveUndoable } from '../../../data/undo';
+import { useNow, useToday } from '../../../device/clock';
+import { useAction } from '../../../hooks/useAction';
+
+const CHOICES: { value: FutureChoice; label: string }[] = [
+  { value: 'keep', label: 'Keep them in my schedule' },
+  { value: 'cancel', label: 'Cancel them' },
+  { value: 'delete', label: 'Delete them' },
+];
+
+function ArchiveDialog({ studio, onClose }: { studio: Studio; onClose: () => void }): ReactElement {
+  const { currency } = useAccount();
+  const { run, busy, problem } = useAction();
+  const [choice, setChoice] = useState<FutureChoice>('keep');
+  const now = useNow();
+  const sessions = useSessionsFrom(useToday());
+  const ahead = classesAhead(studio, sessions.data ?? [], now);
+
+  async function archive(): Promise<void> {
+    const edit = planArchive(studio, ahead, choice);
+    if (await run(() => saveUndoable(`Archived ${studio.name}`, edit))) onClose();
+  }
+
+  return (
+    <Dialog
+      visible
+      title={`Archive ${studio.name}?`}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label="Not now" kind="text" onPress={onClose} />
+          <Button
+            label="Archive"
+            kind="solid"
+            busy={busy}
+            disabled={!sessions.data}
+            onPress={() => void archive()}
+          />
+        </>
+      }
+    >
+      <Text tone="secondary">
+        It will not be offered for new classes. Its history, its invoices and anything it owes you
+        stay, and you can restore it at any time.
+      </Text>
+      <Loaded state={sessions}>
+        {() =>
+          ahead.length > 0 && (
+            <>
+              <Text variant="label">
+                {`Still ahead: ${countClasses(ahead.length)}, ${describeWorth(ahead, currency)}`}
+              </Text>
+              <RadioList
+                label="Classes ahead"
+                value={choice}
+                options={CHOICES}
+                onChange={setChoice}
+              />
+              {choice !== 'keep' && ahead.some(isSettled) && (
+                <Text variant="caption" tone="secondary">
+                  Sessions that a client has booked are kept. Cancel those in Bookings.
+                </Text>
+              )}
+            </>
+          )
+        }
+      </Loaded>
+      <ProblemText problem={problem} />
+    </Dialog>
+  );
+}
+
+/** Archives a studio after asking, or restores an archived one. */
+export function ArchiveButton({ studio }: { studio: Studio }): ReactElement {
+  const { run, busy, problem } = useAction();
+  const [isAsking, setAsking] = useState(false);
+  const restore = (): Promise<void> =>
+    saveUndoable(`Restored ${studio.name}`, { studios: update(studio, { archived: false }) });
+
+  return (
+    <>
+      {studio.archived ? (
+        <Button label="Restore studio" kind="text" busy={busy} onPress={() => void run(restore)} />
+      ) : (
+        <Button label="Archive studio" kind="text" onPress={() => setAsking(true)} />
+      )}
+      <ProblemText problem={problem} />
+      {isAsking && <ArchiveDialog studio={studio} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
