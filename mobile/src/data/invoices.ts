@@ -1,22 +1,46 @@
-import type {
-  Invoice,
-  InvoiceFilter,
-  InvoiceInput,
-  InvoicePatch,
-  InvoiceSummary,
-  PaymentInput,
+import { inChunks } from '@classbook/core/collections';
+import type { Difference } from '@classbook/core/invoices/classChanges';
+import {
+  invoiceSummarySchema,
+  type Invoice,
+  type InvoiceFilter,
+  type InvoiceSummary,
 } from '@classbook/core/invoices/invoice';
-import { isOpen } from '@classbook/core/invoices/status';
-import type { FileName } from '../device/fileKinds';
-import { shareFile } from '../device/shareFile';
+import { MAX_PAGE_SIZE } from '@classbook/core/fields';
+import { canAmend, isOpen, isOverdue } from '@classbook/core/invoices/status';
+import type { Day } from '@classbook/core/time/days';
+import { dayOf } from '@classbook/core/time/zones';
+import { useMemo } from 'react';
+import { useNow } from '../device/clock';
 import type { Loadable } from '../loadable';
+import { useAccount } from './account';
 import { api } from './client/api';
-import { refresh, useRead } from './client/useRead';
+import { ownKey, queryClient, rewriteCached, storeInCache } from './client/cache';
+import { prefetch, useRead } from './client/useRead';
 import { sendQueuedEdits } from './edits';
 
-export interface InvoiceQuery {
-  status?: InvoiceFilter;
-  studioId?: string;
+const LIST_KEY = ['invoices', 'list'];
+const DIFFERENCES_KEY = ['invoices', 'differences'];
+const detailKey = (id: string): string[] => ['invoices', 'detail', id];
+
+/** How many paid and void invoices are kept whole on the device, and how long each may be. */
+const CLOSED_KEPT = 30;
+const CLOSED_CLASSES_KEPT = 100;
+const FETCHED_AT_ONCE = 4;
+
+const fetchList = (): Promise<InvoiceSummary[]> => api.getAll('/invoices', { limit: MAX_PAGE_SIZE });
+const fetchDifferences = (): Promise<Difference[]> => api.getAll('/invoices/differences');
+const fetchInvoice = (id: string): Promise<Invoice> => api.get(`/invoices/${id}`);
+
+/** Invoices are dated in her home zone, wherever the phone is. */
+export function useHomeToday(): Day {
+  return dayOf(useNow(), useAccount().timeZone);
+}
+
+/** A saved copy may be from before midnight. */
+function asOf<Item extends InvoiceSummary>(today: Day, invoice: Item): Item {
+  const overdue = isOverdue(invoice.status, invoice.dueDate, today);
+  return overdue === invoice.overdue ? invoice : { ...invoice, overdue };
 }
 
 export function matchesFilter(invoice: InvoiceSummary, filter: InvoiceFilter): boolean {
@@ -25,73 +49,73 @@ export function matchesFilter(invoice: InvoiceSummary, filter: InvoiceFilter): b
   return filter === 'sent' ? isOpen(invoice.status) : invoice.status === filter;
 }
 
-/** One cached list serves every filter, so that each of them works offline. */
-export function useInvoices({ status = 'all', studioId }: InvoiceQuery = {}): Loadable<
+/** Newest first. One saved list serves every filter, so that each of them works offline. */
+export function useInvoices({ status = 'all' }: { status?: InvoiceFilter } = {}): Loadable<
   InvoiceSummary[]
 > {
-  const all = useRead(['invoices', 'list'], () => api.getAll<InvoiceSummary>('/invoices'));
-  const data = all.data?.filter(
-    (invoice) => matchesFilter(invoice, status) && (!studioId || invoice.studioId === studioId),
+  const { data: all, ...state } = useRead(LIST_KEY, fetchList);
+  const today = useHomeToday();
+  const data = useMemo(
+    () => all?.map((each) => asOf(today, each)).filter((each) => matchesFilter(each, status)),
+    [all, today, status],
   );
-  return { ...all, data };
+  return { ...state, data };
 }
 
 export function useInvoice(id: string): Loadable<Invoice> {
-  return useRead(['invoices', 'detail', id], () => api.get<Invoice>(`/invoices/${id}`));
+  const { data: saved, ...state } = useRead(detailKey(id), () => fetchInvoice(id));
+  const today = useHomeToday();
+  return { ...state, data: useMemo(() => saved && asOf(today, saved), [saved, today]) };
 }
 
-function readAgain(): Promise<void> {
-  return refresh('invoices', 'sessions', 'earnings', 'account');
+export function useDifferences(): Loadable<Difference[]> {
+  return useRead(DIFFERENCES_KEY, fetchDifferences);
 }
 
-/** Reads again after a failure too: the reply may have been lost, or another device got in first. */
-async function refreshingAfter<Result>(write: Promise<Result>): Promise<Result> {
-  try {
-    const result = await write;
-    await readAgain();
-    return result;
-  } catch (error) {
-    void readAgain();
-    throw error;
+/** Puts the server's latest word on an invoice into the list and its own page. */
+export async function absorbInvoice(invoice: Invoice): Promise<Invoice> {
+  const keys = { detail: ownKey(detailKey(invoice.id)), list: ownKey(LIST_KEY) };
+  const summary = invoiceSummarySchema.parse(invoice);
+  // A reply already on its way may be from before the change, so it is asked for again.
+  for (const queryKey of Object.values(keys)) {
+    void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
   }
+  await Promise.all([
+    storeInCache(keys.detail, invoice),
+    rewriteCached<InvoiceSummary[]>(keys.list, (list) =>
+      list.some(({ id }) => id === summary.id)
+        ? list.map((each) => (each.id === summary.id ? summary : each))
+        : [summary, ...list],
+    ),
+  ]);
+  return invoice;
 }
 
-/** The id doubles as the idempotency key, so trying again cannot use up a second number. */
-export async function draftInvoice(input: InvoiceInput & { id: string }): Promise<Invoice> {
+/** The invoice as it stands now, with any queued change to its classes or its studio. */
+export async function reloadInvoice(id: string): Promise<Invoice> {
   await sendQueuedEdits();
-  // Not waited for: the form would empty itself before the draft opened.
-  return api.post<Invoice>('/invoices', input, input.id).finally(() => void readAgain());
+  return absorbInvoice(await fetchInvoice(id));
 }
 
-export function amendInvoice(id: string, patch: InvoicePatch): Promise<Invoice> {
-  return refreshingAfter(api.patch<Invoice>(`/invoices/${id}`, patch));
-}
-
-export function voidInvoice(id: string): Promise<Invoice> {
-  return refreshingAfter(api.post<Invoice>(`/invoices/${id}/void`));
-}
-
-export async function recordPayment(input: PaymentInput & { id: string }): Promise<void> {
-  await refreshingAfter(api.post('/payments', input, input.id));
-}
-
-export async function reversePayment(id: string): Promise<void> {
-  await refreshingAfter(api.post(`/payments/${id}/reverse`));
-}
-
-function fileNameOf({ number, revision }: InvoiceSummary): FileName {
-  // A prefix may hold a slash, or anything else that a file name cannot.
-  const name = number.replace(/[^\w-]+/g, '-');
-  return revision > 1 ? `${name}-rev${revision}.pdf` : `${name}.pdf`;
-}
-
-/** Hands over the PDF as it stands, and changes nothing. */
-export async function openInvoicePdf(invoice: InvoiceSummary): Promise<void> {
-  await shareFile(fileNameOf(invoice), await api.getBytes(`/invoices/${invoice.id}/pdf`));
-}
-
-/** Marks it sent first, since that fixes the dates which the PDF prints. */
-export async function sendInvoice(id: string): Promise<void> {
-  const sent = await refreshingAfter(api.post<Invoice>(`/invoices/${id}/send`, { via: 'share' }));
-  await openInvoicePdf(sent);
+/** Keeps the list, every draft and unpaid invoice, and the latest others readable offline. */
+export async function keepInvoices(): Promise<void> {
+  const [list] = await Promise.all([
+    prefetch(LIST_KEY, fetchList),
+    prefetch(DIFFERENCES_KEY, fetchDifferences),
+  ]);
+  const closed = list.filter(
+    ({ status, classCount }) => !canAmend(status) && classCount <= CLOSED_CLASSES_KEPT,
+  );
+  const wanted = [...list.filter(({ status }) => canAmend(status)), ...closed.slice(0, CLOSED_KEPT)];
+  for (const batch of inChunks(wanted, FETCHED_AT_ONCE)) {
+    await Promise.all(
+      batch.map((summary) =>
+        prefetch(
+          detailKey(summary.id),
+          () => fetchInvoice(summary.id),
+          (kept) => kept.version === summary.version && kept.dueDate === summary.dueDate,
+        ),
+      ),
+    );
+  }
 }

@@ -1,10 +1,16 @@
-import { sumBy } from '@classbook/core/collections';
+import { payerKeyOf, payerOf } from '@classbook/core/invoices/payers';
+import {
+  chargeFor,
+  gatherUnbilled,
+  type Unbilled,
+} from '@classbook/core/invoices/ready';
 import type { Hundredths } from '@classbook/core/money/amount';
 import { isBillable } from '@classbook/core/sessions/session';
 import { useMemo } from 'react';
-import type { Loadable } from '../loadable';
-import { chargeOf, payerKeyOf } from '../screens/Invoices/payers';
+import { allOf, type Loadable } from '../loadable';
+import { useDifferences } from './invoices';
 import { useOutstanding } from './sessions';
+import { useStudios } from './studios';
 
 export interface ReadyToInvoice {
   total: Hundredths;
@@ -18,11 +24,25 @@ export function useReadyToInvoice(): Loadable<ReadyToInvoice> {
     const billable = sessions?.filter(isBillable);
     return (
       billable && {
-        total: sumBy(billable, chargeOf),
+        total: chargeFor(billable),
         classCount: billable.length,
-        payerCount: new Set(billable.map(payerKeyOf)).size,
+        payerCount: new Set(billable.map(payerOf).map(payerKeyOf)).size,
       }
     );
   }, [sessions]);
+  return { ...state, data };
+}
+
+export function useUnbilled(): Loadable<Unbilled[]> {
+  const { data: parts, ...state } = allOf({
+    studios: useStudios(),
+    sessions: useOutstanding(),
+    differences: useDifferences(),
+  });
+  const { studios, sessions, differences } = parts ?? {};
+  const data = useMemo(
+    () => studios && sessions && differences && gatherUnbilled(studios, sessions, differences),
+    [studios, sessions, differences],
+  );
   return { ...state, data };
 }

@@ -1,34 +1,59 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
 import { Text } from '../common/Text';
 
-interface Props {
+export interface AmountLineProps {
   title: string;
   detail?: string;
+  detailTone?: Tone;
   /** Already formatted. */
   amount?: string;
+  /** Strikes out an amount that no longer counts. */
+  isStruck?: boolean;
+  /** A studio's colour, shown as a bar. */
+  colour?: string;
   action?: ReactNode;
 }
 
-export function AmountLine({ title, detail, amount, action }: Props): ReactElement {
+export function spokenLine({ title, detail, amount }: AmountLineProps): string {
+  return [title, detail, amount].filter(Boolean).join(', ');
+}
+
+export function AmountLine({
+  title,
+  detail,
+  detailTone = 'secondary',
+  amount,
+  isStruck = false,
+  colour,
+  action,
+}: AmountLineProps): ReactElement {
   return (
     <View style={styles.line}>
+      {colour ? <View style={[styles.bar, { backgroundColor: colour }]} /> : null}
       <View style={styles.words}>
-        <Text variant="body">{title}</Text>
+        <Text>{title}</Text>
         {detail ? (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone={detailTone}>
             {detail}
           </Text>
         ) : null}
       </View>
-      {amount ? <Text variant="label">{amount}</Text> : null}
+      {amount ? (
+        <Text variant="label" tone={isStruck ? 'faint' : 'text'} style={isStruck && styles.struck}>
+          {amount}
+        </Text>
+      ) : null}
       {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  bar: { width: 4, alignSelf: 'stretch', marginRight: -space.xs, borderRadius: 2 },
   words: { flex: 1, gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
 });

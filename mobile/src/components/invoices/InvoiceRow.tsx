@@ -1,6 +1,8 @@
 import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
+import { canAmend } from '@classbook/core/invoices/status';
+import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
-import { formatDate } from '@classbook/core/time/format';
+import { formatDate, formatRange } from '@classbook/core/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
@@ -18,56 +20,57 @@ interface Props {
 }
 
 function standingOf(invoice: InvoiceSummary, currency: string): string {
-  switch (invoice.status) {
-    case 'sent':
-      return `Due ${formatDate(invoice.dueDate)}`;
-    case 'partPaid':
-      return `${formatMoney(invoice.balance, currency)} due ${formatDate(invoice.dueDate)}`;
-    default:
-      return invoice.sentAt ? `Issued ${formatDate(invoice.issueDate)}` : 'Not sent';
-  }
+  const { status, dueDate, balance, paidOn, credit } = invoice;
+  if (status === 'draft') return 'Not sent';
+  if (status === 'sent') return `Due ${formatDate(dueDate)}`;
+  if (status === 'partPaid') return `${formatMoney(balance, currency)} due ${formatDate(dueDate)}`;
+  if (status === 'paid') return paidOn ? `Paid ${formatDate(paidOn)}` : 'Nothing to pay';
+  return toHundredths(credit) > 0 ? `${formatMoney(credit, currency)} credit` : '';
+}
+
+function flagOf(invoice: InvoiceSummary): string {
+  if (invoice.hasChanges && canAmend(invoice.status)) return 'A class has changed';
+  return invoice.hasUnsentRevision ? 'Amended, not resent' : '';
 }
 
 export function InvoiceRow({ invoice, currency, colour, onPress }: Props): ReactElement {
   const { colours } = useTheme();
+  const { number, payerName, period } = invoice;
   const total = formatMoney(invoice.total, currency);
   const standing = standingOf(invoice, currency);
+  const flag = flagOf(invoice);
+  const spoken = [number, payerName, total, statusLabelOf(invoice), standing, flag];
   return (
     <EdgeRow
       colour={colour ?? colours.accent}
-      label={[invoice.number, invoice.payerName, total, statusLabelOf(invoice), standing].join(
-        ', ',
-      )}
+      label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
     >
       <View style={styles.row}>
-        <View style={styles.facts}>
-          <Text variant="heading" numberOfLines={2}>
-            {invoice.payerName}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {invoice.number}
-            {invoice.revision > 1 && ` · Revision ${invoice.revision}`}
-          </Text>
-          <Text variant="caption" tone={invoice.overdue ? 'destructive' : 'faint'}>
-            {standing}
-          </Text>
-        </View>
-        <View style={styles.money}>
-          <Text variant="heading" tone={invoice.status === 'void' ? 'faint' : 'text'}>
-            {total}
-          </Text>
-          <View>
-            <InvoiceCapsule invoice={invoice} />
-          </View>
-        </View>
+        <Text variant="heading" numberOfLines={1} style={styles.fill}>
+          {payerName}
+        </Text>
+        <Text variant="heading" tone={invoice.status === 'void' ? 'faint' : 'text'}>
+          {total}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <Text variant="caption" tone="secondary" style={styles.fill}>
+          {period ? `${number} · ${formatRange(period)}` : number}
+          {standing !== '' && (
+            <Text variant="caption" tone={invoice.overdue ? 'destructive' : 'faint'}>
+              {`\n${standing}`}
+            </Text>
+          )}
+          {flag !== '' && <Text variant="caption" tone="owed">{`\n${flag}`}</Text>}
+        </Text>
+        <InvoiceCapsule invoice={invoice} />
       </View>
     </EdgeRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  facts: { flex: 1, gap: 2 },
-  money: { alignItems: 'flex-end', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
 });

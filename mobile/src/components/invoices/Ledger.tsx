@@ -1,41 +1,29 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
-import { Card } from '../common/Card';
+import type { ReactElement } from 'react';
 import { SectionLabel } from '../common/SectionLabel';
-import { AmountLine } from './AmountLine';
+import { Bounded } from './Bounded';
+import { RuledList } from './RuledList';
 
-interface Props {
+const FIRST_ENTRIES = 25;
+
+interface Props<Item> {
   title: string;
-  entries: ComponentProps<typeof AmountLine>[];
+  detail?: string;
+  items: readonly Item[];
+  /** How many to draw at first. */
+  first?: number;
+  /** Gives a keyed row. Only called for those shown. */
+  children: (item: Item, index: number) => ReactElement;
 }
 
 /** A headed card of ruled entries: an invoice's lines, payments or history. */
-export function Ledger({ title, entries }: Props): ReactElement {
-  const { colours } = useTheme();
+export function Ledger<Item>({ title, detail, items, first = FIRST_ENTRIES, children }: Props<Item>): ReactElement | null {
+  if (items.length === 0) return null;
   return (
     <>
-      <SectionLabel title={title} />
-      <Card style={styles.card}>
-        <View role="list" aria-label={title}>
-          {entries.map((entry, index) => (
-            <View
-              key={index}
-              role="listitem"
-              style={[styles.entry, index > 0 && styles.ruled, { borderColor: colours.outline }]}
-            >
-              <AmountLine {...entry} />
-            </View>
-          ))}
-        </View>
-      </Card>
+      <SectionLabel title={title} detail={detail} />
+      <Bounded items={items} first={first}>
+        {(shown) => <RuledList label={title}>{shown.map(children)}</RuledList>}
+      </Bounded>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.xs },
-  entry: { paddingVertical: space.md },
-  ruled: { borderTopWidth: 1 },
-});

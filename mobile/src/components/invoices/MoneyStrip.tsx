@@ -1,48 +1,63 @@
 import type { Hundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 
+const LARGEST_FIGURE = 24;
+/** A digit's width in the figures' typeface, against its size. */
+const DIGIT_WIDTH = 0.6;
+
 interface Props {
   cells: { label: string; value: Hundredths; tone: 'text' | 'owed' | 'paid' | 'destructive' }[];
   currency: string;
+  /** A remark beneath the amounts. */
+  children?: ReactNode;
 }
 
-/** Two or three captioned amounts side by side. Zeros are faint. */
-export function MoneyStrip({ cells, currency }: Props): ReactElement {
+/** Two or three captioned amounts side by side, as large as fits. Zeros are faint. */
+export function MoneyStrip({ cells, currency, children }: Props): ReactElement {
   const { colours } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const longest = Math.max(...cells.map(({ value }) => formatMoney(value, currency).length));
+  const room = (width - 2 * space.lg) / cells.length - space.lg;
+  const fontSize = Math.min(LARGEST_FIGURE, Math.floor(room / (longest * DIGIT_WIDTH * fontScale)));
   return (
     <View style={[styles.strip, { backgroundColor: colours.raised, borderColor: colours.outline }]}>
-      {cells.map(({ label, value, tone }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label} ${formatMoney(value, currency)}`}
-          style={[styles.cell, index > 0 && styles.ruled, { borderColor: colours.outline }]}
-        >
-          <Text variant="caption" tone="secondary">
-            {label}
-          </Text>
-          <Text variant="heading" tone={value === 0 ? 'faint' : tone}>
-            {formatMoney(value, currency)}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.cells}>
+        {cells.map(({ label, value, tone }, index) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label} ${formatMoney(value, currency)}`}
+            style={[styles.cell, index > 0 && styles.ruled, { borderColor: colours.outline }]}
+          >
+            <Text variant="caption" tone="secondary">
+              {label}
+            </Text>
+            <Text variant="title" tone={value === 0 ? 'faint' : tone} style={{ fontSize }}>
+              {formatMoney(value, currency)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     paddingVertical: space.lg,
     borderWidth: 1,
     borderRadius: radius.panel,
   },
-  cell: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  cells: { alignSelf: 'stretch', flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center' },
   ruled: { borderLeftWidth: 1 },
 });

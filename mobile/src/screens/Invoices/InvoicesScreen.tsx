@@ -1,63 +1,39 @@
-import { sumBy } from '@classbook/core/collections';
-import type { InvoiceFilter, InvoiceSummary } from '@classbook/core/invoices/invoice';
-import { toHundredths, type Hundredths } from '@classbook/core/money/amount';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/common/AddButton';
+import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
-import { MoneyStrip } from '../../components/invoices/MoneyStrip';
-import { useAccount } from '../../data/account';
-import { matchesFilter, useInvoices } from '../../data/invoices';
-import { useOutstanding } from '../../data/sessions';
-import { useStudios } from '../../data/studios';
+import { useInvoices } from '../../data/invoices';
+import { useUnbilled } from '../../data/readyToInvoice';
 import { allOf } from '../../loadable';
-import { useNavigate } from '../../navigation/routes';
-import { InvoiceList } from './InvoiceList';
-import { payersOf } from './payers';
-import { ReadyToInvoice } from './ReadyToInvoice';
+import type { ScreenProps } from '../../navigation/routes';
+import { ExportDialog } from './list/ExportDialog';
+import { InvoiceList } from './list/InvoiceList';
+import { Overview } from './list/Overview';
 
-function balanceOf(invoices: InvoiceSummary[], filter: InvoiceFilter): Hundredths {
-  return sumBy(invoices, (invoice) =>
-    matchesFilter(invoice, filter) ? toHundredths(invoice.balance) : 0,
-  );
-}
+const HELP =
+  'Owed is what is left to pay on the invoices that you have sent, overdue ones included. Beside each studio or client, tap what is owed to record their payment, or their classes to invoice them. Month end invoices everyone at once.';
 
-export function InvoicesScreen(): ReactElement {
-  const { currency } = useAccount();
-  const navigation = useNavigate();
-  const state = allOf({
-    invoices: useInvoices(),
-    studios: useStudios(),
-    sessions: useOutstanding(),
-  });
+export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): ReactElement {
+  const state = allOf({ invoices: useInvoices(), unbilled: useUnbilled() });
+  const [isExporting, setExporting] = useState(false);
   return (
     <Screen
       title="Invoices"
-      help="Owed is what is left to pay on the invoices that you have sent, overdue ones included. Taught classes wait under Ready to invoice until you put them on one."
+      help={HELP}
+      actions={<IconButton icon="table" label="Export CSV" onPress={() => setExporting(true)} />}
       onRefresh={state.retry}
-      floating={
-        <AddButton
-          label="New invoice"
-          aboveTabs
-          onPress={() => navigation.navigate('NewInvoice', {})}
-        />
-      }
+      floating={<AddButton label="New invoice" onPress={() => navigation.navigate('NewInvoice')} />}
     >
       <Loaded state={state}>
-        {({ invoices, studios, sessions }) => (
+        {({ invoices, unbilled }) => (
           <>
-            <MoneyStrip
-              currency={currency}
-              cells={[
-                { label: 'Owed', value: balanceOf(invoices, 'sent'), tone: 'owed' },
-                { label: 'Overdue', value: balanceOf(invoices, 'overdue'), tone: 'destructive' },
-              ]}
-            />
-            <ReadyToInvoice payers={payersOf(studios, sessions)} />
-            <InvoiceList invoices={invoices} studios={studios} />
+            <Overview invoices={invoices} unbilled={unbilled} />
+            <InvoiceList invoices={invoices} request={route.params} />
           </>
         )}
       </Loaded>
+      {isExporting && <ExportDialog onClose={() => setExporting(false)} />}
     </Screen>
   );
 }

@@ -1,27 +1,23 @@
+import { payerKeyOf } from '@classbook/core/invoices/payers';
 import type { ReactElement } from 'react';
-import { Loaded } from '../../components/common/Loaded';
-import { Screen } from '../../components/common/Screen';
-import { useOutstanding } from '../../data/sessions';
-import { useStudios } from '../../data/studios';
-import { allOf } from '../../loadable';
+import { useUnbilled } from '../../data/readyToInvoice';
 import type { ScreenProps } from '../../navigation/routes';
-import { NewInvoiceForm } from './NewInvoiceForm';
-import { payerKeyIn } from './payers';
+import { NewInvoiceForm } from './drafting/NewInvoiceForm';
+import { payerIn } from './payerLook';
+import { WhenLoaded } from './WhenLoaded';
 
 export function NewInvoiceScreen({ navigation, route }: ScreenProps<'NewInvoice'>): ReactElement {
-  const state = allOf({ studios: useStudios(), sessions: useOutstanding() });
-  if (!state.data) {
-    return (
-      <Screen title="New invoice" onBack={navigation.goBack}>
-        <Loaded state={state}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
+  const { studioId, clientName } = route.params ?? {};
+  const isNamed = (studioId ?? clientName) !== undefined;
   return (
-    <NewInvoiceForm
-      {...state.data}
-      startingKey={payerKeyIn(route.params)}
-      onDrafted={(id) => navigation.replace('InvoiceDetail', { id })}
-    />
+    <WhenLoaded title="New invoice" state={useUnbilled()}>
+      {(payers) => (
+        <NewInvoiceForm
+          payers={payers}
+          startingKey={isNamed ? payerKeyOf(payerIn({ studioId, clientName })) : undefined}
+          onDrafted={(id) => navigation.replace('InvoiceDetail', { id })}
+        />
+      )}
+    </WhenLoaded>
   );
 }

@@ -1,0 +1,33 @@
+import type { Invoice } from '@classbook/core/invoices/invoice';
+import { canAmend } from '@classbook/core/invoices/status';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { reloadInvoice } from '../../data/invoices';
+import { useAction } from '../../hooks/useAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { AmendForm } from './amending/AmendForm';
+import { WhenLoaded } from './WhenLoaded';
+
+/** Never starts from a saved copy: she would type into a form that could not be saved. */
+export function AmendInvoiceScreen({
+  navigation,
+  route,
+}: ScreenProps<'AmendInvoice'>): ReactElement {
+  const { id, start } = route.params;
+  const [data, setData] = useState<Invoice>();
+  const { run, problem } = useAction();
+
+  const load = (): Promise<unknown> =>
+    run(async () => {
+      const invoice = await reloadInvoice(id);
+      if (canAmend(invoice.status)) setData(invoice);
+      else navigation.popTo('InvoiceDetail', { id });
+    });
+  const onOpen = useEffectEvent(load);
+  useEffect(() => void onOpen(), []);
+
+  return (
+    <WhenLoaded title="Amend invoice" state={{ data, problem, retry: load }}>
+      {(invoice) => <AmendForm invoice={invoice} followsClasses={start === 'classes'} />}
+    </WhenLoaded>
+  );
+}

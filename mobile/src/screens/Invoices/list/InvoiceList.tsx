@@ -1,0 +1,67 @@
+import type { InvoiceFilter, InvoiceSummary } from '@classbook/core/invoices/invoice';
+import { invoiceMatcher } from '@classbook/core/invoices/search';
+import { countOf } from '@classbook/core/words';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { SearchBox } from '../../../components/common/SearchBox';
+import { SectionLabel } from '../../../components/common/SectionLabel';
+import { Segments } from '../../../components/common/Segments';
+import { matchesFilter } from '../../../data/invoices';
+import type { InvoicesParams } from '../../../navigation/areas/invoices';
+import { InvoiceRows } from './InvoiceRows';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'draft', label: 'Draft' },
+  { value: 'sent', label: 'Sent' },
+  { value: 'paid', label: 'Paid' },
+  { value: 'overdue', label: 'Overdue' },
+] as const;
+
+interface Props {
+  invoices: InvoiceSummary[];
+  /** Each new one from a link or another screen chooses the filter. */
+  request: InvoicesParams;
+}
+
+export function InvoiceList({ invoices, request }: Props): ReactElement {
+  const [choice, setChoice] = useState({ request, filter: request?.filter });
+  const asked = choice.request === request ? choice.filter : request?.filter;
+  const filter = FILTERS.find(({ value }) => value === asked)?.value ?? 'all';
+  const [text, setText] = useState('');
+  const sought = useDeferredValue(text.trim());
+  const matching = useMemo(() => {
+    const inFilter = invoices.filter((invoice) => matchesFilter(invoice, filter));
+    return sought ? inFilter.filter(invoiceMatcher(sought)) : inFilter;
+  }, [invoices, filter, sought]);
+
+  if (invoices.length === 0) {
+    return (
+      <EmptyState
+        icon="invoices"
+        title="No invoices yet"
+        hint="Mark classes as taught, then press + to invoice a studio for them."
+      />
+    );
+  }
+  return (
+    <>
+      <SectionLabel title="Your invoices" detail={countOf(matching.length, 'invoice')} />
+      <Segments<InvoiceFilter>
+        label="Status"
+        value={filter}
+        options={FILTERS}
+        onChange={(chosen) => setChoice({ request, filter: chosen })}
+      />
+      <SearchBox label="Search invoices" value={text} onChange={setText} />
+      {matching.length === 0 && (
+        <EmptyState
+          icon={sought ? 'search' : 'invoices'}
+          title={filter === 'all' ? 'No invoices match' : `No ${filter} invoices${sought && ' match'}`}
+          hint={sought ? 'Try a number, a name, a month or a total.' : 'Choose All to see the rest.'}
+        />
+      )}
+      <InvoiceRows key={filter} invoices={matching} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
+import { payerAccounts, payerKeyOf, type PayerRef } from '@classbook/core/invoices/payers';
+import { toHundredths } from '@classbook/core/money/amount';
+import { formatMoney } from '@classbook/core/money/currency';
+import { countOf } from '@classbook/core/words';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Loaded } from '../../../components/common/Loaded';
+import { Notice } from '../../../components/common/Notice';
+import { Text } from '../../../components/common/Text';
+import { MoneyStrip } from '../../../components/invoices/MoneyStrip';
+import { useAccount } from '../../../data/account';
+import { useInvoices } from '../../../data/invoices';
+import { useNavigate } from '../../../navigation/routes';
+import { space } from '../../../theme/metrics';
+import { paramsFor } from '../payerLook';
+import { PaymentDialog } from '../paying/PaymentDialog';
+import { unpaidOf } from '../paying/unpaid';
+import { InvoiceRows } from './InvoiceRows';
+
+function PayerAccount({ payer, all }: { payer: PayerRef; all: InvoiceSummary[] }): ReactElement {
+  const { currency } = useAccount();
+  const navigation = useNavigate();
+  const key = payerKeyOf(payer);
+  const invoices = useMemo(() => all.filter((each) => each.payerKey === key), [all, key]);
+  const [paying, setPaying] = useState<InvoiceSummary[] | null>(null);
+  const [account] = payerAccounts(invoices);
+  const startInvoice = (): void => navigation.navigate('NewInvoice', paramsFor(payer));
+
+  if (!account) {
+    return (
+      <EmptyState
+        icon="invoices"
+        title="No invoices yet"
+        hint="Mark classes as taught, then make an invoice from them."
+        action={{ label: 'New invoice', onPress: startInvoice }}
+      />
+    );
+  }
+  const unpaid = unpaidOf(invoices, key);
+  const withCredit = invoices.find(({ credit }) => toHundredths(credit) > 0);
+  return (
+    <>
+      <MoneyStrip
+        currency={currency}
+        cells={[
+          { label: 'Owed', value: toHundredths(account.owed), tone: 'owed' },
+          { label: 'Overdue', value: toHundredths(account.overdue), tone: 'destructive' },
+        ]}
+      >
+        {account.usualDaysToPay !== null && (
+          <Text variant="caption" tone="secondary">
+            Usually pays in {countOf(account.usualDaysToPay, 'day')}
+          </Text>
+        )}
+      </MoneyStrip>
+      {withCredit && (
+        <Notice
+          message={`They have ${formatMoney(account.credit, currency)} of credit to apply or refund.`}
+          action={{
+            label: 'Open',
+            onPress: () => navigation.push('InvoiceDetail', { id: (unpaid[0] ?? withCredit).id }),
+          }}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button grow kind="outlined" label="New invoice" onPress={startInvoice} />
+        {unpaid.length > 0 && (
+          <Button grow kind="solid" label="Record payment" onPress={() => setPaying(unpaid)} />
+        )}
+      </View>
+      <InvoiceRows invoices={invoices} />
+      {paying && <PaymentDialog invoices={paying} onClose={() => setPaying(null)} />}
+    </>
+  );
+}
+
+/** What one studio or client owes, how promptly they pay, and their invoices. */
+export function PayerInvoices({ payer }: { payer: PayerRef }): ReactElement {
+  const state = useInvoices();
+  return <Loaded state={state}>{(all) => <PayerAccount payer={payer} all={all} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

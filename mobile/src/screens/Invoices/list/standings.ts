@@ -1,0 +1,53 @@
+import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
+import { payerAccounts, payerKeyOf, type PayerRef } from '@classbook/core/invoices/payers';
+import {
+  byPayerName,
+  chargeFor,
+  type Unbilled,
+} from '@classbook/core/invoices/ready';
+import { totalOf } from '@classbook/core/invoices/lines';
+import { toHundredths, type Hundredths } from '@classbook/core/money/amount';
+
+/** One row of the table of payers. */
+export interface Standing extends PayerRef {
+  key: string;
+  ready: Hundredths;
+  classCount: number;
+  differenceCount: number;
+  owed: Hundredths;
+  overdue: Hundredths;
+  credit: Hundredths;
+  usualDaysToPay: number | null;
+}
+
+export function isReady({ classCount, differenceCount }: Standing): boolean {
+  return classCount + differenceCount > 0;
+}
+
+/** The payers who have something to invoice, a debt or credit. */
+export function standingsOf(
+  invoices: readonly InvoiceSummary[],
+  unbilled: readonly Unbilled[],
+): Standing[] {
+  const accounts = new Map(payerAccounts(invoices).map((each) => [payerKeyOf(each), each]));
+  const waiting = new Map(unbilled.map((each) => [each.key, each]));
+  return [...new Map<string, PayerRef>([...accounts, ...waiting])]
+    .map(([key, { studioId, payerName }]) => {
+      const { billable = [], differences = [] } = waiting.get(key) ?? {};
+      const account = accounts.get(key);
+      return {
+        key,
+        studioId,
+        payerName,
+        ready: chargeFor(billable) + totalOf(differences),
+        classCount: billable.length,
+        differenceCount: differences.length,
+        owed: toHundredths(account?.owed ?? '0'),
+        overdue: toHundredths(account?.overdue ?? '0'),
+        credit: toHundredths(account?.credit ?? '0'),
+        usualDaysToPay: account?.usualDaysToPay ?? null,
+      };
+    })
+    .filter((standing) => isReady(standing) || standing.owed > 0 || standing.credit > 0)
+    .sort(byPayerName);
+}
