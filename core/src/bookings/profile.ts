@@ -51,7 +51,6 @@ export type PublicProfile = z.infer<typeof publicProfileSchema>;
 export const profileSetupSchema = z.object({
   publicUrl: z.string(),
   takesCards: z.boolean(),
-  sendsMail: z.boolean(),
 });
 export type ProfileSetup = z.infer<typeof profileSetupSchema>;
 

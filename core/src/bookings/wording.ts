@@ -3,7 +3,7 @@ import { formatMoney } from '../money/currency';
 import { formatClock, formatShortDay } from '../time/format';
 import type { Span } from '../time/periods';
 import { wallClockOf } from '../time/zones';
-import type { Priced } from './booking';
+import type { Booking, Priced } from './booking';
 
 /** "Sat 16 Jan 2027, 10:00 – 12:00", naming the last day too when it is another. */
 export function formatWhen(span: Span, zone: string, uses24Hours: boolean = true): string {
@@ -20,6 +20,11 @@ export function formatZoneTime(zone: string): string {
   return `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
 }
 
+export function priceOfBooking({ amount, payable }: Booking): Priced {
+  const clientsPayDirectly = toHundredths(payable) > 0;
+  return { price: clientsPayDirectly ? payable : amount, clientsPayDirectly };
+}
+
 /** "Free", "£25.00" or "£25.00, payable to Maya". */
 export function formatPrice(item: Priced, currency: string, payee: string): string {
   if (toHundredths(item.price) === 0) return 'Free';
@@ -30,4 +35,4 @@ export function formatPrice(item: Priced, currency: string, payee: string): stri
 export const PRIVATE_SESSION = 'Private session';
 export const SLOT_GONE = 'That time is no longer free. Choose another.';
 export const CARDS_OFF = 'This cannot be booked online yet, since card payments are not set up.';
-export const BEING_CHECKED = 'Your payment is being checked.';
+export const BEING_CHECKED = 'Your payment is being checked';

@@ -13,14 +13,17 @@ export function useSessionBookings(): Loadable<Booking[]> {
   );
 }
 
+export function refreshBookings(): Promise<void> {
+  return refresh('bookings', 'events', 'earnings');
+}
+
 /** Reads again after a failure too, since only the reply may have been lost. */
 export async function refreshingAfter(write: Promise<unknown>): Promise<void> {
-  const readAgain = (): Promise<void> => refresh('bookings', 'events', 'earnings');
   await write.catch((error: unknown) => {
-    void readAgain();
+    void refreshBookings();
     throw error;
   });
-  await readAgain();
+  await refreshBookings();
 }
 
 export function setCheckedIn(id: string, checkedIn: boolean): Promise<void> {

@@ -8,7 +8,7 @@ interface Props<Item> {
   title: string;
   detail?: string;
   items: readonly Item[];
-  rowOf: (item: Item) => ReactElement;
+  rowOf: (item: Item, index: number) => ReactElement;
   /** How many are shown before "Show more" is pressed. */
   atFirst?: number;
 }

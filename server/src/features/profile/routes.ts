@@ -25,7 +25,6 @@ export async function addProfileRoutes(app: App, parts: Parts): Promise<void> {
   app.get('/profile/setup', { schema: { response: { 200: profileSetupSchema } } }, async () => ({
     publicUrl: parts.publicUrl(),
     takesCards: parts.processor !== null,
-    sendsMail: parts.mailer !== null,
   }));
   app.post(
     '/profile/preview',

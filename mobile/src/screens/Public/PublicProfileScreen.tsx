@@ -1,0 +1,41 @@
+import { useContext, useState, type ReactElement } from 'react';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { AccountContext } from '../../data/account';
+import { usePublicProfile } from '../../data/visitor';
+import type { ScreenProps } from '../../navigation/routes';
+import { FollowDialog } from './FollowDialog';
+import { ProfileView } from './ProfileView';
+import { PROFILE_GONE, Visited } from './Visited';
+
+export function PublicProfileScreen({ route, navigation }: ScreenProps<'PublicProfile'>): ReactElement {
+  const handle = route.params.at.slice(1);
+  const state = usePublicProfile(handle);
+  const [isFollowOpen, setFollowOpen] = useState(false);
+  // Beneath this screen a client would find only the instructors' sign-in.
+  const isSignedIn = useContext(AccountContext) !== null;
+  return (
+    <Screen
+      title={route.params.at}
+      onBack={isSignedIn ? navigation.goBack : undefined}
+      onRefresh={state.retry}
+      footer={
+        state.data && (
+          <>
+            <Button kind="outlined" label="Follow" onPress={() => setFollowOpen(true)} />
+            <Button grow label="Book session" onPress={() => navigation.navigate('Book', { handle })} />
+          </>
+        )
+      }
+    >
+      <Visited state={state} gone={PROFILE_GONE}>
+        {(profile) => (
+          <>
+            <ProfileView profile={profile} onBook={(eventId) => navigation.navigate('Book', { handle, eventId })} />
+            <FollowDialog profile={profile} visible={isFollowOpen} onClose={() => setFollowOpen(false)} />
+          </>
+        )}
+      </Visited>
+    </Screen>
+  );
+}
