@@ -2,6 +2,7 @@ import { toHundredths } from '../money/amount';
 import { formatMoney } from '../money/currency';
 import { formatClock, formatShortDay } from '../time/format';
 import type { Span } from '../time/periods';
+import { zoneName } from '../time/zoneGap';
 import { wallClockOf } from '../time/zones';
 import type { Booking, Priced } from './booking';
 
@@ -17,7 +18,7 @@ export function formatWhen(span: Span, zone: string, uses24Hours: boolean = true
 
 /** "London time" */
 export function formatZoneTime(zone: string): string {
-  return `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
+  return `${zoneName(zone)} time`;
 }
 
 export function priceOfBooking({ amount, payable }: Booking): Priced {
