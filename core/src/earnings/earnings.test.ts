@@ -4,9 +4,11 @@ import { sumBy } from '../collections';
 import { toAmount, toHundredths } from '../money/amount';
 import { aSession, at, LONDON, nextId, STUDIO, ZONES } from '../testing/samples';
 import { addMinutes } from '../time/days';
-import { isWithin, periodOf, spanOf } from '../time/periods';
-import { earningsOf } from './earnings';
-import { trendOf } from './trend';
+import { isWithin, periodOf, spanOf, stepPeriod } from '../time/periods';
+import { dayOf } from '../time/zones';
+import { paidOf, valueOf } from './classValue';
+import { earningsOf, isBehind } from './earnings';
+import { startingIn, trendOf } from './trend';
 
 const NOW = at('2027-01-06 12:00');
 const TEMPLATE = aSession('2027-01-04 09:00');
@@ -64,8 +66,36 @@ describe('earnings', () => {
     ['settled for less than its rate', { invoicedAmount: '25.00', invoicedPaid: '25.00' }, 3000],
     ['part paid above its rate', { invoicedAmount: '50.00', invoicedPaid: '40.00' }, 3000],
     ['paid directly', { paidDirectlyOn: '2027-01-05' }, 3000],
+    ['awaiting its headcount', { paidDirectlyOn: '2027-01-05', rateSource: 'estimate' }, 0],
   ])('know how much is paid of a £30 class that is %s', (_, fields, paid) => {
     expect(earningsOf([taught('30.00', fields)], NOW).paid.total).toBe(paid);
+  });
+});
+
+describe('a period', () => {
+  const totalIn = (sessions, range) =>
+    earningsOf(startingIn(sessions, range, LONDON), NOW).all.total;
+
+  it('is still this week on its Sunday evening', () => {
+    const sessions = [
+      aClass('2027-01-10 09:00', '30.00'),
+      aClass('2027-01-11 09:00', '35.00'),
+      aClass('2027-01-17 21:00', '40.00'),
+      aClass('2027-01-18 00:00', '45.00'),
+    ];
+    expect(totalIn(sessions, periodOf('week', '2027-01-17'))).toBe(7500);
+    expect(totalIn(sessions, periodOf('week', stepPeriod('week', '2027-01-17', -1)))).toBe(3000);
+  });
+
+  it('can be a week that two years share', () => {
+    const sessions = [aClass('2026-12-31 09:00', '40.00'), aClass('2027-01-02 09:00', '40.00')];
+    const week = periodOf('week', stepPeriod('week', '2026-12-21', 1));
+    expect([week, totalIn(sessions, week)]).toEqual([
+      { from: '2026-12-28', to: '2027-01-03' },
+      8000,
+    ]);
+    expect(totalIn(sessions, periodOf('year', '2026-12-31'))).toBe(4000);
+    expect(totalIn(sessions, periodOf('year', '2027-01-02'))).toBe(4000);
   });
 });
 
@@ -117,6 +147,39 @@ describe('for any classes', () => {
           expect(sumBy(split.byStudio, ({ total }) => total)).toBe(split.total);
         }
       }),
+    );
+  });
+
+  it('those behind a figure add up to it', () => {
+    fc.assert(
+      fc.property(anyClasses, (sessions) => {
+        for (const [measure, { total }] of Object.entries(earningsOf(sessions, NOW))) {
+          const behind = sessions.filter((session) => isBehind(measure, session, NOW));
+          expect(sumBy(behind, measure === 'paid' ? paidOf : valueOf)).toBe(total);
+        }
+      }),
+    );
+  });
+
+  it('months add up to their year in every zone, also for classes close to midnight', () => {
+    const nearAnEdge = fc
+      .tuple(fc.nat(12), fc.integer({ min: -900, max: 900 }), anyAmount)
+      .map(([month, gap, rate]) => {
+        const start = addMinutes(new Date(Date.UTC(2027, month)).toISOString(), gap);
+        return { ...TEMPLATE, start, rate };
+      });
+    const range = periodOf('year', '2027-01-06');
+    fc.assert(
+      fc.property(fc.array(nearAnEdge), fc.constantFrom(...ZONES), (sessions, zone) => {
+        for (const step of trendOf(sessions, { range, step: 'month', zone, now: NOW })) {
+          const month = step.range.from.slice(0, 7);
+          const own = sessions.filter(({ start }) => dayOf(start, zone).startsWith(month));
+          expect(step.earnings.all.total).toBe(sumBy(own, valueOf));
+        }
+        const inYear = sessions.filter(({ start }) => dayOf(start, zone).startsWith('2027'));
+        expect(startingIn(sessions, range, zone)).toEqual(inYear);
+      }),
+      { numRuns: 60 },
     );
   });
 

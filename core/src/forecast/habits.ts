@@ -9,11 +9,13 @@ import type { TimeOff } from '../sessions/timeOff';
 import { addDays, DAY_MS, daysBetween, type Day } from '../time/days';
 import { daysIn, type DayRange } from '../time/periods';
 import { dayOf } from '../time/zones';
-import { isRegular } from './regulars';
+import { isRegular, slotOf } from './regulars';
 
 export const WEEKS_NEEDED = 8;
 const WEEKS_LOOKED_AT = 26;
 const DAYS_PER_YEAR = 365;
+/** Stands in for her own turnover until she has shown one: three changes in 50 months of a class. */
+const ASSUMED = { changes: 3, classMonths: 50 };
 
 /** What one studio usually brings of one type of work, outside any regular class. */
 export interface Occasional {
@@ -31,6 +33,8 @@ export interface Habits {
   occasional: Occasional[];
   /** Of a week's occasional work less its cancellations, in hundredths squared. */
   weeklyVariance: number;
+  /** Regular classes lost or gained in a month, for each one that she has. */
+  turnover: number;
   daysOffTaken: number;
   daysOffPlanned: number;
 }
@@ -79,6 +83,19 @@ function weeklyVariance(sessions: readonly Session[], end: Day, weeks: number): 
   return sumBy(surprises, (surprise) => (surprise - mean) ** 2) / (weeks - 1);
 }
 
+function turnover(sessions: readonly Session[], { from, to }: DayRange): number {
+  const regular = sessions.filter((session) => isRegular(session) && !session.moved);
+  const series = [...groupBy(regular, ({ seriesId }) => seriesId).values()];
+  const slots = [...groupBy(series, ([first]) => first && slotOf(first)).values()];
+  const [early, late] = [addDays(from, 14), addDays(to, -7)];
+  const changes = sumBy(slots, (slot) => {
+    const starts = slot.flat().map(({ start }) => start);
+    const isGained = starts.every((start) => start > early);
+    return Number(isGained) + Number(starts.every((start) => start < late));
+  });
+  return (changes + ASSUMED.changes) / ((regular.length * 12) / 52 + ASSUMED.classMonths);
+}
+
 /** Null with too little history: fewer than eight weeks, or fewer classes than that. */
 export function habitsOf(
   sessions: readonly Session[],
@@ -109,6 +126,7 @@ export function habitsOf(
       return { kind: KIND_OF[type], studioId, perDay };
     }),
     weeklyVariance: weeklyVariance(seen, to, weeks),
+    turnover: turnover(seen, range),
     daysOffTaken: daysOff({ from: addDays(today, -DAYS_PER_YEAR), to }, timeOff, null),
     daysOffPlanned: daysOff({ from: today, to: addDays(to, DAYS_PER_YEAR) }, timeOff, null),
   };

@@ -45,12 +45,11 @@ interface Doubt {
 }
 
 const EIGHT_IN_TEN = 1.28;
-/** The assumed chance each month that a regular class is lost, and again that one is gained. */
-const MONTHLY_TURNOVER = 0.02;
 /** Time off is taken to be planned for this month and next, and not yet for those after. */
 const MONTHS_PLANNED = 2;
 const DAYS_UNPLANNED = 335;
 const DAYS_IN_A_BREAK = 10;
+const SHORT_NOTICE = 0.25;
 const NO_DOUBT: Doubt = { noise: 0, drift: 0 };
 const NO_PARTS: Parts = {
   scheduled: 0,
@@ -115,6 +114,9 @@ function estimateMonth(prospects: Prospects, month: DayRange, ahead: number): [P
   const working = regularValue - cancellations + sumBy(Object.values(unbooked), Number);
   const awayShare =
     ahead < MONTHS_PLANNED ? 0 : Math.min(1, daysOffUnplanned(habits) / DAYS_UNPLANNED);
+  const weeks = days / 7;
+  // A break may still be taken at short notice.
+  const awayRisk = ahead === 1 ? (SHORT_NOTICE * habits.daysOffTaken) / 365 : awayShare;
   const monthsOff = Math.max(0, daysBetween(today, rest.from) + days / 2) / 30;
   const bySeries = [...groupBy(regular, ({ seriesId }) => seriesId).values()];
   const squares = sumBy(bySeries, (series) => sumBy(series, valueOf) ** 2);
@@ -130,9 +132,9 @@ function estimateMonth(prospects: Prospects, month: DayRange, ahead: number): [P
     },
     {
       noise:
-        (habits.weeklyVariance * days) / 7 +
-        (awayShare * (1 - awayShare) * working ** 2 * DAYS_IN_A_BREAK) / 30,
-      drift: Math.sqrt(2 * MONTHLY_TURNOVER * monthsOff * squares),
+        habits.weeklyVariance * weeks * (1 + weeks / habits.weeks) +
+        (awayRisk * (1 - awayRisk) * working ** 2 * DAYS_IN_A_BREAK) / 30,
+      drift: Math.sqrt(habits.turnover * monthsOff * squares),
     },
   ];
 }

@@ -26,9 +26,10 @@ export function worthAMonth({ rate }: Session): Hundredths {
   return prorate(toHundredths(rate), 52, 12);
 }
 
-function slotOf({ usual }: Regular): string {
-  const { day, minutes } = wallClockOf(usual.start, usual.timeZone);
-  return [weekdayOf(day), minutes, usual.studioId, usual.clientName].join();
+/** The same for series that follow one another at one time and place. */
+export function slotOf({ start, timeZone, studioId, clientName }: Session): string {
+  const { day, minutes } = wallClockOf(start, timeZone);
+  return [weekdayOf(day), minutes, studioId, clientName].join();
 }
 
 /** Series that have not yet missed a week. Of several in one slot, the latest has taken over. */
@@ -41,7 +42,7 @@ export function regularsOf(sessions: readonly Session[], now: Instant): Regular[
       return last ? [{ last, usual: lastOf(series.filter(({ moved }) => !moved)) ?? last }] : [];
     })
     .sort((a, b) => byStart(a.last, b.last));
-  return [...new Map(regulars.map((regular) => [slotOf(regular), regular])).values()];
+  return [...new Map(regulars.map((regular) => [slotOf(regular.usual), regular])).values()];
 }
 
 /**

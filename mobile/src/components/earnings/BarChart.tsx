@@ -1,6 +1,6 @@
 import type { Hundredths } from '@classbook/core/money/amount';
 import { symbolOf } from '@classbook/core/money/currency';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -9,6 +9,8 @@ import type { Share } from './ShareBar';
 import { Tappable } from './Tappable';
 
 const TRACK_HEIGHT = 112;
+/** The page's gutters and what is left of the card's. */
+const INSETS = 42;
 /** The opacity of money that is not yet earned. */
 export const LIGHTER = 0.4;
 
@@ -46,12 +48,20 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const scale = TRACK_HEIGHT / Math.max(1, ...bars.map(({ total }) => total));
   const marked = bars.findIndex(({ isMarked }) => isMarked);
-  const offset = Math.max(0, (marked + 3) * TOUCH_TARGET - width);
+  // Half a bar is left showing at the edge, to say that there are more.
+  const room = width - INSETS;
+  const fits = bars.length * TOUCH_TARGET <= room;
+  const slot = {
+    width: fits ? TOUCH_TARGET : room / (Math.floor(room / TOUCH_TARGET - 0.5) + 0.5),
+  };
+  const offset = fits ? 0 : Math.max(0, (marked + 1.5) * slot.width - room);
 
-  // Scrolling forces a layout, so it is left alone unless the marked bar would be out of view.
-  useEffect(() => {
-    if (offset > 0) scroller.current?.scrollTo({ x: offset + TOUCH_TARGET, animated: false });
-  }, [offset]);
+  // Only when the bars themselves change, so that a tap on one does not move it.
+  const names = bars.map((bar) => bar.label).join();
+  const reveal = useEffectEvent(() => {
+    if (!fits) scroller.current?.scrollTo({ x: offset, animated: false });
+  });
+  useEffect(() => reveal(), [names]);
 
   return (
     <ScrollView
@@ -64,7 +74,7 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
       contentContainerStyle={styles.bars}
     >
       {bars.map((bar, place) => (
-        <Tappable key={place} label={bar.spoken} onPress={bar.onPress} style={styles.slot}>
+        <Tappable key={place} label={bar.spoken} onPress={bar.onPress} style={[styles.slot, slot]}>
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} style={styles.small}>
             {bar.total > 0 ? roughly(bar.total, currency) : ' '}
           </Text>
@@ -77,7 +87,8 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
             )}
           </View>
           <Text
-            variant="label"
+            variant="caption"
+            numberOfLines={1}
             tone={bar.isMarked ? 'onAccent' : 'secondary'}
             maxFontSizeMultiplier={1.2}
             style={[styles.small, styles.name, bar.isMarked && { backgroundColor: colours.accent }]}
@@ -93,7 +104,7 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -space.md },
   bars: { flexGrow: 1 },
-  slot: { flexGrow: 1, width: TOUCH_TARGET, alignItems: 'center', gap: space.xs },
+  slot: { flexGrow: 1, alignItems: 'center', gap: space.xs },
   track: {
     width: 18,
     height: TRACK_HEIGHT,
@@ -101,6 +112,6 @@ const styles = StyleSheet.create({
     borderRadius: 9,
     overflow: 'hidden',
   },
-  small: { fontSize: 11, lineHeight: 18 },
-  name: { paddingHorizontal: space.xs, borderRadius: 9, overflow: 'hidden' },
+  small: { fontSize: 12 },
+  name: { paddingHorizontal: 3, borderRadius: 9, overflow: 'hidden' },
 });

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from '../../theme/useTheme';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { Figure, FigureRow, LeadFigure } from './Figure';
-import { MEASURES, STAGES } from './measures';
+import { MEASURES, stagesIn } from './measures';
 import { ShareBar } from './ShareBar';
 
 interface Props {
@@ -28,7 +28,7 @@ export function EarningsHeadline({
   beside,
 }: Props): ReactElement {
   const { colours } = useTheme();
-  const stages = STAGES.filter((stage) => stage !== 'toConfirm' || earnings[stage].total > 0);
+  const stages = stagesIn(earnings);
   const figureOf = (measure: Measure): ReactElement => (
     <Figure
       key={measure}

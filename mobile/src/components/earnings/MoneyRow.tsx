@@ -8,21 +8,35 @@ import { Text } from '../common/Text';
 import { ColourDot } from '../form/ColourDot';
 import { Tappable } from './Tappable';
 
+export interface Cell {
+  label: string;
+  amount: string;
+  tone: Tone;
+}
+
 interface Props {
   name: string;
   amount: string;
   detail?: string;
+  /** Captioned amounts in columns beneath. */
+  cells?: readonly Cell[];
   colour?: string;
   tone?: Tone;
   onPress?: () => void;
 }
 
 /** A ruled line of a `MoneyRows` card: what it is on the left, how much on the right. */
-export function MoneyRow({ name, amount, detail, colour, tone, onPress }: Props): ReactElement {
+export function MoneyRow(props: Props): ReactElement {
+  const { name, amount, detail, cells = [], colour, tone, onPress } = props;
   const { colours } = useTheme();
+  const spoken = [
+    `${name}: ${amount}`,
+    detail?.replace(/ · |\n/g, ', '),
+    ...cells.map((cell) => `${cell.label.toLowerCase()} ${cell.amount}`),
+  ];
   return (
     <Tappable
-      label={`${name}: ${amount}${detail ? `, ${detail.replaceAll(' · ', ', ')}` : ''}`}
+      label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.row, { borderColor: colours.outline }]}
     >
@@ -40,6 +54,15 @@ export function MoneyRow({ name, amount, detail, colour, tone, onPress }: Props)
           {detail}
         </Text>
       ) : null}
+      {cells.length > 0 && (
+        <View style={styles.cells}>
+          {cells.map((cell) => (
+            <Text key={cell.label} variant="caption" tone={cell.tone} style={styles.cell}>
+              {`${cell.label}\n${cell.amount}`}
+            </Text>
+          ))}
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -55,5 +78,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flex: 1 },
   amount: { fontSize: 15 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginTop: space.xs },
+  cell: { flexGrow: 1, minWidth: '25%', paddingRight: space.xs },
   indented: { marginLeft: 20 },
 });

@@ -1,4 +1,5 @@
-import type { Kind, Measure } from '@classbook/core/earnings/earnings';
+import type { Stage } from '@classbook/core/earnings/classValue';
+import type { Earnings, Kind, Measure } from '@classbook/core/earnings/earnings';
 import type { Studio } from '@classbook/core/studios/studio';
 import { PRIVATE_COLOUR } from '../../theme/contrast';
 import type { Tone } from '../../theme/palettes';
@@ -12,7 +13,10 @@ export const MEASURES: Record<Measure, { label: string; tone: Tone }> = {
   paid: { label: 'Paid', tone: 'paid' },
 };
 
-export const STAGES = ['actual', 'toConfirm', 'forecast'] as const;
+/** The stages that add up to the total. To confirm is left out when there is none. */
+export function stagesIn({ toConfirm }: Earnings): Stage[] {
+  return toConfirm.total > 0 ? ['actual', 'toConfirm', 'forecast'] : ['actual', 'forecast'];
+}
 
 export interface Source {
   name: string;

@@ -6,7 +6,6 @@ import {
   type Kind,
   type Measure,
 } from '@classbook/core/earnings/earnings';
-import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { formatRange } from '@classbook/core/time/format';
@@ -14,16 +13,15 @@ import type { DayRange } from '@classbook/core/time/periods';
 import { countClasses } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { HeadlineCard } from '../../components/common/HeadlineCard';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { Segments } from '../../components/common/Segments';
 import { Text } from '../../components/common/Text';
 import { LeadFigure } from '../../components/earnings/Figure';
-import { KINDS, MEASURES, sourceOf, STAGES } from '../../components/earnings/measures';
-import { useAccount } from '../../data/account';
+import { KINDS, MEASURES, sourceOf, stagesIn } from '../../components/earnings/measures';
 import { useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
 import { useNow, useToday } from '../../device/clock';
@@ -33,8 +31,7 @@ import { space } from '../../theme/metrics';
 import { useClassRows } from '../Home/useClassRows';
 import { rangeIn } from './rangeIn';
 import { NO_STUDIO, Splits } from './Splits';
-
-const CHOICES = ['all', ...STAGES, 'paid'] as const;
+import { useMoney } from './useMoney';
 
 interface Props {
   range: DayRange;
@@ -45,16 +42,18 @@ interface Props {
 
 function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
   const { push } = useNavigate();
-  const { currency } = useAccount();
+  const money = useMoney();
   const now = useNow();
   const { rowOf, sheet } = useClassRows(studios, { showDate: true });
-  const [measure, setMeasure] = useState(CHOICES.find((one) => one === asked.measure) ?? 'all');
+  const [wanted, setMeasure] = useState(asked.measure);
   const { studio, kind } = asked;
   const within = sessions.filter(
     ({ studioId, type }) =>
       (!studio || (studioId ?? NO_STUDIO) === studio) && (!kind || KIND_OF[type] === kind),
   );
   const earnings = earningsOf(within, now);
+  const choices: Measure[] = ['all', ...stagesIn(earnings), 'paid'];
+  const measure = choices.find((choice) => choice === wanted) ?? 'all';
   const listed = within.filter((session) => isBehind(measure, session, now));
   const source = studio
     ? sourceOf(studio === NO_STUDIO ? null : studio, studios)
@@ -65,23 +64,16 @@ function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
       <HeadlineCard>
         <LeadFigure
           label={[source?.name, MEASURES[measure].label].filter(Boolean).join(' · ')}
-          value={formatMoney(earnings[measure].total, currency)}
+          value={money(earnings[measure].total)}
           detail={formatRange(range)}
         />
       </HeadlineCard>
-      <ChipRow role="radiogroup" label="Figure">
-        {CHOICES.filter((one) => one === measure || one !== 'toConfirm' || earnings[one].total).map(
-          (one) => (
-            <Chip
-              key={one}
-              role="radio"
-              label={MEASURES[one].label}
-              chosen={one === measure}
-              onPress={() => setMeasure(one)}
-            />
-          ),
-        )}
-      </ChipRow>
+      <Segments
+        label="Figure"
+        value={measure}
+        options={choices.map((value) => ({ value, label: MEASURES[value].label }))}
+        onChange={setMeasure}
+      />
       {listed.length > 0 && !source && (
         <Splits
           earnings={earnings}
@@ -110,7 +102,7 @@ function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
             {rowOf(item)}
             {measure === 'paid' && paidOf(item) < valueOf(item) && (
               <Text variant="caption" tone="paid" style={styles.part}>
-                {`${formatMoney(paidOf(item), currency)} of it is paid`}
+                {`${money(paidOf(item))} of it is paid`}
               </Text>
             )}
           </>

@@ -1,12 +1,11 @@
 import { compareWith } from '@classbook/core/earnings/comparison';
-import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Text } from '../../components/common/Text';
-import { useAccount } from '../../data/account';
 import { useSessions } from '../../data/sessions';
 import { deviceZone, useNow } from '../../device/clock';
 import { PERIOD_NOUNS, type Period } from './usePeriod';
+import { useMoney } from './useMoney';
 
 interface Props {
   period: Period;
@@ -14,11 +13,12 @@ interface Props {
 }
 
 function Change({ period, sessions }: Props): ReactElement {
-  const { currency } = useAccount();
+  const money = useMoney();
   const now = useNow();
   const previous = useSessions(period.previous);
   const noun = PERIOD_NOUNS[period.name];
   if (!previous.data) return <Line>{previous.problem && `The ${noun} before is not loaded`}</Line>;
+  if (previous.data.length === 0) return <Line>{`No classes in the ${noun} before`}</Line>;
 
   const { isSoFar, before, change } = compareWith(
     { range: period.range, sessions },
@@ -31,7 +31,7 @@ function Change({ period, sessions }: Props): ReactElement {
   return (
     <Line>
       <Text variant="label" tone={change > 0 ? 'positive' : 'owed'}>
-        {`${change > 0 ? 'Up' : 'Down'} ${formatMoney(Math.abs(change), currency)}${percent}`}
+        {`${change > 0 ? 'Up' : 'Down'} ${money(Math.abs(change))}${percent}`}
       </Text>
       {` on ${against}`}
     </Line>

@@ -1,7 +1,6 @@
 import { partAt, type Breakdown, type Earnings } from '@classbook/core/earnings/earnings';
 import { trendOf, type TrendStep } from '@classbook/core/earnings/trend';
 import type { Hundredths } from '@classbook/core/money/amount';
-import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { partsOf } from '@classbook/core/time/days';
@@ -21,6 +20,7 @@ import { useNavigate } from '../../navigation/routes';
 import { tint } from '../../theme/contrast';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { useMoney } from './useMoney';
 import type { Period, PeriodName } from './usePeriod';
 
 interface Cut {
@@ -56,6 +56,7 @@ interface Props {
 export function PeriodChart({ period, sessions, studios, earnings }: Props): ReactElement {
   const { navigate } = useNavigate();
   const { currency } = useAccount();
+  const money = useMoney();
   const { colours } = useTheme();
   const [now, today, zone] = [useNow(), useToday(), deviceZone()];
   const [isByStudio, setByStudio] = useState(true);
@@ -72,7 +73,6 @@ export function PeriodChart({ period, sessions, studios, earnings }: Props): Rea
     : KINDS.map((kind) => ({ ...kind, amountIn: (breakdown) => breakdown[kind.kind] }));
 
   function barOf({ range, earnings: { all, actual } }: TrendStep): Bar {
-    const money = (amount: Hundredths): string => formatMoney(amount, currency);
     const isMarked = today >= range.from && today <= range.to;
     const shown = layers.filter(({ amountIn }) => amountIn(all) > 0);
     return {

@@ -6,18 +6,15 @@ import {
   type StudioSplit,
 } from '@classbook/core/earnings/earnings';
 import type { Hundredths } from '@classbook/core/money/amount';
-import { formatMoney } from '@classbook/core/money/currency';
 import type { Studio } from '@classbook/core/studios/studio';
 import type { ReactElement } from 'react';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { KINDS, MEASURES, sourceOf, STAGES } from '../../components/earnings/measures';
-import { MoneyRow, MoneyRows } from '../../components/earnings/MoneyRow';
-import { useAccount } from '../../data/account';
+import { KINDS, MEASURES, sourceOf, stagesIn } from '../../components/earnings/measures';
+import { MoneyRow, MoneyRows, type Cell } from '../../components/earnings/MoneyRow';
+import { useMoney } from './useMoney';
 
 /** In a link, the row for private sessions that have no studio. */
 export const NO_STUDIO = 'none';
-
-const PARTS = [...STAGES, 'paid'] as const;
 
 interface Props {
   earnings: Earnings;
@@ -29,18 +26,20 @@ interface Props {
 
 /** The same earnings twice over: by studio, then by type of work. */
 export function Splits({ earnings, studios, measure = 'all', onOpen }: Props): ReactElement {
-  const { currency } = useAccount();
-  // No line breaks between a word and its amount.
-  const named = (name: string, amount: Hundredths): string =>
-    `${name} ${formatMoney(amount, currency)}`.replaceAll(' ', '\u00a0');
-  const partsOf = (amountOf: (part: Measure) => Hundredths): string[] =>
-    PARTS.filter((part) => measure === 'all' && amountOf(part) > 0).map((part) =>
-      named(MEASURES[part].label, amountOf(part)),
-    );
+  const money = useMoney();
+  const columns = measure === 'all' ? [...stagesIn(earnings), 'paid' as const] : [];
+  const cellsOf = (amountOf: (part: Measure) => Hundredths): Cell[] =>
+    columns
+      .filter(() => amountOf('all') > 0)
+      .map((part) => ({
+        label: MEASURES[part].label,
+        amount: money(amountOf(part)),
+        tone: amountOf(part) > 0 ? MEASURES[part].tone : 'faint',
+      }));
   const mixOf = (split: StudioSplit): string => {
     if (split.studioId === null || split.classes === split.total) return '';
     const kinds = KINDS.filter(({ kind }) => split[kind] > 0);
-    return kinds.map(({ kind, name }) => named(name, split[kind])).join(' · ');
+    return kinds.map(({ kind, name }) => `${name} ${money(split[kind])}`).join(' · ');
   };
 
   return (
@@ -49,15 +48,15 @@ export function Splits({ earnings, studios, measure = 'all', onOpen }: Props): R
       <MoneyRows>
         {earnings[measure].byStudio.map((split) => {
           const { name, colour } = sourceOf(split.studioId, studios);
-          const parts = partsOf((part) => partAt(earnings[part], split.studioId).total);
           const studio = split.studioId ?? NO_STUDIO;
           return (
             <MoneyRow
               key={studio}
               name={name}
               colour={colour}
-              amount={formatMoney(split.total, currency)}
-              detail={[parts.join(' · '), mixOf(split)].filter(Boolean).join('\n')}
+              amount={money(split.total)}
+              detail={mixOf(split)}
+              cells={cellsOf((part) => partAt(earnings[part], split.studioId).total)}
               onPress={() => onOpen({ studio })}
             />
           );
@@ -70,8 +69,8 @@ export function Splits({ earnings, studios, measure = 'all', onOpen }: Props): R
             key={kind}
             name={name}
             colour={colour}
-            amount={formatMoney(earnings[measure][kind], currency)}
-            detail={partsOf((part) => earnings[part][kind]).join(' · ')}
+            amount={money(earnings[measure][kind])}
+            cells={cellsOf((part) => earnings[part][kind])}
             onPress={() => onOpen({ kind })}
           />
         ))}

@@ -59,8 +59,14 @@ export function WeekHeadline({ sessions }: { sessions: readonly Session[] }): Re
         <Figure
           label="Classes"
           tone="accentText"
-          value={`${held.length} · ${today} today`}
-          onPress={() => navigate('Tabs', { screen: 'Schedule', params: { day } })}
+          value={String(held.length)}
+          onPress={() => navigate('Tabs', { screen: 'Schedule', params: { day, view: 'week' } })}
+        />
+        <Figure
+          label="Today"
+          tone="accentText"
+          value={String(today)}
+          onPress={() => navigate('Tabs', { screen: 'Schedule', params: { day, view: 'day' } })}
         />
       </FigureRow>
     </HeadlineCard>

@@ -2,7 +2,7 @@ import { idsIn } from '@classbook/core/edits/edit';
 import { outlookOf, type Estimate } from '@classbook/core/forecast/outlook';
 import type { Books, Prospects } from '@classbook/core/forecast/prospects';
 import { editFor, supposing, type Scenario } from '@classbook/core/forecast/whatIf';
-import { formatDate, formatPeriod, formatRange } from '@classbook/core/time/format';
+import { formatDate, formatPeriod, formatRange, monthName } from '@classbook/core/time/format';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Button } from '../../../components/common/Button';
 import { HeadlineCard } from '../../../components/common/HeadlineCard';
@@ -78,7 +78,7 @@ export function Effect({ scenario, books, prospects }: Props): ReactElement {
   const lead =
     first && year.change === 0
       ? { ...first, label: formatPeriod('month', first.from) }
-      : { ...year, label: 'Next 12 months' };
+      : { ...year, label: `The 12 months from ${monthName(before.year.range.from)}` };
   return (
     <>
       <HeadlineCard>

@@ -2,13 +2,13 @@ import type { Prospects } from '@classbook/core/forecast/prospects';
 import type { Scenario, Target } from '@classbook/core/forecast/whatIf';
 import { optionalTypedAmount, type AmountStyle } from '@classbook/core/money/typedAmount';
 import { payOn } from '@classbook/core/studios/studio';
+import { MINUTES_PER_DAY, weekdayOf } from '@classbook/core/time/days';
 import { formatClock, weekdayName } from '@classbook/core/time/format';
 import { wallClockOf } from '@classbook/core/time/zones';
 import { sourceOf } from '../../../components/earnings/measures';
 import type { Choice } from '../../../components/form/ChoiceSheet';
 import { uses24Hours } from '../../../device/locale';
 import type { Money } from '../useMoney';
-import { weekdayOf } from '@classbook/core/time/days';
 
 export interface ScenarioValues {
   kind: Scenario['kind'];
@@ -26,7 +26,12 @@ export function targetsIn({ prices: { studios }, regulars, zone }: Prospects): C
     const { name, colour } = sourceOf(usual.studioId, studios);
     const when = `${weekdayName(day).slice(0, 3)} ${formatClock(minutes, uses24Hours)}`;
     const label = `${when} ${usual.title}, ${usual.clientName || name}`;
-    return { value: usual.seriesId ?? '', label, colour, place: weekdayOf(day) * 1440 + minutes };
+    return {
+      value: usual.seriesId ?? '',
+      label,
+      colour,
+      place: weekdayOf(day) * MINUTES_PER_DAY + minutes,
+    };
   });
   return [
     ...studios
