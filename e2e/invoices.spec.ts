@@ -1,206 +1,380 @@
 import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
 import { textOf } from '../server/src/features/invoices/testing/pdfText';
-import type { signUpAt } from '../server/src/testing/client';
+import { clientOf } from '../server/src/testing/client';
+import { expectAccessible, tapsTo } from './checks';
 import { expect, test } from './fixtures';
 
-type Instructor = Awaited<ReturnType<typeof signUpAt>>;
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const press = (page, name) => button(page, name).click();
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const figure = (page, name) => page.getByRole('group', { name, exact: true });
+const list = (page, name) => page.getByRole('list', { name, exact: true });
+const statusOn = (page) => page.getByTestId('invoice-status').filter({ visible: true });
+const alertOf = (page, text) => page.getByRole('alert').filter({ hasText: text });
+
+async function mailFrom(server) {
+  const { items } = await clientOf(server.url).get('/stand-in/mail');
+  return items.filter(({ attachments }) => attachments.length > 0);
+}
+
+async function downloadWith(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  const [fileName, bytes] = [download.suggestedFilename(), await readFile(await download.path())];
+  return { fileName, text: fileName.endsWith('.pdf') ? await textOf(bytes) : bytes.toString() };
+}
 
 /** Three taught classes at Studio A, for £30, £30 and £45. */
-async function teachThree(instructor: Instructor) {
-  const { id: studioId } = await instructor.addStudio();
+async function teachThree(instructor, studio = {}) {
+  const { id: studioId } = await instructor.addStudio(studio);
   const taught = { studioId, status: 'taught' };
   const sessions = [
-    await instructor.addClass('2027-01-04 09:00', { ...taught, title: 'Mat Pilates' }),
+    await instructor.addClass('2026-12-30 09:00', { ...taught, title: 'Mat Pilates' }),
     await instructor.addClass('2027-01-05 09:00', { ...taught, title: 'Barre' }),
     await instructor.addClass('2027-01-05 18:00', { ...taught, title: 'Reformer', rate: '45.00' }),
   ];
   return { studioId, sessionIds: sessions.map(({ id }) => id) };
 }
 
-async function sentInvoice(instructor: Instructor) {
-  const { id } = await instructor.post('/invoices', await teachThree(instructor));
+async function send(instructor, input) {
+  const { id } = await instructor.post('/invoices', input);
   return instructor.post(`/invoices/${id}/send`, { via: 'share' });
 }
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const linesOn = (page: Page) => page.getByRole('list', { name: 'Lines' }).getByRole('listitem');
-const amountIn = (scope: Page | Locator) => scope.getByRole('textbox', { name: 'Amount' });
-
-async function downloadWith(page: Page, buttonName: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, buttonName).click(),
-  ]);
-  const text = await textOf(await readFile(await download.path()));
-  return { name: download.suggestedFilename(), text };
+/** Each has a £30 class in December, and one in January that month end leaves for next time. */
+async function teachAtFive(instructor) {
+  await instructor.confirmAddress();
+  for (const letter of 'ABCDE') {
+    const billingEmail = `${letter.toLowerCase()}@studio.test`;
+    const { id: studioId } = await instructor.addStudio({ name: `Studio ${letter}`, billingEmail });
+    await instructor.addClass('2026-12-14 09:00', { studioId, status: 'taught' });
+    await instructor.addClass('2027-01-04 09:00', { studioId, status: 'taught' });
+  }
 }
 
-test('acceptance 4: three taught classes make a draft of three lines and £105.00', async ({
+test('acceptance 4 to 7: an invoice is drafted, sent, part paid, amended and resent', async ({
   page,
   instructor,
   open,
 }) => {
-  await teachThree(instructor);
+  const { studioId } = await teachThree(instructor);
   await open('invoices');
-  await button(page, 'Invoice Studio A, 3 classes, £105.00').click();
-  await page.getByRole('checkbox', { name: /Reformer/ }).click();
-  await expect(page.getByRole('status', { name: 'Total £60.00' })).toBeVisible();
-  await button(page, 'Tick all').click();
-  await button(page, 'Create draft').click();
 
-  await expect(linesOn(page)).toHaveCount(3);
-  await expect(figure(page, 'Total £105.00')).toBeVisible();
-  expect((await downloadWith(page, 'Preview PDF')).text).toContain('£105.00');
-  await expect(page.getByTestId('invoice-status')).toHaveText('Draft');
+  await test.step('4: three taught classes make a draft of three lines and £105.00', async () => {
+    await press(page, 'New invoice');
+    await page.getByRole('checkbox', { name: /Reformer/ }).click();
+    await expect(page.getByRole('status', { name: 'Total £60.00' })).toBeVisible();
+    await press(page, 'Tick all');
+    await press(page, 'Create draft');
+    await expect(list(page, 'Lines').getByRole('listitem')).toHaveCount(3);
+    await expect(figure(page, 'Total £105.00')).toBeVisible();
+    expect((await downloadWith(page, 'Preview PDF')).text).toContain('£105.00');
+    await expect(statusOn(page)).toHaveText('Draft');
+  });
 
-  const pdf = await downloadWith(page, 'Send');
-  expect(pdf.name).toBe('INV-0001.pdf');
-  expect(pdf.text).toContain('Reformer');
-  await expect(page.getByTestId('invoice-status')).toHaveText('Sent');
-});
+  await test.step('her missing details are asked for, and printed', async () => {
+    await press(page, 'Send');
+    await expect(field(page, 'Your name')).toBeHidden();
+    await field(page, 'Bank details').fill('Sort code 00-00-00');
+    const { fileName, text } = await downloadWith(page, 'Save and go on');
+    expect(fileName).toBe('INV-0001 Studio A.pdf');
+    expect(text).toContain('Sort code 00-00-00');
+    await expect(statusOn(page)).toHaveText('Sent');
+  });
 
-test('acceptance 5: £50 part pays £105, and £60 more is refused', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  const { id } = await sentInvoice(instructor);
-  await open(`invoices/${id}`);
-  await button(page, 'Record payment').click();
-  await amountIn(page).fill('50');
-  await button(page, 'Save payment').click();
-  await expect(page.getByTestId('invoice-status')).toHaveText('Part paid');
-  await expect(figure(page, 'Balance £55.00')).toBeVisible();
+  await test.step('5: £50 part pays it, and £60 more is refused', async () => {
+    await press(page, 'Record payment');
+    await expect(field(page, 'Amount')).toHaveValue('105.00');
+    await field(page, 'Amount').fill('50');
+    await press(page, 'Save payment');
+    await expect(statusOn(page)).toHaveText('Part paid');
+    await press(page, 'Record payment');
+    await field(page, 'Amount').fill('60');
+    await press(page, 'Save payment');
+    await expect(alertOf(page, /over-payment.*£55\.00/)).toBeVisible();
+    await press(page, 'Cancel');
+    await press(page, 'Discard');
+    await expect(figure(page, 'Balance £55.00')).toBeVisible();
+  });
 
-  await button(page, 'Record payment').click();
-  await amountIn(page).fill('60');
-  await button(page, 'Save payment').click();
-  await expect(page.getByRole('alert')).toContainText('£55.00');
-  await expect(amountIn(page)).toHaveValue(/^60/);
-  expect(await instructor.get(`/invoices/${id}`)).toMatchObject({
-    status: 'partPaid',
-    amountPaid: '50.00',
+  await test.step('6: amending keeps the number, makes revision 2 and resends', async () => {
+    await press(page, 'Amend');
+    await press(page, /^Change Reformer/);
+    await field(page, 'Amount').fill('3o');
+    await press(page, 'Done');
+    await expect(alertOf(page, 'Enter an amount such as 37.50.')).toBeVisible();
+    await field(page, 'Amount').fill('52,50');
+    await press(page, 'Done');
+    await press(page, 'Back');
+    await press(page, 'Keep editing');
+    await expectAccessible(page);
+    await press(page, 'Save changes');
+
+    await expect(page.getByText('Revision 2', { exact: true })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'INV-0001', exact: true })).toBeVisible();
+    await expect(list(page, 'Revisions')).toContainText('from £45.00 to £52.50');
+    await expect(alertOf(page, 'Amended since you last sent it')).toBeVisible();
+    await expectAccessible(page);
+    const resent = await downloadWith(page, 'Resend');
+    expect(resent.fileName).toBe('INV-0001 rev 2 Studio A.pdf');
+    expect(resent.text).toContain('£112.50');
+    await expect(alertOf(page, 'Amended since you last sent it')).toBeHidden();
+    const first = await downloadWith(page, /^Open the PDF of Revision 1/);
+    expect(first.text).toContain('£105.00');
+  });
+
+  await test.step('7: a class that is already on an invoice is not listed', async () => {
+    await instructor.addClass('2027-01-06 09:00', { studioId, status: 'taught', title: 'Stretch' });
+    await open('new-invoice');
+    await expect(page.getByRole('checkbox')).toHaveText([/Stretch/]);
   });
 });
 
-test('acceptance 6: amending keeps the number, makes revision 2 and resends its PDF', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  const { id } = await sentInvoice(instructor);
-  await open(`invoices/${id}`);
-  await button(page, 'Amend').click();
-  await amountIn(page.getByRole('group', { name: 'Line 3' })).fill('52,50');
-  await button(page, 'Save changes').click();
-
-  await expect(page.getByText('Revision 2', { exact: true })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'INV-0001', exact: true })).toBeVisible();
-  await expect(page.getByText(/Amended since you last sent it/)).toBeVisible();
-  const pdf = await downloadWith(page, 'Resend');
-  expect(pdf.name).toBe('INV-0001-rev2.pdf');
-  expect(pdf.text).toContain('INV-0001');
-  expect(pdf.text).toContain('£112.50');
-  await expect(page.getByText(/Amended since you last sent it/)).toBeHidden();
-});
-
-test('acceptance 7: a class that is already on an invoice is not listed', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  const { studioId, sessionIds } = await teachThree(instructor);
-  await instructor.post('/invoices', { studioId, sessionIds: sessionIds.slice(0, 1) });
-  await open('invoices');
-  await button(page, 'New invoice').click();
-  await expect(page.getByRole('checkbox')).toHaveText([/Barre/, /Reformer/]);
-});
-
-test('an overdue invoice is counted and filtered, and voiding it frees its classes', async ({
+test('five studios are invoiced by e-mail in 5 taps, and paid in 11', async ({
   page,
   server,
   instructor,
   open,
 }) => {
-  await sentInvoice(instructor);
-  await server.setClock('2027-01-21 09:00');
-  await open('invoices');
-  await expect(figure(page, 'Overdue £105.00')).toBeVisible();
-  await page.getByRole('radio', { name: 'Paid' }).click();
-  await expect(page.getByText('No paid invoices')).toBeVisible();
-  await page.getByRole('radio', { name: 'Overdue' }).click();
-  await page.getByRole('button', { name: /^INV-0001/ }).click();
-  await button(page, 'Void invoice').click();
-  await button(page, 'Void it').click();
-  await expect(page.getByTestId('invoice-status')).toHaveText('Void');
-
-  await button(page, 'Back').click();
-  await expect(figure(page, 'Owed £0.00')).toBeVisible();
-  await expect(button(page, 'Invoice Studio A, 3 classes, £105.00')).toBeVisible();
-});
-
-test('a mistaken payment is reversed, and is owed again', async ({ page, instructor, open }) => {
-  const { id } = await sentInvoice(instructor);
-  await instructor.post('/payments', { invoiceId: id, amount: '105.00' });
-  await open(`invoices/${id}`);
-  await button(page, 'Reverse the payment of £105.00').click();
-  await button(page, 'Reverse it').click();
-  await expect(page.getByTestId('invoice-status')).toHaveText('Sent');
-  await expect(page.getByRole('list', { name: 'History' })).toContainText('Payment reversed');
-});
-
-test('a private session without a studio is invoiced to its client', async ({
-  page,
-  instructor,
-  open,
-}) => {
-  await teachThree(instructor);
-  await instructor.addClass('2027-01-04 11:00', {
-    status: 'taught',
-    clientName: 'Priya Shah',
-    rate: '60.00',
+  await teachAtFive(instructor);
+  await open();
+  const toInvoice = await tapsTo(page, async () => {
+    await press(page, /^Ready to invoice/);
+    await expectAccessible(page);
+    await press(page, 'Draft 5 invoices');
+    await press(page, 'E-mail 5');
+    await press(page, 'Go on without');
+    await field(page, 'Add to each message (optional)').fill('Happy new year!');
+    await press(page, 'Send 5 e-mails');
+    await expect(page.getByText('5 invoices sent')).toBeVisible();
   });
+  expect(toInvoice).toBeLessThanOrEqual(5);
+  const mail = await mailFrom(server);
+  expect(mail.map(({ to }) => to[0]).join('')).toBe('abcde');
+  for (const { text } of mail) expect(text).toMatch(/£30\.00.*Happy new year!/s);
+
+  await press(page, 'Done');
+  const toRecord = await tapsTo(page, async () => {
+    await page.getByRole('tab', { name: 'Invoices' }).click();
+    await expect(figure(page, 'Owed £150.00')).toBeVisible();
+    await expectAccessible(page);
+    for (const letter of 'ABCDE') {
+      await press(page, `Record payment from Studio ${letter}, £30.00 owed`);
+      await press(page, 'Save payment');
+    }
+    await expect(figure(page, 'Owed £0.00')).toBeVisible();
+  });
+  expect(toRecord).toBeLessThanOrEqual(11);
+  expect((await instructor.get('/invoices?status=paid')).items).toHaveLength(5);
+});
+
+test('at month end, one failure neither stops nor repeats the others', async ({
+  page,
+  server,
+  instructor,
+  open,
+}) => {
+  await teachAtFive(instructor);
+  await instructor.patch('/account', { businessDetails: '1 High St', bankDetails: '00-00-00' });
+  await open('month-end');
+  await press(page, 'Draft 5 invoices');
+
+  // The second never reaches the server. The third does, and its reply is lost.
+  let sends = 0;
+  await page.route('**/send', async (route) => {
+    const turn = ++sends;
+    if (turn === 3) await route.fetch();
+    await (turn === 2 || turn === 3 ? route.abort() : route.continue());
+  });
+  await press(page, 'E-mail 5');
+  await press(page, 'Send 5 e-mails');
+  await expect(alertOf(page, '1 not sent')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveText([/Studio B/]);
+  await expectAccessible(page);
+
+  await page.route('**/pdf*', (route) => route.abort(), { times: 1 });
+  await press(page, 'Share next');
+  await expect(page.getByText(/INV-0002 is marked sent/)).toBeVisible();
+  expect((await downloadWith(page, 'Try again')).fileName).toBe('INV-0002 Studio B.pdf');
+  await expect(page.getByText('5 invoices sent')).toBeVisible();
+  expect((await mailFrom(server)).map(({ to }) => to[0]).join('')).toBe('acde');
+});
+
+test('New invoice points out what its dates would miss, and invoices a client by name', async ({
+  page,
+  server,
+  instructor,
+  open,
+}) => {
+  const { studioId } = await teachThree(instructor);
+  await instructor.addClass('2027-01-04 12:00', { studioId, title: 'Lunch Flow' });
+  const privately = { status: 'taught', rate: '60.00' };
+  await instructor.addClass('2027-01-04 15:00', { ...privately, clientName: 'priya shah' });
+  await instructor.addClass('2027-01-05 15:00', { ...privately, clientName: 'Priya Shah' });
   await open('invoices');
-  await button(page, 'Invoice Priya Shah, 1 class, £60.00').click();
-  await button(page, 'Create draft').click();
-  expect((await downloadWith(page, 'Send')).text).toContain('Priya Shah');
+
+  await press(page, 'Invoice Studio A, 3 classes, £105.00');
+  await page.getByRole('radio', { name: 'This month' }).click();
+  await expect(alertOf(page, 'before these dates: 1 class, £30.00')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Include');
+  await press(page, 'Mark 1 taught');
+  await press(page, 'Create draft');
+  await expect(figure(page, 'Total £135.00')).toBeVisible();
+
+  await press(page, 'Amend');
+  await press(page, 'Add a discount');
+  await field(page, 'Amount').fill('200');
+  await press(page, 'Done');
+  await press(page, 'Save changes');
+  await expect(alertOf(page, 'The total cannot be less than zero.')).toBeVisible();
+  await press(page, /^Change Discount/);
+  await field(page, 'Amount').fill('10');
+  await press(page, 'Done');
+  await press(page, /^Change Barre/);
+  await press(page, 'Remove');
+  await field(page, 'Reference or PO number').fill('PO 77');
+  await press(page, 'Save changes');
+  await expect(figure(page, 'Total £95.00')).toBeVisible();
+  await expect(page.getByText('PO 77', { exact: true })).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, 'Invoice Studio A, 1 class, £30.00')).toBeVisible();
+
+  await press(page, 'Invoice Priya Shah, 2 classes, £120.00');
+  await press(page, 'Create draft');
+  await press(page, 'Send by e-mail');
+  await press(page, 'Go on without');
+  await expect(button(page, 'Send confirmation link')).toBeVisible();
+  await instructor.confirmAddress();
+  await page.reload();
+  await expect(statusOn(page)).toHaveText('Draft');
+  await press(page, 'Send by e-mail');
+  await press(page, 'Go on without');
+  await field(page, 'To').fill(' Priya@Client.test ');
+  await field(page, 'Message').fill('Thanks, Priya!');
+  await press(page, 'Send e-mail');
+  await expect(list(page, 'History')).toContainText('Sent to priya@client.test');
+  expect(await mailFrom(server)).toMatchObject([
+    { text: expect.stringContaining('Thanks, Priya!') },
+  ]);
 });
 
-test('a malformed amendment is explained, and is not dropped without a question', async ({
+test('one transfer settles two invoices, and a void leaves credit to apply or refund', async ({
   page,
   instructor,
   open,
 }) => {
-  const { id } = await sentInvoice(instructor);
-  await open(`invoices/${id}`);
-  await button(page, 'Amend').click();
-  const line = page.getByRole('group', { name: 'Line 1' });
-  await amountIn(line).fill('3o');
-  await button(page, 'Save changes').click();
-  await expect(line).toContainText('Enter an amount such as 37.50.');
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
-  await expect(page.getByText('Revision 1', { exact: true })).toBeVisible();
+  const { studioId, sessionIds } = await teachThree(instructor);
+  await send(instructor, { studioId, sessionIds: sessionIds.slice(0, 1), issueDate: '2026-12-31' });
+  await send(instructor, { studioId, sessionIds: sessionIds.slice(1) });
+  await open('invoices');
+
+  await press(page, 'Record payment from Studio A, £105.00 owed');
+  await field(page, 'Amount').fill('80');
+  await expect(page.getByRole('checkbox')).toHaveText([/paid in full/, /£50\.00 paid/]);
+  await expectAccessible(page);
+  await page.route('**/transfer', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'Save payment');
+  await expect(alertOf(page, 'needs a connection')).toBeVisible();
+  await press(page, 'Save payment');
+  await expect(figure(page, 'Owed £25.00')).toBeVisible();
+
+  await press(page, /^Invoices for Studio A/);
+  await expect(page.getByText('Usually pays in 6 days')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, /^INV-0002/);
+  await press(page, 'Void invoice');
+  await press(page, 'Void it');
+  await press(page, 'Mark refunded');
+  await field(page, 'Amount').fill('10');
+  await press(page, 'Save refund');
+  await expect(figure(page, '£40.00 of credit')).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, 'New invoice');
+  await press(page, 'Create draft');
+  await downloadWith(page, 'Send');
+  await press(page, 'Apply credit');
+  await expect(figure(page, 'Balance £35.00')).toBeVisible();
+  await press(page, 'Record payment');
+  await press(page, 'Save payment');
+  await press(page, 'Reverse the payment of £35.00');
+  await press(page, 'Reverse it');
+  await expect(statusOn(page)).toHaveText('Part paid');
+
+  await open('invoices');
+  await page.getByRole('searchbox').fill('0003');
+  await expect(button(page, /^INV-/)).toHaveText([/INV-0003/]);
+  await press(page, 'Export CSV');
+  const { fileName, text } = await downloadWith(page, /^Payments/);
+  expect(fileName).toBe('payments.csv');
+  expect(text).toMatch(/INV-0002.*-10\.00/);
 });
 
-test('sending offline says that it needs a connection', async ({
+test('a changed class is amended, or once paid, goes on the next invoice', async ({
   page,
-  context,
   instructor,
   open,
 }) => {
-  const { id } = await instructor.post('/invoices', await teachThree(instructor));
-  await open(`invoices/${id}`);
-  await expect(linesOn(page)).toHaveCount(3);
-  await context.setOffline(true);
-  await button(page, 'Send').click();
-  await expect(
-    page
-      .getByRole('alert')
-      .filter({ hasText: /connection/ })
-      .last(),
-  ).toBeVisible();
-  await expect(page.getByTestId('invoice-status')).toHaveText('Draft');
+  const { studioId, sessionIds } = await teachThree(instructor);
+  const paid = await send(instructor, { studioId, sessionIds: sessionIds.slice(0, 1) });
+  await instructor.post('/payments', { invoiceId: paid.id, amount: '30.00' });
+  await send(instructor, { studioId, sessionIds: sessionIds.slice(1) });
+  for (const id of sessionIds.slice(0, 2))
+    await instructor.patch(`/sessions/${id}`, { rate: '35.00' });
+  await open('invoices');
+
+  await press(page, /^INV-0002.*A class has changed/);
+  await expect(page.getByText(/is now £35\.00, not £30\.00/)).toBeVisible();
+  await press(page, 'Amend to match');
+  await press(page, 'Save changes');
+  await expect(figure(page, 'Total £80.00')).toBeVisible();
+  await expect(button(page, 'Amend to match')).toBeHidden();
+
+  await press(page, 'Back');
+  await press(page, /^INV-0001/);
+  await press(page, 'Next invoice');
+  await press(page, 'Create draft');
+  await expect(figure(page, 'Total £5.00')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('an unopened invoice is readable offline, falls overdue there, and is chased', async ({
+    page,
+    context,
+    server,
+    instructor,
+    open,
+  }) => {
+    await instructor.confirmAddress();
+    const { id } = await send(
+      instructor,
+      await teachThree(instructor, { billingEmail: 'a@studio.test' }),
+    );
+    await server.setClock('2027-01-20 23:50');
+    await open();
+    await expect
+      .poll(() => page.evaluate((key) => Object.keys(localStorage).join().includes(key), id))
+      .toBe(true);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+
+    await context.setOffline(true);
+    await server.setClock('2027-01-21 00:01');
+    await page.goto(`${server.url}/app/invoices?filter=overdue`);
+    await expect(figure(page, 'Overdue £105.00')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Overdue' })).toBeChecked();
+    await press(page, /^INV-0001/);
+    await expect(list(page, 'Lines')).toContainText('Reformer');
+    await press(page, 'Resend');
+    await expect(alertOf(page, 'This needs a connection')).toBeVisible();
+
+    await context.setOffline(false);
+    await press(page, 'Remind');
+    await expect(field(page, 'Message')).toHaveValue(/friendly reminder.*£105\.00/s);
+    await expectAccessible(page);
+    await press(page, 'Send e-mail');
+    await expect(alertOf(page, '1 day overdue. Reminded on 21 Jan.')).toBeVisible();
+    expect(await mailFrom(server)).toMatchObject([{ to: 'a@studio.test' }]);
+  });
 });
