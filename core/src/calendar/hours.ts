@@ -84,8 +84,10 @@ const MORNING = 8 * 60;
  * is a little before now, or before a class that is under way or ended in the last two hours.
  */
 export function openingTime(pieces: readonly Piece[], now: ClockMinutes | null): ClockMinutes {
-  const lately = (now ?? 0) - 2 * 60;
-  const first = Math.min(...pieces.filter(({ to }) => to > lately).map(({ from }) => from));
-  if (now === null) return Math.max((pieces.length > 0 ? first : MORNING) - 30, 0);
-  return Math.max(Math.min(first, now) - 30, 0);
+  const starting = pieces.filter(({ from }) => from > 0);
+  const starts =
+    now === null
+      ? (starting.length > 0 ? starting : pieces).map(({ from }) => from)
+      : [now, ...pieces.filter(({ to }) => to > now - 2 * 60).map(({ from }) => from)];
+  return Math.max((starts.length > 0 ? Math.min(...starts) : MORNING) - 30, 0);
 }

@@ -10,8 +10,8 @@ import { CLIPPED } from './clipped';
 import { DateDisc } from './DateDisc';
 import { dayLabel } from './dayLabel';
 import type { Lens } from './lens';
+import { Tags } from './Tags';
 import { timeOffWash } from './timeOffWash';
-import { TypeBadge } from './TypeBadge';
 
 const MAX_BLOCKS = 3;
 
@@ -67,8 +67,7 @@ export const DayCell = memo(function DayCell({
             maxFontSizeMultiplier={1.2}
             style={[styles.block, CLIPPED, look.box, look.words]}
           >
-            {look.marks && `${look.marks}\u00a0`}
-            {session.type !== 'studio' && <TypeBadge type={session.type} look={look.badge} />}
+            {look.marks || look.badge ? <Tags look={look} /> : null}
             {session.title}
           </Text>
         );

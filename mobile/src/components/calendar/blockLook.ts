@@ -14,9 +14,11 @@ export interface BlockLook {
   box: Pick<TextStyle, 'backgroundColor' | 'borderColor' | 'borderStyle'>;
   words: Pick<TextStyle, 'color' | 'textDecorationLine'>;
   /** Ink and ground changed over. */
-  badge: Pick<TextStyle, 'color' | 'backgroundColor'>;
-  /** Its state, and whether it waits to sync. */
+  inverse: Pick<TextStyle, 'color' | 'backgroundColor'>;
+  /** Set plainly: taught, and waiting to sync. */
   marks: string;
+  /** Set in inverse, to stand out: needs confirming, and cover or private. */
+  badge: string;
 }
 
 /** Solid until taught, then a wash of the same colour. Hollow and struck through once cancelled. */
@@ -27,7 +29,6 @@ export function blockLook(session: Session, lens: Lens, { colours, isDark }: The
   const isPending = lens.pendingIds.has(session.id);
   const wash = stage === 'actual' ? tint(colour, isDark ? 0.34 : 0.24) : colours.card;
   const ink = isSolid ? inkOn(colour) : stage === 'actual' ? colours.text : colours.secondary;
-  const mark = stage === 'actual' ? MARKS.taught : stage === 'toConfirm' ? MARKS.toConfirm : '';
   return {
     colour,
     box: {
@@ -36,7 +37,10 @@ export function blockLook(session: Session, lens: Lens, { colours, isDark }: The
       borderStyle: isPending ? 'dashed' : 'solid',
     },
     words: { color: ink, textDecorationLine: stage === null ? 'line-through' : 'none' },
-    badge: { color: isSolid ? colour : colours.card, backgroundColor: ink },
-    marks: isPending ? MARKS.pending + mark : mark,
+    inverse: { color: isSolid ? colour : colours.card, backgroundColor: ink },
+    marks: (isPending ? MARKS.pending : '') + (stage === 'actual' ? MARKS.taught : ''),
+    badge:
+      (stage === 'toConfirm' ? MARKS.toConfirm : '') +
+      (session.type === 'studio' ? '' : MARKS[session.type]),
   };
 }

@@ -6,7 +6,7 @@ import { formatPeriod } from '@classbook/core/time/format';
 import { dayOf } from '@classbook/core/time/zones';
 import { useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { studioOf } from '../../components/calendar/classColour';
+import { settingOf } from '../../components/calendar/lens';
 import { ClassRow } from '../../components/classes/ClassRow';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Segments } from '../../components/common/Segments';
@@ -68,11 +68,7 @@ export function SearchResults({ sessions, studios }: Props): ReactElement {
         renderItem={({ item }) => (
           <ClassRow
             session={item}
-            studio={studioOf(item, lens.studios)}
-            now={now}
-            isPending={lens.pendingIds.has(item.id)}
-            currency={lens.currency}
-            zone={zone}
+            {...settingOf(item, lens)}
             showDate
             onPress={() => navigate('ClassDetail', { id: item.id })}
           />

@@ -10,7 +10,7 @@ import { fonts } from '../../../theme/fonts';
 import type { ClassWords } from '../../classes/describeClass';
 import type { BlockLook } from '../blockLook';
 import { CLIPPED } from '../clipped';
-import { TypeBadge } from '../TypeBadge';
+import { Tags } from '../Tags';
 
 const SMALL = { maxFontSizeMultiplier: 1.2, ellipsizeMode: 'clip', numberOfLines: 1 } as const;
 const LARGE = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const;
@@ -30,18 +30,11 @@ const clockOf = (instant: Instant, zone: string): string =>
 export function NarrowFace({ session, look, words, zone, height }: Props): ReactElement {
   const start = clockOf(session.start, zone).replace(/^0|\s[ap]m$/g, '');
   const initials = initialsOf(words.place.split(' · ')[0] ?? '');
-  const hasThreeLines = height >= 41;
-  const tags = (
-    <>
-      {look.marks && `${look.marks}\u00a0`}
-      <TypeBadge type={session.type} look={look.badge} />
-    </>
-  );
   const facts = [styles.smallFacts, CLIPPED, { color: look.words.color }];
   return (
     <>
       <Text {...SMALL} style={[styles.smallTitle, CLIPPED, look.words]}>
-        {!hasThreeLines && tags}
+        <Tags look={look} />
         {session.title}
       </Text>
       {height >= 27 && (
@@ -49,11 +42,6 @@ export function NarrowFace({ session, look, words, zone, height }: Props): React
           {`${start} ${initials}`}
         </Text>
       )}
-      {hasThreeLines && (look.marks || words.badge) ? (
-        <Text {...SMALL} style={[facts, styles.foot]}>
-          {tags}
-        </Text>
-      ) : null}
     </>
   );
 }
@@ -61,22 +49,19 @@ export function NarrowFace({ session, look, words, zone, height }: Props): React
 /** Across a day's timeline, where there is room to say it in words. */
 export function WideFace({ session, look, words, zone, height }: Props): ReactElement {
   const times = `${clockOf(session.start, zone)} – ${clockOf(session.end, zone)}`;
-  const hasThreeLines = height >= 54;
-  const marks = look.marks && `${look.marks}\u00a0`;
   const facts = [styles.facts, { color: look.words.color }];
   return (
     <>
       <Text {...LARGE} style={[styles.title, height >= 64 && styles.lowered, look.words]}>
-        {!hasThreeLines && marks}
-        <TypeBadge type={session.type} look={look.badge} />
+        <Tags look={look} />
         {session.title}
       </Text>
       <Text {...LARGE} style={facts}>
         {[times, words.place].filter(Boolean).join(' · ')}
       </Text>
-      {hasThreeLines && (
+      {height >= 54 && (
         <Text {...LARGE} style={facts}>
-          {[marks + words.status, words.pending, words.price].filter(Boolean).join(' · ')}
+          {[words.status, words.pending, words.price].filter(Boolean).join(' · ')}
         </Text>
       )}
     </>
@@ -86,7 +71,6 @@ export function WideFace({ session, look, words, zone, height }: Props): ReactEl
 const styles = StyleSheet.create({
   smallTitle: { fontFamily: fonts.prose, fontSize: 11, lineHeight: 13 },
   smallFacts: { fontFamily: fonts.prose, fontSize: 10, lineHeight: 12 },
-  foot: { marginTop: 'auto', marginBottom: 1 },
   title: { fontFamily: fonts.heading, fontSize: 14, lineHeight: 19 },
   lowered: { marginTop: 5 },
   facts: { fontFamily: fonts.prose, fontSize: 13, lineHeight: 16 },

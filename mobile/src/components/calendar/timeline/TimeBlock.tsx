@@ -6,8 +6,7 @@ import { PRESSED_OPACITY, TOUCH_TARGET } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { describeClass } from '../../classes/describeClass';
 import { blockLook } from '../blockLook';
-import { studioOf } from '../classColour';
-import type { Lens } from '../lens';
+import { settingOf, type Lens } from '../lens';
 import { NarrowFace, WideFace } from './BlockFaces';
 import { frameOf, type Grid } from './geometry';
 import { HOLD_MS, leaveToGesture } from './useTimelineTouch';
@@ -27,12 +26,7 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
   const { session } = piece;
   const look = blockLook(session, lens, useTheme());
   const isNarrow = grid.days.length > 1;
-  const words = describeClass(session, {
-    ...lens,
-    studio: studioOf(session, lens.studios),
-    isPending: lens.pendingIds.has(session.id),
-    showDate: isNarrow,
-  });
+  const words = describeClass(session, { ...settingOf(session, lens), showDate: isNarrow });
   const frame = frameOf(grid, piece);
   const height = frame.height - 1;
   const slop = Math.max(TOUCH_TARGET - height, 0) / 2;

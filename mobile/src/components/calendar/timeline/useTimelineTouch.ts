@@ -52,9 +52,10 @@ export function useTimelineTouch(
 ): Touch {
   const width = useRef(1);
   const touched = useRef<Point>({ x: 0, y: 0 });
+  const isHeld = useRef(false);
   const drag = useRef<Drag | null>(null);
   const [landing, setLanding] = useState<Landing | null>(null);
-  useScrollBrake(scroll.scroller, () => drag.current !== null);
+  useScrollBrake(scroll.scroller, () => isHeld.current);
 
   const touchedSlot = (): WallClock => {
     const { day, minutes } = spotAt(grid, width.current, touched.current);
@@ -92,6 +93,7 @@ export function useTimelineTouch(
       touched.current = { x, y };
     })
     .onStart(({ absoluteX: x, absoluteY: y }) => {
+      isHeld.current = true;
       const piece = pieceAt(pieces, spotAt(grid, width.current, touched.current));
       if (!piece) return;
       const finger = { x, y };
@@ -118,6 +120,7 @@ export function useTimelineTouch(
       if (!isSameTime(start, wallClockOf(session.start, zone))) onMove(session, start);
     })
     .onFinalize(() => {
+      isHeld.current = false;
       drag.current = null;
       scroll.stop();
       setLanding(null);

@@ -34,12 +34,7 @@ export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactEl
             {isNew ? (
               <FirstClass />
             ) : (
-              <DayAgenda
-                day={day}
-                sessions={sessionsByDay.get(day) ?? []}
-                studios={lens.studios}
-                onHold={actions.onHold}
-              />
+              <DayAgenda day={day} sessions={sessionsByDay.get(day) ?? []} />
             )}
             <TimeOffNote day={day} />
             {isThisMonth && <EndingSeries />}

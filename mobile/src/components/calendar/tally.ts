@@ -1,1 +1,0 @@
-export { tallyOf } from '@classbook/core/calendar/tally';
