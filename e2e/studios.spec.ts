@@ -94,7 +94,7 @@ test('a studio pages its history, filters covers, and is archived', async ({
   await open(`studios/${studioId}`);
   const rows = button(page, /^(Flow|Yin), /);
 
-  await expect(shown(page, '1 class since January 2027, including 1 cover')).toBeVisible();
+  await expect(shown(page, '1 class since January 2027 Including 1 cover, £30.00')).toBeVisible();
   await expect(rows).toHaveCount(20);
   await button(page, 'Show earlier classes').click();
   await expect(rows).toHaveCount(23);

@@ -11,7 +11,6 @@ import { Screen } from '../../components/common/Screen';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { DateField } from '../../components/form/DateField';
-import { FieldPair } from '../../components/form/FieldPair';
 import { FormSection } from '../../components/form/FormSection';
 import { previewCalendar } from '../../data/calendars';
 import { useIsOffline } from '../../data/connection';
@@ -85,10 +84,8 @@ export function ChooseFile({ earlier, onRead }: Props): ReactElement {
         </Text>
       </HeadlineCard>
       <FormSection title="Dates to import">
-        <FieldPair>
-          <DateField control={control} name="from" label="From" />
-          <DateField control={control} name="to" label="To" />
-        </FieldPair>
+        <DateField control={control} name="from" label="From" />
+        <DateField control={control} name="to" label="To" />
       </FormSection>
       <SectionLabel title="Getting the file" />
       <FactTable facts={HOW_TO_EXPORT} />

@@ -30,7 +30,7 @@ interface Props {
 const SLOTS_NAMED = 3;
 const OCCURRENCES_SAMPLED = 30;
 
-/** "Mon 09:00, Thu 18:30 · 4 Jan – 30 Dec 2027" */
+/** "Mon 09:00, Thu 18:30", then the dates. */
 function describeTimes({ occurrences }: FoundGroup): string {
   const zone = deviceZone();
   const slots = new Set(
@@ -44,7 +44,7 @@ function describeTimes({ occurrences }: FoundGroup): string {
   );
   const times = [...slots].slice(0, SLOTS_NAMED).join(', ');
   const dates = from === to ? formatDate(from) : formatRange({ from, to });
-  return `${times}${slots.size > SLOTS_NAMED ? ' and more' : ''} · ${dates}`;
+  return `${times}${slots.size > SLOTS_NAMED ? ' and more' : ''}${from === to ? ' · ' : '\n'}${dates}`;
 }
 
 export function GroupCard({

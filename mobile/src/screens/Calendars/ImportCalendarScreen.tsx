@@ -1,5 +1,6 @@
 import type { ImportResult } from '@classbook/core/imports/calendarImport';
 import { useState, type ReactElement } from 'react';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
 import { usePriceList } from '../../data/sessions';
@@ -17,29 +18,38 @@ export function ImportCalendarScreen({ navigation }: ScreenProps<'ImportCalendar
   const [isMapping, setMapping] = useState(false);
   const [result, setResult] = useState<ImportResult | null>(null);
 
-  if (result) return <ImportDone result={result} onUndone={() => setResult(null)} />;
-  if (!read || !isMapping) {
-    const review = (next: ReadFile): void => {
-      setRead(next);
-      setMapping(true);
-    };
-    return <ChooseFile earlier={read} onRead={review} />;
-  }
-  if (!prices.data) {
+  function step(): ReactElement {
+    if (result) return <ImportDone result={result} onUndone={() => setResult(null)} />;
+    if (!read || !isMapping) {
+      const review = (next: ReadFile): void => {
+        setRead(next);
+        setMapping(true);
+      };
+      return <ChooseFile earlier={read} onRead={review} />;
+    }
+    if (!prices.data) {
+      return (
+        <Screen title="Import a calendar" onBack={navigation.goBack}>
+          <Loaded state={prices}>{() => null}</Loaded>
+        </Screen>
+      );
+    }
     return (
-      <Screen title="Import a calendar" onBack={navigation.goBack}>
-        <Loaded state={prices}>{() => null}</Loaded>
-      </Screen>
+      <MapGroups
+        read={read}
+        prices={prices.data}
+        choices={choices}
+        onChoose={setChoices}
+        onBack={() => setMapping(false)}
+        onAdded={setResult}
+      />
     );
   }
+
   return (
-    <MapGroups
-      read={read}
-      prices={prices.data}
-      choices={choices}
-      onChoose={setChoices}
-      onBack={() => setMapping(false)}
-      onAdded={setResult}
-    />
+    <>
+      {step()}
+      <DiscardGuard isDirty={choices.size > 0 && !result} />
+    </>
   );
 }

@@ -6,7 +6,6 @@ import { formatRange } from '@classbook/core/time/format';
 import { countOf } from '@classbook/core/words';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
-import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { HeadlineCard } from '../../components/common/HeadlineCard';
 import { Screen } from '../../components/common/Screen';
 import { SearchBox } from '../../components/common/SearchBox';
@@ -115,7 +114,7 @@ export function MapGroups({
             : 'Nothing new to add'}
         </Text>
         <Text variant="caption" tone="secondary">
-          {`${read.file.name} · ${formatRange(read.range)}`}
+          {`${read.file.name}\n${formatRange(read.range)}`}
         </Text>
       </HeadlineCard>
       {groups.length > PAGE_SIZE && (
@@ -154,7 +153,6 @@ export function MapGroups({
           onClose={() => setPicking(null)}
         />
       )}
-      <DiscardGuard isDirty={choices.size > 0} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function StudioRow({ studio, currency, today, isPending, onPress }: Props
           </Text>
         </View>
         <View style={styles.words}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={onPress && 2}>
             {name}
           </Text>
           <Text variant="body" tone="secondary">

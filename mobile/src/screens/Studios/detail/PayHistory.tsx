@@ -45,7 +45,7 @@ export function PayHistory({ studio }: { studio: Studio }): ReactElement {
         const { from } = rule;
         const until = timeline[index - 1]?.from;
         const dates = from ? `From ${formatDate(from)}` : until && `Before ${formatDate(until)}`;
-        const detail = [dates, describePayTerms(rule, currency)].filter(Boolean).join(' · ');
+        const detail = [dates, describePayTerms(rule, currency)].filter(Boolean).join('\n');
         return (
           <View key={from} style={styles.row}>
             <View style={styles.words}>

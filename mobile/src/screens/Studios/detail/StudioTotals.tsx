@@ -17,6 +17,7 @@ import { Loaded } from '../../../components/common/Loaded';
 import { Text } from '../../../components/common/Text';
 import { MoneyStrip } from '../../../components/invoices/MoneyStrip';
 import { useAccount } from '../../../data/account';
+import { useQueuedEdits } from '../../../data/edits';
 import { useInvoices } from '../../../data/invoices';
 import { useOutstanding, useSessionsFrom } from '../../../data/sessions';
 import { useStudioTotals } from '../../../data/studioTotals';
@@ -27,7 +28,7 @@ import { chargeOf } from '../../Invoices/payers';
 function describeTaught({ taught, covers, firstTaughtAt }: Totals, currency: string): string {
   if (firstTaughtAt === null) return 'No classes marked taught yet';
   const since = formatPeriod('month', dayOf(firstTaughtAt, deviceZone()));
-  const ofThem = `, including ${countOf(covers.count, 'cover')} (${formatMoney(covers.total, currency)})`;
+  const ofThem = `\nIncluding ${countOf(covers.count, 'cover')}, ${formatMoney(covers.total, currency)}`;
   return `${countClasses(taught.count)} since ${since}${covers.count > 0 ? ofThem : ''}`;
 }
 
@@ -41,6 +42,7 @@ export function StudioTotals({ studio }: { studio: Studio }): ReactElement {
     outstanding: useOutstanding(),
     sessions: useSessionsFrom(useToday()),
   });
+  const isWaiting = useQueuedEdits().length > 0;
   const absent = problem === null ? 'Adding up' : 'This total needs a connection';
 
   return (
@@ -48,7 +50,7 @@ export function StudioTotals({ studio }: { studio: Studio }): ReactElement {
       <HeadlineCard>
         <View accessible style={styles.earned}>
           <Text variant="label" tone="secondary">
-            Earned here
+            {isWaiting ? 'Earned here, at the last sync' : 'Earned here'}
           </Text>
           <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {totals ? formatMoney(totals.taught.total, currency) : '–'}

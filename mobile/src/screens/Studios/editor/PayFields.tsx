@@ -42,7 +42,12 @@ export function PayFields({ control, kind, rule, currency }: Props): ReactElemen
     <>
       <SegmentsField control={control} name="pay.kind" label="How it pays" options={KINDS} />
       <FieldPair>
-        <AmountField {...money} name="pay.amount" label={AMOUNT_LABELS[kind]} />
+        <AmountField
+          {...money}
+          name="pay.amount"
+          label={AMOUNT_LABELS[kind]}
+          placeholder={kind === 'perHead' ? 'None' : undefined}
+        />
         <AmountField {...money} name="pay.coverRate" label="Cover rate" placeholder="The same" />
       </FieldPair>
       {kind === 'perHead' && (

@@ -1,10 +1,15 @@
 import { isUtf8 } from 'node:buffer';
+import { groupBy } from '@classbook/core/collections';
 import { invalid, Refusal } from '@classbook/core/refusal';
+import { addDays } from '@classbook/core/time/days';
+import type { DayRange } from '@classbook/core/time/periods';
 import type { Pace } from './pace';
 
 /** An event's lines that matter here, unfolded. */
 export interface EventSource {
   lines: string[];
+  /** Characters in those lines, and in any left off for being too many. */
+  size: number;
   isComplete: boolean;
 }
 
@@ -16,6 +21,7 @@ export interface Components {
   zoneName: string | null;
 }
 
+export const MAX_EVENT_SIZE = 100_000;
 const MAX_EVENTS = 100_000;
 const WANTED_LINE =
   /^(BEGIN|END|UID|SEQUENCE|STATUS|SUMMARY|LOCATION|DTSTART|DTEND|DURATION|RRULE|EXRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETTO|X-WR-TIMEZONE|X-MICROSOFT-CDO-ALLDAYEVENT)([;:].*)/gim;
@@ -45,7 +51,7 @@ function notACalendar(file: Buffer): Refusal {
 /** Cuts a file into its events, so that each is parsed alone and a broken one spoils no other. */
 export async function readComponents(file: Buffer, pace: Pace): Promise<Components> {
   const text = unfoldedText(file).replace(/[\u2028\u2029]/g, ' ');
-  if (!/^[ \t]*BEGIN:VCALENDAR/im.test(text)) throw notACalendar(file);
+  if (!/BEGIN:VCALENDAR/i.test(text)) throw notACalendar(file);
 
   const found: Components = { events: [], zoneOffsets: new Map(), zoneName: null };
   let event: EventSource | null = null;
@@ -59,7 +65,7 @@ export async function readComponents(file: Buffer, pace: Pace): Promise<Componen
     const name = written.toUpperCase();
     const value = rest.slice(1).trim();
     if (name === 'BEGIN' && value.toUpperCase() === 'VEVENT') {
-      [event, inner] = [{ lines: [], isComplete: false }, null];
+      [event, inner] = [{ lines: [], size: 0, isComplete: false }, null];
       if (found.events.push(event) > MAX_EVENTS) {
         throw new Refusal('tooLarge', 'too_many_events', 'This calendar has over 100,000 events.');
       }
@@ -75,9 +81,28 @@ export async function readComponents(file: Buffer, pace: Pace): Promise<Componen
       zone.name = value.replace(/["\\]/g, '');
     } else if (name === 'TZOFFSETTO') {
       found.zoneOffsets.set(zone.name, [...zone.offsets.set(inner, value).values()].slice(0, 2));
-    } else if (inner === null) {
-      event?.lines.push(name + rest.trimEnd());
+    } else if (event && inner === null) {
+      event.size += name.length + rest.length;
+      if (event.size <= MAX_EVENT_SIZE) event.lines.push(name + rest.trimEnd());
     }
   }
   return found;
+}
+
+/** Most of a long-kept calendar is single events of other years, which need not be parsed. */
+export function withoutDistant(events: readonly EventSource[], range: DayRange): EventSource[] {
+  const [first = '', last = ''] = [addDays(range.from, -2), addDays(range.to, 2)].map((day) =>
+    day.replaceAll('-', ''),
+  );
+  const lineOf = ({ lines }: EventSource, name: string): string | undefined =>
+    lines.find((text) => text.startsWith(name));
+  const sharers = groupBy(events, (event) => lineOf(event, 'UID'));
+  return events.filter((event) => {
+    const day = /:(\d{8})(T\d{6}Z?)?$/.exec(lineOf(event, 'DTSTART') ?? '')?.[1];
+    const standsAlone =
+      sharers.get(lineOf(event, 'UID'))?.length === 1 &&
+      !lineOf(event, 'RRULE') &&
+      !lineOf(event, 'RDATE');
+    return !day || !standsAlone || (day >= first && day <= last);
+  });
 }

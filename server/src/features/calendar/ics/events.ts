@@ -1,7 +1,7 @@
 import { line } from '@classbook/core/fields';
 import { DAY_MS } from '@classbook/core/time/days';
 import ical from 'node-ical';
-import type { EventSource } from './components';
+import { MAX_EVENT_SIZE, type EventSource } from './components';
 import { instantOf, readDuration, readTime, Unreadable, type Local, type Written } from './times';
 import type { ZoneFinder } from './zones';
 
@@ -40,7 +40,6 @@ export interface Zones {
 type Property = string | { params: Record<string, unknown>; val: string };
 type Properties = (name: string) => Property[];
 
-const MAX_EVENT_LENGTH = 200_000;
 const tidyLine = line(Infinity);
 
 const textOf = (property: Property | undefined): string =>
@@ -109,9 +108,8 @@ function readTiming(get: Properties, zones: Zones): Timing {
   };
 }
 
-export function readEvent({ lines, isComplete }: EventSource, zones: Zones): CalendarEvent {
-  const isHuge = lines.reduce((length, text) => length + text.length, 0) > MAX_EVENT_LENGTH;
-  const get = parseLines(isHuge ? lines.slice(0, 20).map((text) => text.slice(0, 200)) : lines);
+export function readEvent({ lines, size, isComplete }: EventSource, zones: Zones): CalendarEvent {
+  const get = parseLines(lines);
   const heading: Heading = {
     uid: textOf(get('uid')[0]),
     sequence: Number(textOf(get('sequence')[0])) || 0,
@@ -124,7 +122,7 @@ export function readEvent({ lines, isComplete }: EventSource, zones: Zones): Cal
   try {
     const [replaced] = get('recurrence-id');
     replaces = (replaced && timesIn(replaced, zones)[0]) || null;
-    if (isHuge) throw new Unreadable('It is too large.');
+    if (size > MAX_EVENT_SIZE) throw new Unreadable('It is too large.');
     if (!isComplete) throw new Unreadable('It is cut short in the file.');
     if (typeof replaced === 'object' && replaced.params.RANGE) {
       throw new Unreadable('It changes this and later occurrences, which cannot be imported.');

@@ -101,7 +101,13 @@ export async function* happeningsOf(
     await pace();
     try {
       if (master.timing instanceof Unreadable) throw master.timing;
-      yield* await expand(master, master.timing, overrides, window, pace);
+      yield* await expand(
+        master,
+        master.timing,
+        master === masters.at(-1) ? overrides : [],
+        window,
+        pace,
+      );
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
       yield { heading: master, problem: error };

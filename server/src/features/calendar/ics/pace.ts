@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@classbook/core/refusal';
 
 const SLICE_MS = 8;
-const MAX_CPU_MS = 5000;
+const MAX_CPU_MS = 3000;
 
 /** Await it between pieces of work. */
 export type Pace = () => Promise<void>;

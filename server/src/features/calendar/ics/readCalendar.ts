@@ -9,7 +9,7 @@ import {
 import { DAY_MS, toInstant } from '@classbook/core/time/days';
 import { isWithin, spanOf, type DayRange } from '@classbook/core/time/periods';
 import { sessionIdInUid } from '../feedUid';
-import { readComponents } from './components';
+import { readComponents, withoutDistant } from './components';
 import { readEvent, type CalendarEvent } from './events';
 import { happeningsOf, mastersOf, type Happening } from './occurrences';
 import { newPace } from './pace';
@@ -58,7 +58,7 @@ export async function readCalendar(file: Buffer, range: DayRange, home: string):
   const find = zoneFinder(components, home, year);
   const zones = { find, usual: (components.zoneName && find(components.zoneName)) || home };
   const events: CalendarEvent[] = [];
-  for (const source of components.events) {
+  for (const source of withoutDistant(components.events, range)) {
     events.push(readEvent(source, zones));
     await pace();
   }

@@ -20,7 +20,7 @@ export function readTime(text: string, zone: string | null = null): Written {
   const iso = `${year}-${month}-${date}T${hour ?? '00'}:${minute}:${second}.000Z`;
   const local = Date.parse(iso);
   // Date.parse rolls 30 February over into March.
-  if (Number.isNaN(local) || toInstant(local) !== iso) {
+  if (Number.isNaN(local) || toInstant(local) !== iso || iso < '1600') {
     throw new Unreadable(`“${text.slice(0, 40)}” is not a date or time.`);
   }
   return { local, zone: utc ? 'UTC' : zone, isDate: hour === undefined };
