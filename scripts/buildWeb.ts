@@ -28,6 +28,30 @@ function digestOfSources(): string {
   return hash.digest('hex');
 }
 
+/** Adds the icons that the manifest names, and the service worker that starts the app offline. */
+async function makeInstallable(): Promise<void> {
+  const [{ default: sharp }, { generateSW }] = await Promise.all([
+    import('sharp'),
+    import('workbox-build'),
+  ]);
+  for (const size of [192, 512]) {
+    await sharp('mobile/assets/splash.png').resize(size).toFile(`${OUTPUT}/icon-${size}.png`);
+  }
+  // Only the app's own files: the API's replies are the data layer's to keep.
+  const { warnings } = await generateSW({
+    swDest: `${OUTPUT}/sw.js`,
+    globDirectory: OUTPUT,
+    globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico,webmanifest}'],
+    maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    navigateFallback: 'index.html',
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 /** Exports the app for browsers, unless the last export was of the same sources. */
 export async function buildWeb(): Promise<void> {
   const digest = digestOfSources();
@@ -41,5 +65,6 @@ export async function buildWeb(): Promise<void> {
   for (const path of filesIn(OUTPUT).filter((file) => /\.(js|ttf)$/.test(file))) {
     writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
   }
+  await makeInstallable();
   writeFileSync(STAMP, digest);
 }

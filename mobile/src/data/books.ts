@@ -12,10 +12,12 @@ import {
 } from './client/cache';
 import { currentAccountId } from './client/grant';
 import { prefetchedBy } from './client/useRead';
+import { keepEarnings } from './earnings';
+import { keepInvoices } from './invoices';
 import { replica } from './replica/current';
 
 /** Each prefetches the reads that its screens need offline. */
-const KEEPERS: (() => Promise<void>)[] = [];
+const KEEPERS: (() => Promise<void>)[] = [keepInvoices, keepEarnings];
 
 /** Changes whenever a read other than the schedule may have. Invoices fall overdue by the day. */
 function stampOfBooks(): string {
@@ -31,22 +33,26 @@ function stampOfBooks(): string {
 /** Brings the kept lists into memory, so that their screens open with no wait. */
 export async function readKeptLists(): Promise<void> {
   for (const [hash, isList] of Object.entries(keptReads()?.reads ?? {})) {
-    if (isList) await readCached(JSON.parse(hash) as unknown[]);
+    if (!isList || (await readCached(JSON.parse(hash) as unknown[])) !== undefined) continue;
+    // It gave way to an edit on a full device, so the next sync fetches it again.
+    queryClient.setQueryData<Kept>(ownKey(KEPT_KEY), (kept) => kept && { ...kept, stamp: '' });
   }
 }
 
 async function readBooksAgain(): Promise<void> {
   const accountId = currentAccountId();
   while (accountId && accountId === currentAccountId()) {
-    const stamp = stampOfBooks();
+    const [stamp, readAt] = [stampOfBooks(), replica().view().head?.booksChangedAt];
     if (stamp === keptReads()?.stamp) return;
     await readKeptLists();
+    // A first fetch cannot be restarted, and may be from before the change, so it ends first.
+    await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
     await queryClient.invalidateQueries();
     const reads = await prefetchedBy(() => Promise.all(KEEPERS.map((keep) => keep())));
     const { error } = queryClient.getQueryState(ownKey(['account'])) ?? {};
     if (error) throw error;
     if (accountId === currentAccountId())
-      await storeInCache<Kept>(ownKey(KEPT_KEY), { stamp, reads });
+      await storeInCache<Kept>(ownKey(KEPT_KEY), { stamp, readAt, reads });
   }
 }
 

@@ -9,10 +9,6 @@ export function useIsOffline(): boolean {
   return useConnection(({ isOffline }) => isOffline);
 }
 
-export function useIsSyncing(): boolean {
-  return useSyncState(({ isSyncing }) => isSyncing);
-}
-
 /** Why the last sync failed, or null when it did not. */
 export function useSyncProblem(): string | null {
   return useSyncState(({ error }) => (error ? describeProblem(error).message : null));

@@ -1,12 +1,16 @@
+import type { Change } from '@classbook/core/edits/change';
 import type { Side } from '@classbook/core/edits/clashes';
 import type { Edit } from '@classbook/core/edits/edit';
+import type { Session } from '@classbook/core/sessions/session';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { KEPT_KEY, ownKey, type Kept } from './client/cache';
 import { currentAccountId } from './client/grant';
-import { sendable, type Command } from './outbox/command';
+import { pendingEditOf, sendable, type Command } from './outbox/command';
 import { replica } from './replica/current';
 import { catchUp, syncIn, syncNow } from './replica/syncing';
 import { useView } from './replica/useView';
 
-export { pendingEditOf } from './outbox/command';
+export { pendingEditOf };
 export type QueuedEdit = Command;
 
 /** Lets the edit be drawn first, and a burst of them share a request. */
@@ -28,6 +32,19 @@ export async function sendQueuedEdits(): Promise<void> {
 /** Oldest first, refused ones included. */
 export function useQueuedEdits(): QueuedEdit[] {
   return useView(({ commands }) => commands);
+}
+
+/** The changes to classes that invoices and earnings, as last read from the server, may lack. */
+export function useChangesSinceBooks(): Change<Session>[] {
+  const { data: readAt } = useQuery<Kept, Error, Kept['readAt']>({
+    queryKey: ownKey(KEPT_KEY),
+    queryFn: skipToken,
+    select: (kept) => kept.readAt,
+  });
+  return useView(({ head, commands }) => [
+    ...(head && head.booksChangedAt !== readAt ? head.unbooked : []),
+    ...pendingEditOf(commands).sessions,
+  ]);
 }
 
 export function countQueuedEdits(): number {

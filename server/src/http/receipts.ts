@@ -35,3 +35,15 @@ export async function onlyOnce<Result>(
     .execute();
   return result;
 }
+
+/** Those of these keys whose writes have succeeded. */
+export async function usedKeys({ db, instructorId }: Scope, keys: string[]): Promise<string[]> {
+  if (keys.length === 0) return [];
+  const rows = await db
+    .selectFrom('receipts')
+    .select('key')
+    .where('instructorId', '=', instructorId)
+    .where('key', 'in', keys)
+    .execute();
+  return rows.map(({ key }) => key);
+}

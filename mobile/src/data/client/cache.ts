@@ -20,6 +20,8 @@ import { currentAccountId } from './grant';
 /** The reads that were fetched ahead of their screens, by hash, and the books they were read from. */
 export interface Kept {
   stamp: string;
+  /** The schedule's booksChangedAt when they were. */
+  readAt: number | undefined;
   /** True for one that is fetched whenever the stamp changes, and so at no other time. */
   reads: Record<string, boolean>;
 }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '../../device/newId';
 import { exclusively } from '../../device/tabs';
 import { api } from '../client/api';
+import { keptReads } from '../client/cache';
 import { currentAccountId } from '../client/grant';
 import { createReplica, type Replica } from './replica';
 
@@ -28,6 +29,7 @@ function replicaFor(accountId: string): Replica {
     post,
     newId,
     now: () => new Date().toISOString(),
+    booksReadAt: () => keptReads()?.readAt,
     exclusively: (work) => exclusively(`sync/${accountId}`, work),
   });
 }

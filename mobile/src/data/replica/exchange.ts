@@ -1,9 +1,9 @@
-import { firstKeptMonth, type Month } from '@classbook/core/edits/months';
+import { firstKeptMonth } from '@classbook/core/edits/months';
 import type { EditRefusal, SyncReply, SyncRequest } from '@classbook/core/edits/sync';
 import type { Instant } from '@classbook/core/time/days';
 import { nextBatch, type Command } from '../outbox/command';
 import { refusalIn } from '../problems';
-import { advance, tagsOf } from './head';
+import { advance, tagsOf, type Interests } from './head';
 import type { Holdings } from './holdings';
 
 export type Post = (request: SyncRequest) => Promise<SyncReply>;
@@ -23,7 +23,7 @@ async function markRefused(
 export async function exchange(
   holdings: Holdings,
   post: Post,
-  watched: () => ReadonlySet<Month>,
+  interests: () => Interests,
   now: Instant,
 ): Promise<void> {
   const { store, inTurn, reload, settle } = holdings;
@@ -34,7 +34,7 @@ export async function exchange(
     edits: batch.map(({ id, edit }) => ({ id, edit })),
     since: head?.changeCount ?? null,
     from: firstKeptMonth(now),
-    tags: tagsOf(head, packs, watched()),
+    tags: tagsOf(head, packs, interests().watched),
   };
 
   let reply: SyncReply;
@@ -56,7 +56,7 @@ export async function exchange(
     const accepted = batch.slice(0, reply.accepted);
     await (isOvertaken
       ? settle(accepted)
-      : settle(accepted, advance(head, request, reply, watched()), arrived));
+      : settle(accepted, advance(head, request, reply, interests()), arrived));
     if (reply.refusal) await markRefused(holdings, batch[reply.accepted], reply.refusal);
   });
 }

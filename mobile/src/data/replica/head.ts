@@ -1,4 +1,4 @@
-import { isSame } from '@classbook/core/edits/change';
+import { isSame, type Change } from '@classbook/core/edits/change';
 import type { Edit } from '@classbook/core/edits/edit';
 import type { Month } from '@classbook/core/edits/months';
 import type { MonthCopy, Outline, SyncReply, SyncRequest } from '@classbook/core/edits/sync';
@@ -9,14 +9,25 @@ export interface Head extends Outline {
   changeCount: number;
   /** The changeCount when invoices, bookings or the account may last have changed. */
   booksChangedAt: number;
+  /** This device's accepted changes that the books may not have been read again for. */
+  unbooked: Change<Session>[];
   held: Record<Month, Pick<MonthCopy, 'tag' | 'outstandingFrom'>>;
 }
 
 /** Each tag's packed classes: null when the disk has lost them, and absent until they are read. */
 export type Packs = Readonly<Record<string, string | null>>;
 
+/** What the rest of the app needs of the next head. */
+export interface Interests {
+  watched: ReadonlySet<Month>;
+  /** The booksChangedAt for which invoices and earnings were last read. */
+  booksReadAt: number | undefined;
+}
+
 /** Every month held is checked whenever another device has written, so they are limited. */
 const MAX_OLD_MONTHS = 24;
+/** Keeps the head small. The books are normally read again within a second. */
+const MAX_UNBOOKED = 500;
 
 function isInBooks({
   invoiceId,
@@ -27,13 +38,24 @@ function isInBooks({
   return Boolean(invoiceId ?? bookingId ?? paidDirectlyOn ?? cancellationFee);
 }
 
-function touchesBooks({ studios = [], sessions = [] }: Edit): boolean {
-  return (
-    studios.length > 0 ||
-    sessions.some(
-      (change) => isInBooks(change.record) || (change.op === 'update' && isInBooks(change.set)),
-    )
-  );
+function touchesBooks(change: Change<Session>): boolean {
+  return isInBooks(change.record) || (change.op === 'update' && isInBooks(change.set));
+}
+
+function booksAfter(
+  head: Head | null,
+  accepted: Edit[],
+  { changeCount, changedElsewhere }: SyncReply,
+  booksReadAt: number | undefined,
+): Pick<Head, 'booksChangedAt' | 'unbooked'> {
+  const own = accepted.flatMap(({ sessions = [] }) => sessions.filter(touchesBooks));
+  const isChanged =
+    changedElsewhere || own.length > 0 || accepted.some(({ studios }) => studios?.length);
+  const earlier = head && head.booksChangedAt !== booksReadAt ? head.unbooked : [];
+  return {
+    booksChangedAt: head && !isChanged ? head.booksChangedAt : changeCount,
+    unbooked: [...earlier, ...own].slice(-MAX_UNBOOKED),
+  };
 }
 
 /** Whether the server has classes in this month that only it can supply. */
@@ -60,9 +82,10 @@ export function tagsOf(
 export function advance(
   head: Head | null,
   request: SyncRequest,
-  { changeCount, changedElsewhere, outline, copies, accepted }: SyncReply,
-  watched: ReadonlySet<Month>,
+  reply: SyncReply,
+  { watched, booksReadAt }: Interests,
 ): Head | null {
+  const { changeCount, outline, copies } = reply;
   const base = outline ?? head;
   if (!base) return null;
   const known = { ...head?.held };
@@ -77,11 +100,10 @@ export function advance(
     ([month]) => months.includes(month) && !dropped.includes(month),
   );
 
-  const booksChanged =
-    changedElsewhere || request.edits.slice(0, accepted).some(({ edit }) => touchesBooks(edit));
+  const accepted = request.edits.slice(0, reply.accepted).map(({ edit }) => edit);
   const next = {
     changeCount,
-    booksChangedAt: head && !booksChanged ? head.booksChangedAt : changeCount,
+    ...booksAfter(head, accepted, reply, booksReadAt),
     studios: base.studios,
     timeOff: base.timeOff,
     months,

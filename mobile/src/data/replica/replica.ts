@@ -7,6 +7,7 @@ import type { Instant } from '@classbook/core/time/days';
 import type { Disk } from '../client/disk';
 import { sendable, type Command } from '../outbox/command';
 import { exchange, type Post } from './exchange';
+import type { Interests } from './head';
 import { holdingsOn } from './holdings';
 import { createViewer, type View } from './view';
 
@@ -17,6 +18,7 @@ export interface Ports {
   post: Post;
   newId: () => string;
   now: () => Instant;
+  booksReadAt?: () => number | undefined;
   /** Keeps other tabs from syncing meanwhile. It saves requests; nothing is lost without it. */
   exclusively: (work: () => Promise<void>) => Promise<void>;
 }
@@ -51,13 +53,15 @@ function checked(unchecked: Edit, now: Instant): Edit {
   return edit;
 }
 
-export function createReplica({ accountId, disk, post, newId, now, exclusively }: Ports): Replica {
+export function createReplica(ports: Ports): Replica {
+  const { accountId, disk, post, newId, now, exclusively } = ports;
   const holdings = holdingsOn(disk, accountId, now);
   const { store, inTurn, keep, settle } = holdings;
   const viewOf = createViewer();
   const view = (): View => viewOf(store.getState());
   const watchers = new Set<{ months: readonly Month[] }>();
   const watched = (): Set<Month> => new Set([...watchers].flatMap(({ months }) => months));
+  const interests = (): Interests => ({ watched: watched(), booksReadAt: ports.booksReadAt?.() });
   let syncing: Promise<void> | null = null;
   let isSyncDue = false;
 
@@ -70,7 +74,7 @@ export function createReplica({ accountId, disk, post, newId, now, exclusively }
     try {
       do {
         isSyncDue = false;
-        await exclusively(() => exchange(holdings, post, watched, now()));
+        await exclusively(() => exchange(holdings, post, interests, now()));
         await inTurn(() => holdings.readMonths([...watched()]));
       } while (isSyncDue || isBehind());
     } finally {

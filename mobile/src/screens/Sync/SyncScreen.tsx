@@ -1,6 +1,8 @@
 import { countOf } from '@classbook/core/words';
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Screen } from '../../components/common/Screen';
@@ -8,11 +10,12 @@ import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { catchUp, useSyncProblem } from '../../data/connection';
 import { useQueuedEdits } from '../../data/edits';
+import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { RefusedEdit } from './RefusedEdit';
-import { useSyncSummary, type SyncSummary } from './useSyncSummary';
+import { useIsReviewing, useSyncSummary, type SyncSummary } from './useSyncSummary';
 import { subjectOf, useWording } from './wording';
 
 const HELP =
@@ -20,7 +23,7 @@ const HELP =
   'is a connection. If two devices change the same detail, you choose which to keep.';
 
 const HINTS: Record<SyncSummary['kind'], string> = {
-  attention: 'Until you decide, your schedule leaves these changes out.',
+  attention: 'Left out of your schedule until you decide.',
   offline: 'Carry on as usual. Changes are safe on this device, and sync when you reconnect.',
   failing: 'Changes are safe on this device, and Classbook will keep trying.',
   syncing: 'They are safe on this device meanwhile.',
@@ -30,10 +33,17 @@ const HINTS: Record<SyncSummary['kind'], string> = {
 const MAX_REFUSED_SHOWN = 10;
 const MAX_WAITING_SHOWN = 30;
 
+function standInForStrip(): () => void {
+  useIsReviewing.setState(true, true);
+  return () => useIsReviewing.setState(false, true);
+}
+
 export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
   const { colours } = useTheme();
   const { kind, icon, headline } = useSyncSummary();
   const problem = useSyncProblem();
+  const { run, busy } = useAction();
+  useFocusEffect(standInForStrip);
   const wording = useWording();
   const queued = useQueuedEdits();
   const refused = queued.filter(({ refusal }) => refusal);
@@ -42,7 +52,21 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
     kind === 'attention' ? colours.owed : kind === 'synced' ? colours.positive : colours.secondary;
 
   return (
-    <Screen title="Sync" help={HELP} onBack={navigation.goBack} onRefresh={catchUp}>
+    <Screen
+      title="Sync"
+      help={HELP}
+      onBack={navigation.goBack}
+      onRefresh={catchUp}
+      footer={
+        <Button
+          grow
+          kind="outlined"
+          label="Sync now"
+          busy={busy}
+          onPress={() => void run(catchUp)}
+        />
+      }
+    >
       <View style={styles.summary}>
         <Icon name={icon} size={32} weight="duotone" colour={ink} />
         <View style={styles.words}>

@@ -10,7 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useNavigate } from '../../navigation/routes';
 import { CONTROL_HEIGHT, PRESSED_OPACITY, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { useSyncSummary, type SyncSummary } from './useSyncSummary';
+import { useIsReviewing, useSyncSummary, type SyncSummary } from './useSyncSummary';
 
 /** A sync that ends sooner is not worth moving the screen for. */
 const SLOW_SYNC_MS = 2500;
@@ -55,6 +55,7 @@ function Strip({ kind, icon, headline }: SyncSummary): ReactElement {
 /** One quiet line under every screen, for as long as anything is not synced. */
 export function SyncStatus(): ReactNode {
   const summary = useSyncSummary();
+  const isReviewing = useIsReviewing();
   const [isSlow, setSlow] = useState(false);
   const isSyncing = summary.kind === 'syncing';
   useEffect(() => {
@@ -65,7 +66,8 @@ export function SyncStatus(): ReactNode {
       setSlow(false);
     };
   }, [isSyncing]);
-  return summary.kind === 'synced' || (isSyncing && !isSlow) ? null : <Strip {...summary} />;
+  const isQuiet = isReviewing || summary.kind === 'synced' || (isSyncing && !isSlow);
+  return isQuiet ? null : <Strip {...summary} />;
 }
 
 const styles = StyleSheet.create({

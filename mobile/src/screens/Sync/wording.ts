@@ -5,6 +5,7 @@ import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
 import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import type { PayRule } from '@classbook/core/studios/payRule';
+import { describePay, describePayTerms } from '@classbook/core/studios/payWords';
 import { STUDIO_COLOURS, type Studio } from '@classbook/core/studios/studio';
 import { formatClock, formatDate, formatRange, formatShortDay } from '@classbook/core/time/format';
 import { wallClockOf } from '@classbook/core/time/zones';
@@ -47,7 +48,15 @@ function wordingFor(currency: string, studios: readonly Studio[]): Wording {
     studios.find((other) => other.id === id)?.name ?? 'a new studio';
   const rules = (all: PayRule[]): string =>
     all
-      .map((rule) => money(rule.amount) + (rule.from ? ` from ${formatDate(rule.from)}` : ''))
+      .map((rule) =>
+        [
+          describePay(rule, currency),
+          describePayTerms(rule, currency),
+          rule.from && `from ${formatDate(rule.from)}`,
+        ]
+          .filter(Boolean)
+          .join(', '),
+      )
       .join('; ') || 'none';
   return {
     sessions: {

@@ -17,7 +17,7 @@ import type {
 import { Refusal } from '@classbook/core/refusal';
 import type { Session } from '@classbook/core/sessions/session';
 import { changeCountOf, inSnapshot, withLock, type Scope } from '../../database/scope';
-import { onlyOnce } from '../../http/receipts';
+import { onlyOnce, usedKeys } from '../../http/receipts';
 import { digestOf } from '../../secrets';
 import { findSessions, listMonths } from '../sessions/store';
 import { listStudios } from '../studios/store';
@@ -50,22 +50,33 @@ async function explain(scope: Scope, edit: Edit, error: unknown): Promise<EditRe
   return { code, message, ...(CROSSED.includes(code) && { stored: await recordsOf(scope, edit) }) };
 }
 
+/** Gives the months that the edit touched, or nothing when it had been applied already. */
+async function applyOnce(scope: Scope, id: string, edit: Edit): Promise<Month[] | undefined> {
+  // The body is left out, since a later release may write the same edit differently.
+  const receipt = { key: id, request: 'sync', days: RECEIPT_DAYS };
+  let months: Month[] | undefined;
+  await withLock(scope, (locked) =>
+    onlyOnce(locked, receipt, async () => void (months = await applyEdit(locked, edit))),
+  );
+  return months;
+}
+
 async function applyInOrder(scope: Scope, edits: SyncRequest['edits']): Promise<Outcome> {
   const outcome: Outcome = { accepted: 0, refusal: null, applied: 0, touched: new Set() };
+  // Repeats skip the lock, which would count as a change and send other devices looking for it.
+  const repeats = await usedKeys(
+    scope,
+    edits.map(({ id }) => id),
+  );
   for (const { id, edit } of edits) {
-    // The body is left out, since a later release may write the same edit differently.
-    const receipt = { key: id, request: 'sync', days: RECEIPT_DAYS };
-    let months: Month[] | undefined;
     try {
-      await withLock(scope, (locked) =>
-        onlyOnce(locked, receipt, async () => void (months = await applyEdit(locked, edit))),
-      );
+      const months = repeats.includes(id) ? undefined : await applyOnce(scope, id, edit);
+      outcome.accepted += 1;
+      if (months) outcome.applied += 1;
+      months?.forEach((month) => outcome.touched.add(month));
     } catch (error) {
       return { ...outcome, refusal: await explain(scope, edit, error) };
     }
-    outcome.accepted += 1;
-    if (months) outcome.applied += 1;
-    months?.forEach((month) => outcome.touched.add(month));
   }
   return outcome;
 }

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1A1724" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f7f7fa;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #111018;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Classbook needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { add, remove, update } from '@classbook/core/edits/change';
+import { unpackSessions } from '@classbook/core/edits/months';
+import { sessionsFrom } from '@classbook/core/testing/samples';
+import { expect, it } from 'vitest';
+import { startServer } from '../../testing/server';
+
+const server = await startServer();
+const PRIVATE = { type: 'private', studioId: null, rate: '30.00' };
+
+const sync = (instructor, fields = {}) =>
+  instructor.post('/sync', { edits: [], since: null, from: '2025-01', tags: {}, ...fields });
+const queued = (sessions) => ({ id: randomUUID(), edit: { sessions } });
+const tagsIn = ({ copies }) => Object.fromEntries(copies.map(({ month, tag }) => [month, tag]));
+const classesOf = async (instructor) => (await instructor.get('/sessions')).items;
+
+it('applies a series once when its reply is lost, also when the repeats race', async () => {
+  const instructor = await server.signUp();
+  const edits = [
+    queued(sessionsFrom('2027-01-07 09:00', { ...PRIVATE, until: '2027-01-28' }).map(add)),
+  ];
+  await server.visitor.put('/stand-in/faults', { loseReply: true });
+  await Promise.allSettled([sync(instructor, { edits }), sync(instructor, { edits })]);
+  await server.visitor.put('/stand-in/faults', {});
+  const [first] = await classesOf(instructor);
+  await instructor.delete(`/sessions/${first.id}`);
+
+  expect(await sync(instructor, { edits })).toMatchObject({ accepted: 1, refusal: null });
+  expect(await classesOf(instructor)).toHaveLength(3);
+});
+
+it('merges by field, and stops at a clash with the record as it is stored', async () => {
+  const instructor = await server.signUp();
+  const seen = await instructor.addClass('2027-01-05 09:00', PRIVATE);
+  await instructor.patch(`/sessions/${seen.id}`, { status: 'taught' });
+  const edits = [{ rate: '45.00' }, { status: 'cancelled' }, { notes: 'Late' }].map((set) =>
+    queued(update(seen, set)),
+  );
+  const merged = { ...seen, status: 'taught', rate: '45.00', notes: '' };
+  expect(await sync(instructor, { edits })).toMatchObject({
+    accepted: 1,
+    refusal: { code: 'changed_elsewhere', stored: { sessions: [merged] } },
+  });
+});
+
+it('sends a month again when its class is invoiced, and keeps the line through an undone delete', async () => {
+  const instructor = await server.signUp();
+  const { id: studioId } = await instructor.addStudio();
+  const { id } = await instructor.addClass('2026-12-07 09:00', { studioId, status: 'taught' });
+  await instructor.addClass('2027-02-01 09:00', { studioId });
+  const first = await sync(instructor);
+  const invoice = await instructor.post('/invoices', { studioId, sessionIds: [id] });
+
+  const { copies, changedElsewhere } = await sync(instructor, {
+    since: first.changeCount,
+    tags: tagsIn(first),
+  });
+  expect([changedElsewhere, copies.length]).toEqual([true, 1]);
+  const [invoiced] = unpackSessions(copies[0].packed);
+  await sync(instructor, { edits: [queued([remove(invoiced)]), queued([add(invoiced)])] });
+  expect(await instructor.get(`/sessions/${id}`)).toMatchObject({ invoiceId: invoice.id });
+});
+
+it('forgets an ordinary write’s receipt after 30 days, but not a queued edit’s', async () => {
+  const instructor = await server.signUp();
+  const edit = queued(sessionsFrom('2027-01-07 09:00', PRIVATE).map(add));
+  await sync(instructor, { edits: [edit] });
+  await instructor.post('/studios', { name: 'Old' }, { 'idempotency-key': 'old' });
+  await server.setClock('2027-02-06 12:00');
+  await instructor.post('/studios', { name: 'New' }, { 'idempotency-key': 'new' });
+  const receipts = await server.db
+    .selectFrom('receipts')
+    .select('key')
+    .where('instructorId', '=', instructor.id)
+    .execute();
+  expect(new Set(receipts.map(({ key }) => key))).toEqual(new Set([edit.id, 'new']));
+});
