@@ -1,13 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSignIn } from './src/data/auth';
 import { queryClient } from './src/data/client/cache';
 import { keepInSync } from './src/data/outbox/triggers';
+import { InputRoot } from './src/device/InputRoot';
 import { restorePreferences } from './src/device/preferences';
 import { AppFrame } from './src/navigation/AppFrame';
 import { FONT_FILES } from './src/theme/fonts';
@@ -24,16 +22,12 @@ export function App(): ReactNode {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <InputRoot>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
-            <ThemeProvider>{(hasFonts || fontError) && <AppFrame />}</ThemeProvider>
-          </QueryClientProvider>
-        </KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>{(hasFonts || fontError) && <AppFrame />}</ThemeProvider>
+        </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </InputRoot>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

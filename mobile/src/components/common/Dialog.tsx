@@ -1,8 +1,8 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../../device/keyboard';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from './Text';

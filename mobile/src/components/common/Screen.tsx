@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../../device/keyboard';
 import { CONTROL_HEIGHT, space, tabBarReach } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../components/common/Text';
+import { KeyboardAwareScrollView } from '../../device/keyboard';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
