@@ -1,13 +1,13 @@
 import { deriveId } from '../ids';
 import { invalid } from '../refusal';
 import type { Amount } from '../money/amount';
-import { addDays, addMinutes, daysBetween, minutesBetween, type Day } from '../time/days';
-import { formatLongDate } from '../time/format';
+import { addDays, addMinutes, daysBetween, minutesBetween, weekdayOf, type Day } from '../time/days';
+import { formatLongDate, weekdayName } from '../time/format';
 import type { Span } from '../time/periods';
 import { instantAt, wallClockOf } from '../time/zones';
 import { checkShape } from './checks';
 import { priceOf, type Price, type Priceable, type PriceList } from './pricing';
-import { MAX_SERIES_LENGTH, UNBILLED, type Session, type SessionInput } from './session';
+import { byStart, MAX_SERIES_LENGTH, UNBILLED, type Session, type SessionInput } from './session';
 
 const UNTOUCHED = {
   status: 'scheduled',
@@ -47,11 +47,15 @@ function countWeeks(firstDay: Day, untilDate: Day): number {
   return weeks;
 }
 
+function daysLater(session: Span & { timeZone: string }, days: number): Span {
+  const { day, minutes } = wallClockOf(session.start, session.timeZone);
+  const start = instantAt(addDays(day, days), minutes, session.timeZone);
+  return { start, end: addMinutes(start, minutesBetween(session.start, session.end)) };
+}
+
 /** The same wall-clock start and length, some weeks on. */
 export function weeksLater(session: Span & { timeZone: string }, weeks: number): Span {
-  const { day, minutes } = wallClockOf(session.start, session.timeZone);
-  const start = instantAt(addDays(day, weeks * 7), minutes, session.timeZone);
-  return { start, end: addMinutes(start, minutesBetween(session.start, session.end)) };
+  return daysLater(session, weeks * 7);
 }
 
 /** A fresh class in a series, some weeks after one of its others. */
@@ -68,9 +72,11 @@ export function nextInSeries(model: Session, weeks: number, prices: PriceList): 
   return model.rateSource === 'typed' ? next : { ...next, ...priceOf(next, prices) };
 }
 
+type NewSession = SessionInput & { id: string; timeZone: string };
+
 /** One class, or every class of a weekly series. The first has the input's id. */
 export function createSessions(
-  { repeat, rate, ...input }: SessionInput & { id: string; timeZone: string },
+  { repeat, rate, ...input }: NewSession,
   prices: PriceList,
 ): Session[] {
   const isSeries = repeat?.rule === 'weekly';
@@ -94,4 +100,28 @@ export function createSessions(
   return Array.from({ length: weeks }, (_, week) =>
     week === 0 ? first : nextInSeries(first, week, prices),
   );
+}
+
+/** The first day that falls on each weekday (0 is Monday) from a day on, earliest first. */
+export function firstDaysOn(weekdays: readonly number[], from: Day): Day[] {
+  return weekdays.map((weekday) => addDays(from, (weekday - weekdayOf(from) + 7) % 7)).sort();
+}
+
+/** One series for each weekday, at the input's time of day, from its date on. */
+export function createOnWeekdays(
+  input: Omit<NewSession, 'repeat'>,
+  { weekdays, untilDate }: { weekdays: readonly number[]; untilDate: Day },
+  prices: PriceList,
+): Session[] {
+  const { day } = wallClockOf(input.start, input.timeZone);
+  const repeat = { rule: 'weekly', untilDate } as const;
+  return firstDaysOn(weekdays, day)
+    .flatMap((firstDay) => {
+      if (untilDate >= day && untilDate < firstDay) {
+        throw invalid('untilDate', `The series ends before its first ${weekdayName(firstDay)}.`);
+      }
+      const first = { ...daysLater(input, daysBetween(day, firstDay)), repeat };
+      return createSessions({ ...input, ...first, id: deriveId(input.id, firstDay) }, prices);
+    })
+    .sort(byStart);
 }

@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import { MAX_AMOUNT, toAmount, type Amount } from '../money/amount';
 import { payUnder, ruleOn } from '../studios/payRule';
 import type { Studio } from '../studios/studio';
@@ -24,20 +24,34 @@ export type Priceable = Pick<
 export const ESTIMATE_HISTORY_DAYS = 56;
 const HEADCOUNTS_AVERAGED = 6;
 
-function slotOf({ start, timeZone }: Priceable): string {
+function slotOf({ studioId, start, timeZone }: Priceable): string {
   const { day, minutes } = wallClockOf(start, timeZone);
-  return `${weekdayOf(day)} ${minutes}`;
+  return `${studioId} ${weekdayOf(day)} ${minutes}`;
+}
+
+// Pricing a series asks for the same slot every week, so each history is sorted into slots once.
+const headcountsByHistory = new WeakMap<readonly Session[], Map<string, Session[]>>();
+
+function countedIn(history: readonly Session[]): Map<string, Session[]> {
+  let groups = headcountsByHistory.get(history);
+  if (!groups) {
+    const counted = history
+      .filter(({ status, headcount }) => status === 'taught' && headcount !== null)
+      .sort(byStart);
+    groups = new Map([
+      ...groupBy(counted, ({ studioId }) => String(studioId)),
+      ...groupBy(counted, slotOf),
+    ]);
+    headcountsByHistory.set(history, groups);
+  }
+  return groups;
 }
 
 /** The recent average at that weekday and time, or at the studio when the slot is new. */
 function likelyHeadcount(session: Priceable, history: readonly Session[]): number {
-  const counted = history.filter(
-    (past) =>
-      past.studioId === session.studioId && past.status === 'taught' && past.headcount !== null,
-  );
-  const slot = slotOf(session);
-  const sameSlot = counted.filter((past) => slotOf(past) === slot);
-  const recent = (sameSlot.length ? sameSlot : counted).sort(byStart).slice(-HEADCOUNTS_AVERAGED);
+  const groups = countedIn(history);
+  const counted = groups.get(slotOf(session)) ?? groups.get(String(session.studioId)) ?? [];
+  const recent = counted.slice(-HEADCOUNTS_AVERAGED);
   return Math.round(sumBy(recent, (past) => past.headcount ?? 0) / Math.max(1, recent.length));
 }
 

@@ -16,6 +16,8 @@ export interface Reach {
   includeSettled?: boolean;
 }
 
+const PRICE_FACTORS = ['type', 'studioId', 'start', 'end', 'timeZone', 'headcount'] as const;
+
 /** A class with a patch applied, and its rate brought into line. */
 export function revised(session: Session, patch: SessionPatch, prices: PriceList): Session {
   const { rate, ...details } = patch;
@@ -24,9 +26,13 @@ export function revised(session: Session, patch: SessionPatch, prices: PriceList
     next.cancellationFee = null;
     next.timeOffId = null;
   }
-  if (next.status === 'scheduled' && session.status !== 'scheduled') next.paidDirectlyOn = null;
+  // What was paid was the rate or the fee, so it does not carry over from one to the other.
+  if (next.status !== session.status) next.paidDirectlyOn = details.paidDirectlyOn ?? null;
+  else if (next.status === 'cancelled' && next.cancellationFee === null) next.paidDirectlyOn = null;
   if (rate !== undefined) return { ...next, ...requirePrice(next, rate, prices) };
-  if (session.rateSource === 'typed') return next;
+  if (session.rateSource === 'typed' || !PRICE_FACTORS.some((key) => next[key] !== session[key])) {
+    return next;
+  }
   // A copied rate stands unless this very change alters what the studio would pay.
   const [was, now] = [priceOf(session, prices), priceOf(next, prices)];
   const isUnaffected = was?.rate === now?.rate && was?.rateSource === now?.rateSource;
@@ -41,7 +47,8 @@ export function inScope(target: Session, { scope, series }: Reach): Session[] {
   return series.filter((session) => (session.seriesIndex ?? 0) >= firstIndex);
 }
 
-function reached(target: Session, reach: Reach): Session[] {
+/** The classes that a change is applied to. */
+export function reached(target: Session, reach: Reach): Session[] {
   const isSingle = reach.scope === 'this' || target.seriesId === null;
   return inScope(target, reach).filter(
     (session) => isSingle || reach.includeSettled || !isSettled(session),

@@ -18,7 +18,7 @@ export function describeWorth(sessions: readonly Session[], currency: string): s
 /** "12 classes, £420.00, last on 30 March". Those that time off cancels are counted apart. */
 export function describeSeries(sessions: readonly Session[], currency: string, today: Day): string {
   const running = sessions.filter(({ status }) => status !== 'cancelled').sort(byStart);
-  const off = sessions.length - running.length;
+  const off = sessions.filter(({ timeOffId }) => timeOffId !== null).length;
   const last = running.at(-1);
   const parts = [countClasses(running.length), describeWorth(running, currency)];
   if (last) {

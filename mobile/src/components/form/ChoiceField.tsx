@@ -11,6 +11,8 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, P
   placeholder?: string;
   /** Puts a plus on the sheet, for making a new entry. */
   onAdd?: () => void;
+  /** Hears of each choice made on the sheet, once the form holds it. */
+  onChoose?: (value: string) => void;
 }
 
 export function ChoiceField<Values extends FieldValues, Parsed>({
@@ -21,6 +23,7 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
   options,
   placeholder = 'Choose',
   onAdd,
+  onChoose,
 }: Props<Values, Parsed>): ReactElement {
   const {
     field: { ref, value, onChange },
@@ -52,6 +55,7 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
           chosen={chosen?.value}
           onChoose={(next) => {
             onChange(next);
+            onChoose?.(next);
             setOpen(false);
           }}
           onAdd={onAdd && add}

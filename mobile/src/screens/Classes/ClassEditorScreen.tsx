@@ -1,56 +1,46 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Loaded } from '../../components/common/Loaded';
-import { Screen } from '../../components/common/Screen';
+import { useAccount } from '../../data/account';
 import { usePriceList, useSession } from '../../data/sessions';
 import { useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
-import { useNavigate, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { ClassEditor } from './editor/ClassEditor';
+import { copiedValues, slotValues, valuesOf, type Slot } from './editor/classValues';
+import { NoClass } from './NoClass';
 
-function NewClass({ day, minutes }: { day?: string; minutes?: number }): ReactElement {
-  const navigation = useNavigate();
+function NewClass(slot: Slot): ReactElement {
+  const { timeZone } = useAccount();
   const today = useToday();
   const prices = usePriceList();
-  const title = 'New class';
-  if (prices.data) {
-    return (
-      <ClassEditor
-        title={title}
-        session={null}
-        day={day ?? today}
-        minutes={minutes}
-        prices={prices.data}
-      />
-    );
-  }
+  if (!prices.data) return <NoClass title="New class" state={prices} />;
   return (
-    <Screen title={title} onBack={navigation.goBack}>
-      <Loaded state={prices}>{() => null}</Loaded>
-    </Screen>
+    <ClassEditor
+      title="New class"
+      session={null}
+      opensWith={slotValues(slot, today, timeZone)}
+      prices={prices.data}
+    />
   );
 }
 
-function ExistingClass({ id }: { id: string }): ReactElement {
-  const navigation = useNavigate();
+function FromClass({ id, isCopy }: { id: string; isCopy: boolean }): ReactElement {
   const today = useToday();
   const state = allOf({ session: useSession(id), prices: usePriceList() });
-  const title = 'Edit class';
-  if (state.data?.session) return <ClassEditor title={title} day={today} {...state.data} />;
+  const title = isCopy ? 'Duplicate class' : 'Edit class';
+  if (!state.data?.session) return <NoClass title={title} state={state} />;
+  const { session, prices } = state.data;
   return (
-    <Screen title={title} onBack={navigation.goBack}>
-      <Loaded state={state}>
-        {() => <EmptyState icon="schedule" title="This class has been deleted" />}
-      </Loaded>
-    </Screen>
+    <ClassEditor
+      title={title}
+      session={isCopy ? null : session}
+      opensWith={isCopy ? copiedValues(session, today) : valuesOf(session)}
+      prices={prices}
+    />
   );
 }
 
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>): ReactElement {
-  const { id, day, minutes } = route.params ?? {};
-  return id ? (
-    <ExistingClass key={id} id={id} />
-  ) : (
-    <NewClass day={day} minutes={minutes && Number(minutes)} />
-  );
+  const { id, copyOf, ...slot } = route.params ?? {};
+  const source = id ?? copyOf;
+  return source ? <FromClass key={source} id={source} isCopy={!id} /> : <NewClass {...slot} />;
 }

@@ -1,13 +1,10 @@
 import type { Session } from '@classbook/core/sessions/session';
-import { countClasses } from '@classbook/core/words';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../../components/common/Button';
 import { Dialog } from '../../../components/common/Dialog';
-import { Notice } from '../../../components/common/Notice';
 import { ProblemText } from '../../../components/common/ProblemText';
-import { TickRow } from '../../../components/form/TickRow';
 import { useAction } from '../../../hooks/useAction';
-import { useNavigate } from '../../../navigation/routes';
+import { useBillingWarning } from './useBillingWarning';
 
 interface Props {
   title: string;
@@ -38,16 +35,13 @@ export function ChangeDialog({
   onDone = onClose,
   children,
 }: Props): ReactElement {
-  const { navigate } = useNavigate();
   const { run, busy, problem } = useAction();
-  const [willAmend, setWillAmend] = useState(false);
-  const invoiced = sessions.filter(({ invoiceId }) => invoiceId !== null);
-  const invoiceId = invoiced[0]?.invoiceId;
+  const { warning, followUp } = useBillingWarning(sessions);
 
   async function confirm(): Promise<void> {
     if ((await onConfirm()) === false) return;
     onDone();
-    if (willAmend && invoiceId) navigate('InvoiceDetail', { id: invoiceId });
+    followUp();
   }
 
   return (
@@ -69,17 +63,7 @@ export function ChangeDialog({
       }
     >
       {children}
-      {invoiceId ? (
-        <>
-          <Notice
-            message={`${sessions.length === 1 ? 'This class is' : `${countClasses(invoiced.length)} of these ${invoiced.length === 1 ? 'is' : 'are'}`} on an invoice. The invoice stays as it is until you amend it.`}
-          />
-          <TickRow label="Then amend the invoice" checked={willAmend} onChange={setWillAmend} />
-        </>
-      ) : null}
-      {sessions.some(({ bookingId }) => bookingId !== null) && (
-        <Notice message="A client booked this session, and is not told of changes made here." />
-      )}
+      {warning}
       <ProblemText problem={problem} />
     </Dialog>
   );

@@ -1,107 +1,115 @@
+import type { Change } from '@classbook/core/edits/change';
+import { invalid } from '@classbook/core/refusal';
 import type { PriceList } from '@classbook/core/sessions/pricing';
-import type { Session } from '@classbook/core/sessions/session';
-import type { Day } from '@classbook/core/time/days';
+import { isSettled, type Session } from '@classbook/core/sessions/session';
+import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { dayOf } from '@classbook/core/time/zones';
+import { countClasses } from '@classbook/core/words';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../../components/common/DiscardGuard';
-import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { FormActions } from '../../../components/form/FormActions';
-import { FormSection } from '../../../components/form/FormSection';
-import { SwitchField } from '../../../components/form/SwitchField';
-import { TextField } from '../../../components/form/TextField';
 import { useAccount } from '../../../data/account';
-import { saveEdit } from '../../../data/edits';
 import { loadSeries } from '../../../data/sessions';
+import { useTimeOff } from '../../../data/timeOff';
+import { saveUndoable } from '../../../data/undo';
 import { deviceZone } from '../../../device/clock';
-import { decimalMark, uses24Hours } from '../../../device/locale';
+import { decimalMark } from '../../../device/locale';
 import { newId } from '../../../device/newId';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useNavigate } from '../../../navigation/routes';
-import { planEditedClass, planNewClass, spanFrom } from './classChanges';
-import { blankValues, classFormSchema, valuesOf, type ClassEntry } from './classForm';
-import { RateField } from './RateField';
+import { useBillingWarning } from '../actions/useBillingWarning';
+import { useSeries } from '../actions/useSeries';
+import { planEditedClass, planNewClass } from './classChanges';
+import { classFormSchema, type ClassEntry, type ClassValues } from './classForm';
+import { DetailsSection } from './DetailsSection';
+import { PlanSummary } from './PlanNotes';
+import { PlanProvider } from './PlanProvider';
 import { SeriesSection } from './SeriesSection';
 import { WhatSection } from './WhatSection';
 import { WhenSection } from './WhenSection';
+
+const HELP =
+  'Tap a recent class to copy it, then change what differs. Leave the rate blank to use the studio’s pay on that date, or your own default. A weekly class can run on several days, for up to 104 weeks. Clashes are only warnings.';
+const NO_TIME_OFF: TimeOff[] = [];
 
 interface Props {
   title: string;
   /** Null for a new class. */
   session: Session | null;
-  /** The date that a new class starts with. */
-  day: Day;
-  minutes?: number;
+  opensWith: ClassValues;
   prices: PriceList;
 }
 
-export function ClassEditor({ title, session: latest, day, minutes, prices }: Props): ReactElement {
+async function planEdit(session: Session, entry: ClassEntry, prices: PriceList): Promise<Change<Session>[]> {
+  const isOnward = entry.scope === 'later';
+  const changes = planEditedClass(session, entry, isOnward ? await loadSeries(session) : [], prices);
+  if (changes.length === 0 && isOnward && !entry.includeSettled && isSettled(session)) {
+    throw invalid('includeSettled', 'Nothing would change. Switch this on to include this class.');
+  }
+  return changes;
+}
+
+export function ClassEditor({ title, session: latest, opensWith, prices }: Props): ReactElement {
   // Changes are measured from the class as it was opened, so another device's are not undone.
   const [session] = useState(latest);
+  const [defaultValues] = useState(opensWith);
   const navigation = useNavigate();
-  const { currency, timeZone } = useAccount();
+  const { currency } = useAccount();
+  const timeOff = useTimeOff().data ?? NO_TIME_OFF;
+  const { series } = useSeries(session);
+  const { warning, followUp } = useBillingWarning(latest ? [latest] : []);
   const schema = useMemo(() => classFormSchema({ currency, decimalMark }), [currency]);
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: session
-      ? valuesOf(session, uses24Hours)
-      : blankValues(day, timeZone, uses24Hours, minutes),
-  });
-  const { control, formState } = form;
-  const type = useWatch({ control, name: 'type' });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const firstStart = useRef<string>(undefined);
 
   async function save(entry: ClassEntry): Promise<void> {
-    if (!session) {
-      return saveEdit(`Add ${entry.title}`, { sessions: planNewClass(newId(), entry, prices) });
-    }
-    const series = entry.scope === 'later' ? await loadSeries(session) : [];
-    const sessions = planEditedClass(session, entry, series, prices);
-    return saveEdit(`Edit ${entry.title}`, { sessions });
+    const sessions = session
+      ? await planEdit(session, entry, prices)
+      : planNewClass(newId(), entry, prices, timeOff);
+    firstStart.current = sessions[0]?.record.start;
+    const count = sessions.length > 1 ? `, ${countClasses(sessions.length)}` : '';
+    await saveUndoable(`${entry.title} ${session ? 'changed' : 'added'}${count}`, { sessions });
   }
 
-  function leave(entry: ClassEntry): void {
-    if (session) return navigation.goBack();
-    const params = { day: dayOf(spanFrom(entry).start, deviceZone()) };
-    navigation.popTo('Tabs', { screen: 'Schedule', params });
+  function leave(): void {
+    if (session) {
+      navigation.goBack();
+      return followUp();
+    }
+    const day = firstStart.current && dayOf(firstStart.current, deviceZone());
+    navigation.popTo('Tabs', { screen: 'Schedule', params: { day } });
   }
 
   const { submit, isSaved } = useFormSave(form, save, leave);
 
   return (
-    <Screen
-      title={title}
-      onBack={navigation.goBack}
-      footer={
-        <FormActions
-          saveLabel="Save class"
-          errors={formState.errors}
-          busy={formState.isSubmitting}
-          onSave={submit}
-          onCancel={navigation.goBack}
-        />
-      }
-    >
-      {latest?.invoiceId ? (
-        <Notice message="This class is on an invoice. Changes here do not change the invoice." />
-      ) : null}
-      {session?.seriesId ? <SeriesSection form={form} session={session} /> : null}
-      <WhatSection form={form} studios={prices.studios} />
-      <WhenSection form={form} isNew={session === null} />
-      <FormSection title="Pay and details">
-        <RateField form={form} session={session} prices={prices} />
-        {type !== 'private' && (
-          <SwitchField
-            control={control}
-            name="isPublic"
-            label="Public class"
-            hint="Clients may see its title, times and studio, never its rate."
+    <PlanProvider {...{ form, schema, session, series, prices, timeOff }}>
+      <Screen
+        title={title}
+        help={HELP}
+        onBack={navigation.goBack}
+        footer={
+          <FormActions
+            saveLabel="Save class"
+            summary={<PlanSummary />}
+            errors={errors}
+            busy={isSubmitting}
+            onSave={submit}
+            onCancel={navigation.goBack}
           />
-        )}
-        <TextField control={control} name="notes" label="Notes" multiline />
-      </FormSection>
-      <DiscardGuard isDirty={formState.isDirty && !isSaved} />
-    </Screen>
+        }
+      >
+        {warning}
+        {session?.seriesId ? <SeriesSection form={form} session={session} series={series} /> : null}
+        <WhatSection form={form} studios={prices.studios} isBlank={defaultValues.title === ''} />
+        <WhenSection form={form} isNew={session === null} />
+        <DetailsSection form={form} session={session} prices={prices} />
+        <DiscardGuard isDirty={isDirty && !isSaved} />
+      </Screen>
+    </PlanProvider>
   );
 }

@@ -2,10 +2,12 @@ import { formatMoney } from '@classbook/core/money/currency';
 import { priceOf, type Price, type PriceList } from '@classbook/core/sessions/pricing';
 import { revised } from '@classbook/core/sessions/revise';
 import type { Session } from '@classbook/core/sessions/session';
+import { headcountSchema } from '@classbook/core/studios/payRule';
 import { readTypedClock } from '@classbook/core/time/typedClock';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AmountField } from '../../../components/form/AmountField';
+import { optionalTypedCount } from '../../../components/form/typedCount';
 import { useAccount } from '../../../data/account';
 import { spanFrom } from './classChanges';
 import type { ClassFormHandle } from './classForm';
@@ -19,9 +21,9 @@ interface Props {
 /** The rate, with what a blank one would come to. */
 export function RateField({ form: { control }, session, prices }: Props): ReactElement {
   const { currency } = useAccount();
-  const [type, studioId, day, typedStart, typedEnd, endsNextDay, timeZone] = useWatch({
+  const [type, studioId, day, typedStart, typedEnd, endsNextDay, timeZone, typedCount] = useWatch({
     control,
-    name: ['type', 'studioId', 'day', 'start', 'end', 'endsNextDay', 'timeZone'],
+    name: ['type', 'studioId', 'day', 'start', 'end', 'endsNextDay', 'timeZone', 'headcount'],
   });
 
   function priceIfBlank(): Price | null {
@@ -29,10 +31,11 @@ export function RateField({ form: { control }, session, prices }: Props): ReactE
     if (start === null || end === null) return null;
     const span = spanFrom({ day, start, end, endsNextDay, timeZone });
     if (span.end <= span.start) return null;
-    const facts = { type, studioId: studioId || null, timeZone, ...span };
+    const headcount = optionalTypedCount(headcountSchema).safeParse(typedCount).data ?? null;
+    const facts = { type, studioId: studioId || null, timeZone, headcount, ...span };
     return session && session.rateSource !== 'typed'
       ? revised(session, facts, prices)
-      : priceOf({ ...facts, headcount: session?.headcount ?? null }, prices);
+      : priceOf(facts, prices);
   }
 
   const price = priceIfBlank();
@@ -45,7 +48,7 @@ export function RateField({ form: { control }, session, prices }: Props): ReactE
       currency={currency}
       placeholder={price?.rate}
       hint={
-        price
+        session?.bookedAmount ? `On top of the ${formatMoney(session.bookedAmount, currency)} paid online.` : price
           ? `Leave blank to use ${kind}${formatMoney(price.rate, currency)}.`
           : 'What you are paid for this class.'
       }

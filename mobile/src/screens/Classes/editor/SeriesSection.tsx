@@ -1,3 +1,4 @@
+import { inScope } from '@classbook/core/sessions/revise';
 import { isSettled, type Session } from '@classbook/core/sessions/session';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,16 +15,17 @@ const SCOPES = [
 interface Props {
   form: ClassFormHandle;
   session: Session;
+  series: readonly Session[] | undefined;
 }
 
 /** How far through its series an edit reaches. */
-export function SeriesSection({ form: { control }, session }: Props): ReactElement {
+export function SeriesSection({ form: { control }, session, series = [session] }: Props): ReactElement {
   const [scope, includeSettled] = useWatch({ control, name: ['scope', 'includeSettled'] });
   const leftAlone = `They stay as they are${isSettled(session) ? ', this one included' : ''}.`;
   return (
     <FormSection title="Weekly series">
       <SegmentsField control={control} name="scope" label="Apply changes to" options={SCOPES} />
-      {scope === 'later' && (
+      {scope === 'later' && inScope(session, { scope, series }).some(isSettled) && (
         <SwitchField
           control={control}
           name="includeSettled"

@@ -1,15 +1,33 @@
 import { add, type Change } from '@classbook/core/edits/change';
 import { invalid } from '@classbook/core/refusal';
-import { createSessions } from '@classbook/core/sessions/create';
+import {
+  createOnWeekdays,
+  createSessions,
+  firstDaysOn,
+  lastPossibleDate,
+} from '@classbook/core/sessions/create';
+import { aroundTimeOff } from '@classbook/core/sessions/planTimeOff';
 import type { PriceList } from '@classbook/core/sessions/pricing';
 import { planUpdate } from '@classbook/core/sessions/revise';
-import { isSettled, type Session, type SessionInput } from '@classbook/core/sessions/session';
-import { addDays, type ClockMinutes, type Day, type Instant } from '@classbook/core/time/days';
+import { MAX_SERIES_LENGTH, type Session, type SessionInput } from '@classbook/core/sessions/session';
+import type { TimeOff } from '@classbook/core/sessions/timeOff';
+import {
+  addDays,
+  addMinutes,
+  weekdayOf,
+  type ClockMinutes,
+  type Day,
+  type Instant,
+} from '@classbook/core/time/days';
+import { formatLongDate } from '@classbook/core/time/format';
 import type { Span } from '@classbook/core/time/periods';
 import { instantAt, wallClockOf } from '@classbook/core/time/zones';
+import { z } from 'zod';
+import { optionalTypedCount } from '../../../components/form/typedCount';
 import type { ClassEntry } from './classForm';
 
 type Times = Pick<ClassEntry, 'day' | 'start' | 'end' | 'endsNextDay' | 'timeZone'>;
+type Days = Pick<ClassEntry, 'day' | 'weekdays'>;
 
 /** A time left as it was keeps its instant, which matters in the hour that the clocks repeat. */
 export function spanFrom({ day, start, end, endsNextDay, timeZone }: Times, before?: Span): Span {
@@ -18,10 +36,12 @@ export function spanFrom({ day, start, end, endsNextDay, timeZone }: Times, befo
     const isUnchanged = clock?.day === onDay && clock.minutes === minutes;
     return was !== undefined && isUnchanged ? was : instantAt(onDay, minutes, timeZone);
   }
-  return {
-    start: instantOf(day, start, before?.start),
-    end: instantOf(endsNextDay ? addDays(day, 1) : day, end, before?.end),
-  };
+  const from = instantOf(day, start, before?.start);
+  // A start in the hour that the clocks skip moves forward, and takes its end along.
+  if (wallClockOf(from, timeZone).minutes !== start && !endsNextDay) {
+    return { start: from, end: addMinutes(from, end - start) };
+  }
+  return { start: from, end: instantOf(endsNextDay ? addDays(day, 1) : day, end, before?.end) };
 }
 
 /** Drops what was typed into fields that the chosen type hides. */
@@ -40,10 +60,42 @@ function detailsFrom(entry: ClassEntry, before?: Session): Omit<SessionInput, 'i
   };
 }
 
-export function planNewClass(id: string, entry: ClassEntry, prices: PriceList): Change<Session>[] {
-  const { timeZone, rate, untilDate } = entry;
-  const repeat = entry.repeat === 'weekly' ? ({ rule: 'weekly', untilDate } as const) : null;
-  return createSessions({ ...detailsFrom(entry), id, timeZone, rate, repeat }, prices).map(add);
+export function weekdaysOf({ day, weekdays }: Days): number[] {
+  return weekdays.length > 0 ? weekdays : [weekdayOf(day)];
+}
+
+export function latestEndOf(days: Days): Day {
+  return lastPossibleDate(firstDaysOn(weekdaysOf(days), days.day)[0] ?? days.day);
+}
+
+function untilDateOf(entry: ClassEntry): Day {
+  if (entry.ends === 'onDate') {
+    if (entry.untilDate) return entry.untilDate;
+    throw invalid('untilDate', 'Choose the date on which the series ends.');
+  }
+  const weeks = optionalTypedCount(z.number()).safeParse(entry.weeks).data;
+  if (!weeks) throw invalid('weeks', 'Enter how many weeks, such as 12.');
+  if (weeks > MAX_SERIES_LENGTH) {
+    const last = formatLongDate(latestEndOf(entry));
+    throw invalid('weeks', `Use at most ${MAX_SERIES_LENGTH} weeks, which end on ${last}.`);
+  }
+  return addDays(entry.day, weeks * 7 - 1);
+}
+
+export function planNewClass(
+  id: string,
+  entry: ClassEntry,
+  prices: PriceList,
+  timeOff: readonly TimeOff[],
+): Change<Session>[] {
+  const { timeZone, rate, headcount } = entry;
+  const input = { ...detailsFrom(entry), id, timeZone, rate };
+  if (entry.repeat === 'none') {
+    const outcome = entry.isTaught && ({ status: 'taught', headcount } as const);
+    return createSessions({ ...input, ...outcome }, prices).map(add);
+  }
+  const repeat = { weekdays: weekdaysOf(entry), untilDate: untilDateOf(entry) };
+  return aroundTimeOff(createOnWeekdays(input, repeat, prices), timeOff, timeZone).map(add);
 }
 
 export function planEditedClass(
@@ -52,12 +104,8 @@ export function planEditedClass(
   series: readonly Session[],
   prices: PriceList,
 ): Change<Session>[] {
-  const { rate, scope, includeSettled } = entry;
+  const { rate, headcount, scope, includeSettled } = entry;
   const keepsCopiedRate = rate === null && session.rateSource !== 'typed';
-  const patch = { ...detailsFrom(entry, session), ...(!keepsCopiedRate && { rate }) };
-  const changes = planUpdate(session, patch, { scope, series, includeSettled }, prices);
-  if (changes.length === 0 && scope === 'later' && !includeSettled && isSettled(session)) {
-    throw invalid('includeSettled', 'Nothing would change. Switch this on to include this class.');
-  }
-  return changes;
+  const patch = { ...detailsFrom(entry, session), headcount, ...(!keepsCopiedRate && { rate }) };
+  return planUpdate(session, patch, { scope, series, includeSettled }, prices);
 }

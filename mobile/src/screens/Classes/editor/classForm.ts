@@ -1,16 +1,12 @@
-import { optionalTypedAmount, type AmountStyle } from '@classbook/core/money/typedAmount';
 import type { Amount } from '@classbook/core/money/amount';
-import {
-  sessionFieldsSchema,
-  type Session,
-  type SessionType,
-} from '@classbook/core/sessions/session';
+import { optionalTypedAmount, type AmountStyle } from '@classbook/core/money/typedAmount';
+import { sessionFieldsSchema, type SessionType } from '@classbook/core/sessions/session';
+import { headcountSchema } from '@classbook/core/studios/payRule';
 import { daySchema, type ClockMinutes, type Day } from '@classbook/core/time/days';
-import { formatClock } from '@classbook/core/time/format';
 import { readTypedClock } from '@classbook/core/time/typedClock';
-import { dayOf, wallClockOf } from '@classbook/core/time/zones';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { optionalTypedCount } from '../../../components/form/typedCount';
 
 /** The editor's fields as typed. They are named as core's refusals name them; '' means none. */
 export interface ClassValues {
@@ -24,107 +20,77 @@ export interface ClassValues {
   start: string;
   end: string;
   endsNextDay: boolean;
+  /** The minutes that the end keeps from the start, until she sets the end herself. */
+  keptLength: number | null;
+  /** Whether she has said when it starts, by typing or by tapping a slot in the calendar. */
+  isStartChosen: boolean;
   timeZone: string;
   repeat: 'none' | 'weekly';
+  /** Empty for the date's own weekday. */
+  weekdays: number[];
+  ends: 'afterWeeks' | 'onDate';
+  weeks: string;
   untilDate: Day;
   rate: string;
+  isTaught: boolean;
+  headcount: string;
   isPublic: boolean;
   notes: string;
   scope: 'this' | 'later';
   includeSettled: boolean;
 }
 
-/** The same fields once read. */
-export interface ClassEntry extends Omit<ClassValues, 'start' | 'end' | 'rate'> {
+/** The same fields once read. The weeks are read when they are used, since they can be hidden. */
+export interface ClassEntry extends Omit<ClassValues, 'start' | 'end' | 'rate' | 'headcount'> {
   start: ClockMinutes;
   end: ClockMinutes;
   rate: Amount | null;
+  headcount: number | null;
 }
 
 export type ClassFormHandle = UseFormReturn<ClassValues, unknown, ClassEntry>;
+export type ClassSchema = z.ZodType<ClassEntry, ClassValues>;
 
-const typedClock = z
-  .string()
-  .transform(readTypedClock)
-  .pipe(z.number({ error: 'Enter a time such as 18:30 or 6:30 pm.' }));
-
-export function classFormSchema(style: AmountStyle): z.ZodType<ClassEntry, ClassValues> {
+export function classFormSchema(style: AmountStyle): ClassSchema {
   const { type, title, discipline, coveredFor, clientName, timeZone, isPublic, notes } =
     sessionFieldsSchema.shape;
-  return z
-    .object({
-      type,
-      studioId: z.string(),
-      title,
-      discipline,
-      coveredFor: coveredFor.unwrap(),
-      clientName: clientName.unwrap(),
-      day: daySchema,
-      start: typedClock,
-      end: typedClock,
-      endsNextDay: z.boolean(),
-      timeZone,
-      repeat: z.enum(['none', 'weekly']),
-      untilDate: z.string(),
-      rate: optionalTypedAmount(style),
-      isPublic,
-      notes,
-      scope: z.enum(['this', 'later']),
-      includeSettled: z.boolean(),
-    })
-    .refine(({ repeat, untilDate }) => repeat === 'none' || untilDate !== '', {
-      error: 'Choose the date on which the series ends.',
-      path: ['untilDate'],
-    });
-}
-
-const USUAL_START: ClockMinutes = 9 * 60;
-
-export function blankValues(
-  day: Day,
-  timeZone: string,
-  uses24Hours: boolean,
-  start: ClockMinutes = USUAL_START,
-): ClassValues {
-  return {
-    type: 'studio',
-    studioId: '',
-    title: '',
-    discipline: '',
-    coveredFor: '',
-    clientName: '',
-    day,
-    start: formatClock(start, uses24Hours),
-    end: formatClock(start + 60, uses24Hours),
-    endsNextDay: false,
+  const typedClock = z
+    .string()
+    .transform(readTypedClock)
+    .pipe(z.number({ error: 'Enter a time such as 18:30 or 6:30 pm.' }));
+  return z.object({
+    type,
+    studioId: z.string(),
+    title,
+    discipline,
+    coveredFor: coveredFor.unwrap(),
+    clientName: clientName.unwrap(),
+    day: daySchema,
+    start: typedClock,
+    end: typedClock,
+    endsNextDay: z.boolean(),
+    keptLength: z.number().nullable(),
+    isStartChosen: z.boolean(),
     timeZone,
-    repeat: 'none',
-    untilDate: '',
-    rate: '',
-    isPublic: false,
-    notes: '',
-    scope: 'this',
-    includeSettled: false,
-  };
+    repeat: z.enum(['none', 'weekly']),
+    weekdays: z.array(z.number()),
+    ends: z.enum(['afterWeeks', 'onDate']),
+    weeks: z.string(),
+    untilDate: z.string(),
+    rate: optionalTypedAmount(style),
+    isTaught: z.boolean(),
+    headcount: optionalTypedCount(headcountSchema),
+    isPublic,
+    notes,
+    scope: z.enum(['this', 'later']),
+    includeSettled: z.boolean(),
+  });
 }
 
-export function valuesOf(session: Session, uses24Hours: boolean): ClassValues {
-  const { timeZone } = session;
-  const start = wallClockOf(session.start, timeZone);
-  return {
-    ...blankValues(start.day, timeZone, uses24Hours),
-    type: session.type,
-    studioId: session.studioId ?? '',
-    title: session.title,
-    discipline: session.discipline,
-    coveredFor: session.coveredFor ?? '',
-    clientName: session.clientName ?? '',
-    start: formatClock(start.minutes, uses24Hours),
-    end: formatClock(wallClockOf(session.end, timeZone).minutes, uses24Hours),
-    endsNextDay: dayOf(session.end, timeZone) > start.day,
-    // A copied rate stays blank, so that it can still follow a change of studio.
-    rate: session.rateSource === 'typed' ? session.rate : '',
-    isPublic: session.isPublic,
-    notes: session.notes,
-  };
+/** Fills fields in for her, as changes that leaving the editor would ask about. */
+export function fillIn(form: ClassFormHandle, values: Partial<ClassValues>): void {
+  const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+  for (const [name, value] of Object.entries(values)) {
+    form.setValue(name as keyof ClassValues, value, options);
+  }
 }

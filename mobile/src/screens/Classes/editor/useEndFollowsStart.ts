@@ -1,28 +1,26 @@
-import { MINUTES_PER_DAY } from '@classbook/core/time/days';
-import { formatClock } from '@classbook/core/time/format';
 import { readTypedClock } from '@classbook/core/time/typedClock';
 import { useEffect } from 'react';
-import { uses24Hours } from '../../../device/locale';
-import type { ClassFormHandle } from './classForm';
+import { fillIn, type ClassFormHandle } from './classForm';
+import { timesFrom } from './classValues';
 
-/** Keeps a class's length when its start is retyped, until the user sets the end herself. */
-export function useEndFollowsStart({ subscribe, getValues, setValue }: ClassFormHandle): void {
-  useEffect(() => {
-    let { start: lastStart, end: lastEnd } = getValues();
-    const length = (readTypedClock(lastEnd) ?? 0) - (readTypedClock(lastStart) ?? 0);
-    if (length <= 0) return;
-
-    return subscribe({
-      name: 'start',
-      formState: { values: true },
-      callback: ({ values }) => {
-        if (values.start === lastStart || values.end !== lastEnd) return;
-        lastStart = values.start;
-        const start = readTypedClock(values.start);
-        if (start === null) return;
-        lastEnd = formatClock((start + length) % MINUTES_PER_DAY, uses24Hours);
-        setValue('end', lastEnd);
-      },
-    });
-  }, [subscribe, getValues, setValue]);
+/** Keeps a class's length when its start is changed, until she sets the end herself. */
+export function useEndFollowsStart(form: ClassFormHandle): void {
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, type, values }) => {
+          // Only her own changes have a type.
+          if (type !== 'change') return;
+          if (name === 'end') form.setValue('keptLength', null);
+          if (name !== 'start') return;
+          form.setValue('isStartChosen', true);
+          const start = readTypedClock(values.start);
+          if (start === null || values.keptLength === null) return;
+          const { end, endsNextDay } = timesFrom(start, values.keptLength);
+          fillIn(form, { end, endsNextDay });
+        },
+      }),
+    [form],
+  );
 }
