@@ -3,7 +3,7 @@ import { add } from '../edits/change';
 import type { Edit } from '../edits/edit';
 import { deriveId } from '../ids';
 import { invalid } from '../refusal';
-import { addMinutes, MINUTES_PER_DAY, type Instant } from '../time/days';
+import { addMinutes, minutesBetween, MINUTES_PER_DAY, type Instant } from '../time/days';
 import { nextInSeries, weeksLater } from './create';
 import { aroundTimeOff } from './planTimeOff';
 import type { PriceList } from './pricing';
@@ -14,8 +14,12 @@ const ENDING_WITHIN_DAYS = 21;
 
 const weekOf = ({ seriesIndex }: Session): number => seriesIndex ?? 0;
 
+function inWeekOrder(series: readonly Session[]): Session[] {
+  return [...series].sort((a, b) => weekOf(a) - weekOf(b));
+}
+
 export function lastOf(series: readonly Session[]): Session | undefined {
-  return [...series].sort((a, b) => weekOf(a) - weekOf(b)).at(-1);
+  return inWeekOrder(series).at(-1);
 }
 
 /**
@@ -35,8 +39,20 @@ export function endingSeries(sessions: readonly Session[], now: Instant): Sessio
     .sort(byStart);
 }
 
+function patternOf(session: Session): string {
+  const { type, studioId, title, rate, rateSource, start, end } = session;
+  return [type, studioId, title, rateSource === 'typed' && rate, minutesBetween(start, end)].join();
+}
+
+/** The latest class that is no one-off: not moved, and like the one before it. */
+function usualOf(series: readonly Session[]): Session | undefined {
+  const steady = inWeekOrder(series.filter(({ moved }) => !moved));
+  const patterns = steady.map(patternOf);
+  return steady.filter((_, index) => patterns[index] === patterns[index - 1]).at(-1) ?? steady.at(-1);
+}
+
 interface Surroundings {
-  /** The rest of the series, which gives the usual time when the last class was moved. */
+  /** The whole series, so that a one-off change to its last class is not repeated. */
   series?: readonly Session[];
   /** New classes that fall in it start cancelled. */
   timeOff?: readonly TimeOff[];
@@ -52,7 +68,7 @@ export function extensionOf(
   if (!Number.isInteger(weeks) || weeks < 1 || weeks > MAX_SERIES_LENGTH) {
     throw invalid('weeks', `Extend by 1 to ${MAX_SERIES_LENGTH} weeks.`);
   }
-  const usual = lastOf([last, ...series].filter(({ moved }) => !moved)) ?? last;
+  const usual = usualOf(series) ?? last;
   const model = { ...usual, notes: '' };
   const sequelId = deriveId(last.seriesId ?? last.id, 'sequel');
   const added = Array.from({ length: weeks }, (_, step) => {

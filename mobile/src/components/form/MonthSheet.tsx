@@ -94,7 +94,8 @@ export function MonthSheet(props: DayCalendarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  // Room for six weeks, so that the arrows stay put from month to month.
+  grid: { minHeight: 6 * TOUCH_TARGET + 36, paddingLeft: 0, paddingRight: 0 },
   day: { alignSelf: 'stretch', height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: PRESSED_OPACITY },
   band: { position: 'absolute', left: 0, right: 0, height: DISC },

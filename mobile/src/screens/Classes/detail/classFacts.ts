@@ -9,13 +9,9 @@ import {
   formatLongDay,
 } from '@classbook/core/time/format';
 import { wallClockOf } from '@classbook/core/time/zones';
+import type { Fact } from '../../../components/common/FactTable';
 import { deviceZone } from '../../../device/clock';
 import { uses24Hours } from '../../../device/locale';
-
-interface Fact {
-  label: string;
-  value: string;
-}
 
 function billingOf(session: Session, currency: string): string | null {
   if (session.paidDirectlyOn) return `Paid directly on ${formatDate(session.paidDirectlyOn)}`;
@@ -29,16 +25,17 @@ export function classFacts(session: Session, studio: Studio | undefined, currenc
   const start = wallClockOf(session.start, deviceZone());
   const end = wallClockOf(session.end, deviceZone());
   const times = [start, end].map(({ minutes }) => formatClock(minutes, uses24Hours)).join(' – ');
+  const length = formatDuration(minutesBetween(session.start, session.end));
   const rate = formatMoney(session.rate, currency);
+  const note = session.rateSource === 'estimate' ? ' (estimate, until it has a headcount)' : '';
   const rows: [string, string | null | undefined][] = [
     ['Date', formatLongDay(start.day)],
-    ['Time', end.day === start.day ? times : `${times} the next day`],
-    ['Length', formatDuration(minutesBetween(session.start, session.end))],
+    ['Time', `${times}${end.day === start.day ? '' : ' the next day'} (${length})`],
     ['Studio', studio?.name],
     ['Covering', session.coveredFor],
     ['Client', session.clientName],
     ['Discipline', session.discipline],
-    ['Rate', session.rateSource === 'estimate' ? `${rate} (estimate)` : rate],
+    ['Rate', session.bookedAmount && session.rate === '0.00' ? null : `${rate}${note}`],
     ['Headcount', session.headcount?.toString()],
     ['Late fee', session.cancellationFee && formatMoney(session.cancellationFee, currency)],
     ['Billing', billingOf(session, currency)],
