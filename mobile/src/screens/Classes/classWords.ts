@@ -25,10 +25,6 @@ export function subjectOf(sessions: readonly Session[]): string {
   return first && sessions.length === 1 ? first.title : countClasses(sessions.length);
 }
 
-/** "New York" for America/New_York. */
-export function placeOf(zone: string): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
 
 export function whereOf({ clientName }: Session, studio: Studio | undefined): string {
   return studio?.name ?? clientName ?? TYPE_NAMES.private;

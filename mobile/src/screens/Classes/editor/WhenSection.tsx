@@ -1,5 +1,6 @@
 import { formatPeriod } from '@classbook/core/time/format';
 import { readTypedClock } from '@classbook/core/time/typedClock';
+import { zoneName } from '@classbook/core/time/zoneGap';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Text } from '../../../components/common/Text';
@@ -11,7 +12,6 @@ import { SwitchField } from '../../../components/form/SwitchField';
 import { TimeField } from '../../../components/form/TimeField';
 import { useAccount } from '../../../data/account';
 import { deviceZone } from '../../../device/clock';
-import { placeOf } from '../classWords';
 import type { ClassFormHandle } from './classForm';
 import { PlanWarnings } from './PlanNotes';
 import { RepeatFields } from './RepeatFields';
@@ -34,7 +34,7 @@ function ZoneField({ form, isNew }: Props): ReactElement | null {
   const [homeZone, localZone] = [useAccount().timeZone, deviceZone()];
   const ownZone = form.formState.defaultValues?.timeZone ?? homeZone;
   const zones = [...new Set([homeZone, localZone, ownZone])];
-  const nameOf = (zone: string): string => `${placeOf(zone)}${zone === homeZone ? ' (home)' : ''}`;
+  const nameOf = (zone: string): string => `${zoneName(zone)}${zone === homeZone ? ' (home)' : ''}`;
   if (zones.length === 1) return null;
   return isNew ? (
     <SegmentsField
