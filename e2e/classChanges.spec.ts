@@ -139,7 +139,6 @@ test('a long press marks taught, cancels and duplicates', async ({ page, instruc
 
   await hold();
   await expect(button('Delete class')).toBeInViewport({ ratio: 1 });
-  await page.screenshot({ path: '/tmp/team/shots/CLASSES/sheet.png' });
   await expectAccessible(page);
   await button('Mark taught').click();
   await expectStored(instructor, 'status', ['taught']);

@@ -1,10 +1,9 @@
 import { addMonths, partsOf, type Day } from '@classbook/core/time/days';
-import { formatLongDay, formatPeriod } from '@classbook/core/time/format';
+import { formatLongDay, formatPeriod, WEEKDAYS } from '@classbook/core/time/format';
 import { createContext, use, useMemo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { tint } from '../../theme/contrast';
-import { fonts } from '../../theme/fonts';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { PeriodPager } from '../common/PeriodPager';
@@ -12,6 +11,8 @@ import { Text } from '../common/Text';
 import type { DayCalendarProps } from './DayCalendar';
 
 const DISC = 38;
+const NAMES_HEIGHT = 28;
+const BARE = { weekVerticalMargin: 0, calendarBackground: 'transparent' };
 
 // The library redraws a day only when its own marks change, so the choice travels past it.
 const ChoiceContext = createContext<DayCalendarProps | null>(null);
@@ -54,35 +55,37 @@ function DayButton({ date, state }: { date?: { dateString: Day }; state?: string
   );
 }
 
+/** Replaces the library's header, which calls itself a slider and has arrows with no names. */
+function WeekdayNames(): ReactElement {
+  return (
+    <View aria-hidden style={styles.names}>
+      {WEEKDAYS.map((name) => (
+        <Text key={name} variant="caption" tone="faint" maxFontSizeMultiplier={1.2} style={styles.name}>
+          {name.slice(0, 3)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 export function MonthSheet(props: DayCalendarProps): ReactElement {
-  const { colours, isDark } = useTheme();
   const [shown, setShown] = useState(props.opensAt);
   const grid = useMemo(
     () => (
       <Calendar
-        // The library reads its theme only once.
-        key={isDark ? 'dark' : 'light'}
         initialDate={shown}
         firstDay={1}
-        showSixWeeks
         hideExtraDays={false}
-        hideArrows
-        renderHeader={() => null}
+        customHeader={WeekdayNames}
         dayComponent={DayButton}
         style={styles.grid}
-        theme={{
-          weekVerticalMargin: 0,
-          calendarBackground: 'transparent',
-          textSectionTitleColor: colours.faint,
-          textDayHeaderFontFamily: fonts.prose,
-        }}
+        theme={BARE}
       />
     ),
-    [shown, isDark, colours],
+    [shown],
   );
   return (
     <View>
-      {/* Stands in for the library's header, whose arrows have no accessible names. */}
       <PeriodPager
         title={formatPeriod('month', shown)}
         onPrevious={() => setShown(addMonths(shown, -1))}
@@ -95,8 +98,10 @@ export function MonthSheet(props: DayCalendarProps): ReactElement {
 
 const styles = StyleSheet.create({
   // Room for six weeks, so that the arrows stay put from month to month.
-  grid: { minHeight: 6 * TOUCH_TARGET + 36, paddingLeft: 0, paddingRight: 0 },
+  grid: { minHeight: 6 * TOUCH_TARGET + NAMES_HEIGHT, paddingLeft: 0, paddingRight: 0 },
   day: { alignSelf: 'stretch', height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  names: { height: NAMES_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, textAlign: 'center' },
   pressed: { opacity: PRESSED_OPACITY },
   band: { position: 'absolute', left: 0, right: 0, height: DISC },
   bandFrom: { left: '50%' },

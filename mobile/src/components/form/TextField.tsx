@@ -17,6 +17,8 @@ export type TextFieldProps<Values extends FieldValues, Parsed> = FieldProps<Valu
     trailing?: ReactNode;
     /** Rewrites the text when the field is left. */
     tidy?: (text: string) => string;
+    /** Hears of each change that the user makes, once the form holds it. */
+    onEdit?: (text: string) => void;
   };
 
 export function TextField<Values extends FieldValues, Parsed>({
@@ -27,6 +29,7 @@ export function TextField<Values extends FieldValues, Parsed>({
   prefix,
   trailing,
   tidy,
+  onEdit,
   ...inputProps
 }: TextFieldProps<Values, Parsed>): ReactElement {
   const {
@@ -49,7 +52,10 @@ export function TextField<Values extends FieldValues, Parsed>({
           aria-label={label}
           isInvalid={error !== undefined}
           value={text}
-          onChangeText={onChange}
+          onChangeText={(typed) => {
+onChange(typed);
+onEdit?.(typed);
+}}
           onBlur={leave}
           contentStyle={[
             prefix ? { paddingLeft: space.xl + prefix.length * PREFIX_LETTER_WIDTH } : null,

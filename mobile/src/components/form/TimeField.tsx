@@ -1,3 +1,4 @@
+import type { ClockMinutes } from '@classbook/core/time/days';
 import { formatClock } from '@classbook/core/time/format';
 import { readTypedClock } from '@classbook/core/time/typedClock';
 import { useState, type ReactElement } from 'react';
@@ -24,6 +25,12 @@ export function TimeField<Values extends FieldValues, Parsed>({
   function tidy(text: string): string {
     const minutes = readTypedClock(text);
     return minutes === null ? text : formatClock(minutes, uses24Hours);
+  }
+
+  function pick(minutes: ClockMinutes): void {
+    const text = formatClock(minutes, uses24Hours);
+    field.onChange(text);
+    props.onEdit?.(text);
   }
 
   function open(): void {
@@ -54,7 +61,7 @@ export function TimeField<Values extends FieldValues, Parsed>({
           title={props.label}
           opensAt={readTypedClock(field.value ?? '') ?? NINE_O_CLOCK}
           uses24Hours={uses24Hours}
-          onPick={(minutes) => field.onChange(formatClock(minutes, uses24Hours))}
+          onPick={pick}
           onClose={() => setOpen(false)}
         />
       )}

@@ -12,10 +12,10 @@ import { SwitchField } from '../../../components/form/SwitchField';
 import { TimeField } from '../../../components/form/TimeField';
 import { useAccount } from '../../../data/account';
 import { deviceZone } from '../../../device/clock';
-import type { ClassFormHandle } from './classForm';
+import { fillIn, type ClassFormHandle } from './classForm';
+import { timesFrom } from './classValues';
 import { PlanWarnings } from './PlanNotes';
 import { RepeatFields } from './RepeatFields';
-import { useEndFollowsStart } from './useEndFollowsStart';
 
 interface Props {
   form: ClassFormHandle;
@@ -52,13 +52,28 @@ function ZoneField({ form, isNew }: Props): ReactElement | null {
 
 export function WhenSection({ form, isNew }: Props): ReactElement {
   const { control } = form;
-  useEndFollowsStart(form);
+
+  function keepLength(typedStart: string): void {
+    const [start, length] = [readTypedClock(typedStart), form.getValues('keptLength')];
+    form.setValue('isStartChosen', true);
+    if (start === null || length === null) return;
+    const { end, endsNextDay } = timesFrom(start, length);
+    fillIn(form, { end, endsNextDay });
+  }
+
+  function freeEnd(typedEnd: string): void {
+    const start = readTypedClock(form.getValues('start')) ?? Infinity;
+    form.setValue('keptLength', null);
+    // No class lasts over a day, so an end later than the start is on the same one.
+    if ((readTypedClock(typedEnd) ?? 0) > start) fillIn(form, { endsNextDay: false });
+  }
+
   return (
     <FormSection title="When">
       <DateField control={control} name="day" label="Date" format={(day) => formatPeriod('day', day)} />
       <FieldPair>
-        <TimeField control={control} name="start" label="Start" />
-        <TimeField control={control} name="end" label="End" />
+        <TimeField control={control} name="start" label="Start" onEdit={keepLength} />
+        <TimeField control={control} name="end" label="End" onEdit={freeEnd} />
       </FieldPair>
       <NextDaySwitch form={form} />
       <ZoneField form={form} isNew={isNew} />

@@ -23,6 +23,14 @@ interface RecentClasses {
   guessFor: (studioId: string) => void;
 }
 
+/** A rate copied from a recent class, and the kind of class that it was copied for. */
+interface Loan {
+  rate: string;
+  likeness: string;
+}
+
+const likenessOf = ({ type, studioId, title }: ClassValues): string => [type, studioId, title].join();
+
 /** The start stays where she put it, and so does an end that she typed. */
 function timesLike(session: Session, values: ClassValues): Partial<ClassValues> {
   const start = values.isStartChosen
@@ -34,10 +42,11 @@ function timesLike(session: Session, values: ClassValues): Partial<ClassValues> 
 
 export function useRecentClasses(form: ClassFormHandle, studios: readonly Studio[]): RecentClasses {
   const [today, now] = [useToday(), useNow()];
-  const [type, studioId] = useWatch({ control: form.control, name: ['type', 'studioId'] });
+  const [type, studioId, title] = useWatch({ control: form.control, name: ['type', 'studioId', 'title'] });
   const { data } = useSessions({ from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) });
-  const [model, setModel] = useState<Session | null>(null);
-  const isRateBorrowed = useRef(false);
+  const [taken, setTaken] = useState<Session | null>(null);
+  const model = taken?.title === title ? taken : null;
+  const loan = useRef<Loan | null>(null);
 
   const pool = useMemo(() => {
     const archived = new Set(studios.filter((studio) => studio.archived).map(({ id }) => id));
@@ -49,33 +58,24 @@ export function useRecentClasses(form: ClassFormHandle, studios: readonly Studio
   );
 
   // A rate that came with a class must not stay, unnoticed, on a different one.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ name, type: event }) => {
-          if (event !== 'change') return;
-          if (name === 'rate') isRateBorrowed.current = false;
-          if (name === 'title') setModel(null);
-          if (isRateBorrowed.current && ['title', 'type', 'studioId'].includes(name ?? '')) {
-            isRateBorrowed.current = false;
-            fillIn(form, { rate: '' });
-          }
-        },
-      }),
-    [form],
-  );
+  useEffect(() => {
+    const values = form.getValues();
+    if (!loan.current || loan.current.likeness === likenessOf(values)) return;
+    if (values.rate === loan.current.rate) fillIn(form, { rate: '' });
+    loan.current = null;
+  }, [form, type, studioId, title]);
 
   function fillFrom(session: Session, extra: Partial<ClassValues>): void {
-    const values = { ...form.getValues(), ...extra };
-    const { title, discipline, rateSource } = session;
-    fillIn(form, { ...extra, title, discipline, ...timesLike(session, values) });
-    if (values.rate === '' || isRateBorrowed.current) {
+    const filled = { ...extra, title: session.title, discipline: session.discipline };
+    const values = { ...form.getValues(), ...filled };
+    fillIn(form, { ...filled, ...timesLike(session, values) });
+    if (values.rate === '' || values.rate === loan.current?.rate) {
       // A rate from a pay rule is left blank, so that today's rule gives it.
-      isRateBorrowed.current = rateSource === 'typed' && session.type === values.type;
-      fillIn(form, { rate: isRateBorrowed.current ? session.rate : '' });
+      const rate = session.rateSource === 'typed' && session.type === values.type ? session.rate : '';
+      loan.current = { rate, likeness: likenessOf(values) };
+      fillIn(form, { rate });
     }
-    setModel(session);
+    setTaken(session);
   }
 
   function take(session: Session): void {
@@ -87,7 +87,7 @@ export function useRecentClasses(form: ClassFormHandle, studios: readonly Studio
   }
 
   function guessFor(chosenId: string): void {
-    if (type === 'private' || (!model && form.getValues('title') !== '')) return;
+    if (type === 'private' || (!model && title !== '')) return;
     const [likeliest] = recentClasses(pool, { type, studioId: chosenId }, now);
     if (likeliest) fillFrom(likeliest, {});
   }
