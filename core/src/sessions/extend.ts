@@ -14,6 +14,10 @@ const ENDING_WITHIN_DAYS = 21;
 
 const weekOf = ({ seriesIndex }: Session): number => seriesIndex ?? 0;
 
+function isFilled({ start, studioId }: Session, sessions: readonly Session[]): boolean {
+  return sessions.some((other) => other.start === start && other.studioId === studioId);
+}
+
 function inWeekOrder(series: readonly Session[]): Session[] {
   return [...series].sort((a, b) => weekOf(a) - weekOf(b));
 }
@@ -32,10 +36,7 @@ export function endingSeries(sessions: readonly Session[], now: Instant): Sessio
   return [...groupBy(weekly, ({ seriesId }) => seriesId).values()]
     .flatMap((series) => lastOf(series) ?? [])
     .filter(({ start }) => start > now && start <= horizon)
-    .filter((last) => {
-      const { start } = weeksLater(last, 1);
-      return !weekly.some((next) => next.start === start && next.studioId === last.studioId);
-    })
+    .filter((last) => !isFilled({ ...last, ...weeksLater(last, 1) }, weekly))
     .sort(byStart);
 }
 
@@ -56,6 +57,8 @@ interface Surroundings {
   series?: readonly Session[];
   /** New classes that fall in it start cancelled. */
   timeOff?: readonly TimeOff[];
+  /** Later classes. A week that one of them already fills is not added again. */
+  later?: readonly Session[];
 }
 
 /** The classes that follow the last of a series. Past its 104th week they start a new series. */
@@ -63,7 +66,7 @@ export function extensionOf(
   last: Session,
   weeks: number,
   prices: PriceList,
-  { series = [], timeOff = [] }: Surroundings = {},
+  { series = [], timeOff = [], later = [] }: Surroundings = {},
 ): Session[] {
   if (!Number.isInteger(weeks) || weeks < 1 || weeks > MAX_SERIES_LENGTH) {
     throw invalid('weeks', `Extend by 1 to ${MAX_SERIES_LENGTH} weeks.`);
@@ -76,7 +79,7 @@ export function extensionOf(
     const seriesIndex = weekOf(next) - MAX_SERIES_LENGTH;
     return seriesIndex < 0 ? next : { ...next, seriesId: sequelId, seriesIndex };
   });
-  return aroundTimeOff(added, timeOff, last.timeZone);
+  return aroundTimeOff(added.filter((next) => !isFilled(next, later)), timeOff, last.timeZone);
 }
 
 export function planExtension(

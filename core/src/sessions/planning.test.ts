@@ -122,6 +122,7 @@ describe('extending a series', () => {
     expect(added.map(({ seriesIndex }) => seriesIndex)).toEqual([103, 0, 1]);
     expect(added[1].seriesId).not.toBe(full[0].seriesId);
     expect(endingSeries([...full, ...added], at('2028-12-10'))).toEqual([]);
+    expect(extensionOf(added[0], 2, prices, { later: added })).toEqual([]);
   });
 });
 

@@ -5,7 +5,7 @@ import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
-  options: { value: string; label: string }[];
+  options: readonly { value: string; label: string }[];
 }
 
 export function SegmentsField<Values extends FieldValues, Parsed>({

@@ -55,6 +55,7 @@ export function CancelDialog({ sessions, ...closing }: Props): ReactElement {
       confirmLabel={isFeeOnly ? 'Save fee' : 'Mark cancelled'}
       closeLabel={isFeeOnly ? 'Close' : 'Keep'}
       isDestructive={!isFeeOnly}
+      isDirty={form.formState.isDirty}
       onConfirm={save}
       {...closing}
     >

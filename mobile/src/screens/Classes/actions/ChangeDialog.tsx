@@ -1,5 +1,6 @@
 import type { Session } from '@classbook/core/sessions/session';
 import { type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Dialog } from '../../../components/common/Dialog';
 import { ProblemText } from '../../../components/common/ProblemText';
@@ -14,6 +15,8 @@ interface Props {
   closeLabel?: string;
   isDestructive?: boolean;
   isBlocked?: boolean;
+  /** While something is typed, only its own buttons close it. */
+  isDirty?: boolean;
   /** Resolves to false when nothing was saved and the dialog's own fields say why. */
   onConfirm: () => Promise<boolean | void>;
   onClose: () => void;
@@ -30,6 +33,7 @@ export function ChangeDialog({
   closeLabel = 'Keep',
   isDestructive = false,
   isBlocked = false,
+  isDirty = false,
   onConfirm,
   onClose,
   onDone = onClose,
@@ -48,7 +52,7 @@ export function ChangeDialog({
     <Dialog
       visible
       title={title}
-      onClose={onClose}
+      onClose={isDirty ? Keyboard.dismiss : onClose}
       actions={
         <>
           <Button label={closeLabel} kind="text" onPress={onClose} />

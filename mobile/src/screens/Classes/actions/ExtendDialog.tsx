@@ -2,13 +2,13 @@ import { add } from '@classbook/core/edits/change';
 import { extensionOf, lastOf } from '@classbook/core/sessions/extend';
 import { describeSeries } from '@classbook/core/sessions/seriesWords';
 import type { Session } from '@classbook/core/sessions/session';
-import { countOf } from '@classbook/core/words';
+import { countClasses, countOf } from '@classbook/core/words';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { ProblemText } from '../../../components/common/ProblemText';
 import { Text } from '../../../components/common/Text';
 import { useAccount } from '../../../data/account';
-import { usePriceList } from '../../../data/sessions';
+import { usePriceList, useSessionsFrom } from '../../../data/sessions';
 import { useTimeOff } from '../../../data/timeOff';
 import { saveUndoable } from '../../../data/undo';
 import { useToday } from '../../../device/clock';
@@ -32,14 +32,15 @@ export function ExtendDialog({ session, ...closing }: Props): ReactElement {
   const { series, problem } = useSeries(session);
   const prices = usePriceList().data;
   const timeOff = useTimeOff().data;
+  const later = useSessionsFrom(session.start.slice(0, 10)).data;
   const last = useMemo(() => series && lastOf(series), [series]);
   const added = useMemo(
-    () => (last && prices ? extensionOf(last, weeks, prices, { series, timeOff }) : []),
-    [last, weeks, prices, series, timeOff],
+    () => (last && prices && later ? extensionOf(last, weeks, prices, { series, timeOff, later }) : []),
+    [last, weeks, prices, series, timeOff, later],
   );
 
   const save = (): Promise<void> =>
-    saveUndoable(`${session.title} extended by ${countOf(weeks, 'week')}`, {
+    saveUndoable(`${session.title} extended by ${countClasses(added.length)}`, {
       sessions: added.map(add),
     });
 
@@ -66,6 +67,7 @@ export function ExtendDialog({ session, ...closing }: Props): ReactElement {
         ))}
       </ChipRow>
       {added.length > 0 && <Text variant="label">Adds {describeSeries(added, currency, today)}</Text>}
+      {last && prices && later && added.length === 0 && <Text>You already have classes at those times.</Text>}
       <ProblemText problem={problem} />
     </ChangeDialog>
   );

@@ -53,6 +53,7 @@ export function HeadcountDialog({ session, confirms, ...closing }: Props): React
       confirmLabel={confirms ? 'Mark taught' : 'Save headcount'}
       closeLabel="Close"
       isBlocked={!prices}
+      isDirty={form.formState.isDirty}
       onConfirm={save}
       {...closing}
     >

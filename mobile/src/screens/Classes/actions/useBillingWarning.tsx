@@ -35,7 +35,7 @@ export function useBillingWarning(sessions: readonly Session[]): BillingWarning 
       </>
     ),
     followUp: () => {
-      if (willAmend && id) navigate('InvoiceDetail', { id });
+      if (willAmend && id) navigate('AmendInvoice', { id, start: 'classes' });
     },
   };
 }

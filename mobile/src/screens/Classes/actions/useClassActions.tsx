@@ -9,6 +9,7 @@ import { ExtendDialog } from './ExtendDialog';
 import { HeadcountDialog } from './HeadcountDialog';
 import { PaidDialog } from './PaidDialog';
 import { savePatch } from './saveStatus';
+import { UnbookDialog } from './UnbookDialog';
 
 interface ClassActions {
   take: (action: ClassAction) => void;
@@ -43,6 +44,7 @@ export function useClassActions(
   };
   const dialogs: Record<Question, ReactNode> = {
     cancel: <CancelDialog sessions={[session]} {...closing} />,
+    unbook: <UnbookDialog session={session} {...closing} />,
     delete: <DeleteDialog session={session} {...closing} />,
     headcount: <HeadcountDialog session={session} confirms={false} {...closing} />,
     confirm: <HeadcountDialog session={session} confirms {...closing} />,

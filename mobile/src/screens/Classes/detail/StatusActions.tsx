@@ -24,7 +24,7 @@ export function StatusActions({ status, cancel, busy, problem, onTake }: Props):
         </Text>
       ) : null}
       <View style={styles.buttons}>
-        {cancel && !cancel.obstacle && (
+        {cancel && (
           <Button label={cancel.label} kind="outlined" onPress={() => onTake(cancel)} />
         )}
         <Button

@@ -6,7 +6,7 @@ import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { dayOf } from '@classbook/core/time/zones';
 import { countClasses } from '@classbook/core/words';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../../components/common/DiscardGuard';
 import { Screen } from '../../../components/common/Screen';
@@ -64,6 +64,8 @@ export function ClassEditor({ title, session: latest, opensWith, prices }: Props
   const schema = useMemo(() => classFormSchema({ currency, decimalMark }), [currency]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { errors, isDirty, isSubmitting } = form.formState;
+  // The last section starts out of view, so the editor opens without it.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const firstStart = useRef<string>(undefined);
 
   async function save(entry: ClassEntry): Promise<void> {
@@ -107,7 +109,7 @@ export function ClassEditor({ title, session: latest, opensWith, prices }: Props
         {session?.seriesId ? <SeriesSection form={form} session={session} series={series} /> : null}
         <WhatSection form={form} studios={prices.studios} isBlank={defaultValues.title === ''} />
         <WhenSection form={form} isNew={session === null} />
-        <DetailsSection form={form} session={session} prices={prices} />
+        {isPastFirstFrame && <DetailsSection form={form} session={session} prices={prices} />}
         <DiscardGuard isDirty={isDirty && !isSaved} />
       </Screen>
     </PlanProvider>

@@ -18,9 +18,9 @@ interface Props {
 export function DetailsSection({ form, session, prices }: Props): ReactElement {
   const { control } = form;
   const [today, now] = [useToday(), useNow()];
-  const [type, day, repeat, isTaught] = useWatch({
+  const [type, day, repeat, isTaught, headcount] = useWatch({
     control,
-    name: ['type', 'day', 'repeat', 'isTaught'],
+    name: ['type', 'day', 'repeat', 'isTaught', 'headcount'],
   });
   const mayBeTaught = !session && repeat === 'none' && (day <= today || isTaught);
   const isCounted = session ? session.start <= now : mayBeTaught && isTaught;
@@ -28,7 +28,7 @@ export function DetailsSection({ form, session, prices }: Props): ReactElement {
     <FormSection title="Pay and details">
       <RateField form={form} session={session} prices={prices} />
       {mayBeTaught && <SwitchField control={control} name="isTaught" label="Already taught" />}
-      {isCounted && (
+      {(isCounted || headcount !== '') && (
         <TextField control={control} name="headcount" label="Headcount" inputMode="numeric" />
       )}
       <TextField

@@ -91,8 +91,8 @@ export function planNewClass(
   const { timeZone, rate, headcount } = entry;
   const input = { ...detailsFrom(entry), id, timeZone, rate };
   if (entry.repeat === 'none') {
-    const outcome = entry.isTaught && ({ status: 'taught', headcount } as const);
-    return createSessions({ ...input, ...outcome }, prices).map(add);
+    const status = entry.isTaught ? 'taught' : 'scheduled';
+    return createSessions({ ...input, status, headcount }, prices).map(add);
   }
   const repeat = { weekdays: weekdaysOf(entry), untilDate: untilDateOf(entry) };
   return aroundTimeOff(createOnWeekdays(input, repeat, prices), timeOff, timeZone).map(add);

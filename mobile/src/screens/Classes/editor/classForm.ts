@@ -3,9 +3,9 @@ import { optionalTypedAmount, type AmountStyle } from '@classbook/core/money/typ
 import { sessionFieldsSchema, type SessionType } from '@classbook/core/sessions/session';
 import { headcountSchema } from '@classbook/core/studios/payRule';
 import { daySchema, type ClockMinutes, type Day } from '@classbook/core/time/days';
-import { readTypedClock } from '@classbook/core/time/typedClock';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { typedClock } from '../../../components/form/typedClock';
 import { optionalTypedCount } from '../../../components/form/typedCount';
 
 /** The editor's fields as typed. They are named as core's refusals name them; '' means none. */
@@ -54,10 +54,6 @@ export type ClassSchema = z.ZodType<ClassEntry, ClassValues>;
 export function classFormSchema(style: AmountStyle): ClassSchema {
   const { type, title, discipline, coveredFor, clientName, timeZone, isPublic, notes } =
     sessionFieldsSchema.shape;
-  const typedClock = z
-    .string()
-    .transform(readTypedClock)
-    .pipe(z.number({ error: 'Enter a time such as 18:30 or 6:30 pm.' }));
   return z.object({
     type,
     studioId: z.string(),
