@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '../../device/keyboard';
 
 const FOOTER_CLEARANCE = 128;
 
