@@ -89,8 +89,8 @@ export const DayCell = memo(function DayCell({
 const styles = StyleSheet.create({
   cell: { width: `${100 / 7}%`, minHeight: 52, gap: 1, padding: 1, paddingVertical: 2 },
   block: {
-    paddingLeft: 2,
-    borderWidth: 1,
+    padding: 1,
+    paddingLeft: 3,
     borderRadius: 4,
     overflow: 'hidden',
     fontFamily: fonts.prose,

@@ -14,11 +14,12 @@ export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
   const first = middle - REACH;
 
   const nativePage = useRef(page);
-  const isDragged = useRef(false);
+  // Pages set from here are reported like swipes, and late enough to undo a second quick tap.
+  const echoes = useRef(new Set<number>());
   useLayoutEffect(() => {
     if (nativePage.current === page) return;
     nativePage.current = page;
-    isDragged.current = false;
+    echoes.current.add(page);
     pager.current?.setPageWithoutAnimation(page - first);
   }, [page, first]);
 
@@ -29,12 +30,11 @@ export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
       initialPage={REACH}
       style={styles.fill}
       onPageScrollStateChanged={({ nativeEvent }) => {
-        if (nativeEvent.pageScrollState === 'dragging') isDragged.current = true;
+        if (nativeEvent.pageScrollState === 'dragging') echoes.current.clear();
       }}
       onPageSelected={({ nativeEvent }) => {
-        // Pages set from here are reported too, and late enough to undo a second quick tap.
         const landed = first + nativeEvent.position;
-        if (!isDragged.current || landed === nativePage.current) return;
+        if (echoes.current.delete(landed) || landed === nativePage.current) return;
         nativePage.current = landed;
         onSwipe(landed);
       }}

@@ -1,7 +1,7 @@
 import type { Day } from '@classbook/core/time/days';
 import { periodNumber, stepPeriod, type PeriodKind } from '@classbook/core/time/periods';
-import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { SLIDE_MS } from '../../animations/SlideIn';
+import type { ComponentType, ReactElement } from 'react';
+import { useSettled } from '../../animations/useSettled';
 import { Pager } from './Pager';
 
 interface Props {
@@ -14,12 +14,7 @@ interface Props {
 
 /** The selected period at once, and those beside it when the motion has ended. */
 export function PeriodPages({ kind, selected, onSelect, Page }: Props): ReactElement {
-  const [settled, setSettled] = useState<Day | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(selected)), SLIDE_MS);
-    return () => clearTimeout(timer);
-  }, [selected]);
-
+  const settled = useSettled(selected);
   const shown = periodNumber(kind, selected);
   const dayOn = (page: number): Day | null => {
     if (page === shown) return selected;

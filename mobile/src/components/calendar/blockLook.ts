@@ -8,10 +8,16 @@ import type { Lens } from './lens';
 
 export const MARKS = { taught: '✓', toConfirm: '!', pending: '↻', cover: 'C', private: 'P' };
 
+/** Takes the place of a block's one point of padding. */
+const OUTLINE = { borderWidth: 1, padding: 0 };
+
 /** How a class is painted. Every state has a mark or a shape, so colour is never the only cue. */
 export interface BlockLook {
   colour: string;
-  box: Pick<TextStyle, 'backgroundColor' | 'borderColor' | 'borderStyle'>;
+  box: Pick<
+    TextStyle,
+    'backgroundColor' | 'borderColor' | 'borderStyle' | 'borderWidth' | 'padding'
+  >;
   words: Pick<TextStyle, 'color' | 'textDecorationLine'>;
   /** Ink and ground changed over. */
   inverse: Pick<TextStyle, 'color' | 'backgroundColor'>;
@@ -33,8 +39,9 @@ export function blockLook(session: Session, lens: Lens, { colours, isDark }: The
     colour,
     box: {
       backgroundColor: isSolid ? colour : wash,
-      borderColor: isPending ? ink : stage === null ? colour : 'transparent',
-      borderStyle: isPending ? 'dashed' : 'solid',
+      ...(isPending
+        ? { ...OUTLINE, borderColor: ink, borderStyle: 'dashed' }
+        : stage === null && { ...OUTLINE, borderColor: colour }),
     },
     words: { color: ink, textDecorationLine: stage === null ? 'line-through' : 'none' },
     inverse: { color: isSolid ? colour : colours.card, backgroundColor: ink },

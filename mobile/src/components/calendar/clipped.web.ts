@@ -1,4 +1,9 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
-/** Stands in for `ellipsizeMode="clip"`, which react-native-web ignores. */
-export const CLIPPED = StyleSheet.create({ text: { textOverflow: 'clip' } as TextStyle }).text;
+const text = { textOverflow: 'clip', overflowX: 'clip', overflowY: 'visible' } as TextStyle;
+
+/**
+ * Stands in for `ellipsizeMode="clip"`, which react-native-web ignores. It also spares the browser a
+ * scrolling layer for each block, which is most of the cost of painting a month.
+ */
+export const CLIPPED = StyleSheet.create({ text }).text;

@@ -1,17 +1,15 @@
-import type { CalendarFilter } from '@classbook/core/calendar/filter';
 import type { Studio } from '@classbook/core/studios/studio';
-import type { Day } from '@classbook/core/time/days';
-import { periodNumber, type PeriodKind } from '@classbook/core/time/periods';
 import { instantAt } from '@classbook/core/time/zones';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SlideIn } from '../../animations/SlideIn';
+import { useSettled } from '../../animations/useSettled';
 import { Legend } from '../../components/calendar/Legend';
 import { PeriodPages } from '../../components/calendar/PeriodPages';
 import { AddButton } from '../../components/common/AddButton';
 import { useHasSessions } from '../../data/hasSessions';
 import { useNavigate } from '../../navigation/routes';
 import { CalendarContext, type CalendarActions } from './calendarContext';
-import { CalendarControls } from './CalendarControls';
 import { ClassActions, type ClassActionsHandle } from './ClassActions';
 import { FirstClassCard } from './FirstClass';
 import { DayPage } from './pages/DayPage';
@@ -19,76 +17,78 @@ import { MonthPage } from './pages/MonthPage';
 import { WeekPage } from './pages/WeekPage';
 import { WeekStrip } from './pages/WeekStrip';
 import { YearPage } from './pages/YearPage';
+import { PeriodBar } from './PeriodBar';
 import { useLens } from './useLens';
-import { VIEWS, type Place } from './usePlace';
+import { VIEWS, type Moves, type Place } from './usePlace';
+import { ViewSwitch } from './ViewSwitch';
 import { ZoneBanner } from './ZoneBanner';
 
 const PAGES = { day: DayPage, week: WeekPage, month: MonthPage, year: YearPage };
-
-const depthOf = (kind: PeriodKind): number => VIEWS.findIndex(({ value }) => value === kind);
+const SteadyAddButton = memo(AddButton);
 
 interface Props {
   studios: readonly Studio[];
   place: Place;
-  go: (change: Partial<Place>) => void;
+  moves: Moves;
 }
 
-export function CalendarBody({ studios, place, go }: Props): ReactElement {
+export function CalendarBody({ studios, place, moves }: Props): ReactElement {
   const { navigate } = useNavigate();
-  const { kind, day, filter, arrival } = place;
+  const { kind, selected, filter, arrival } = place;
   const classActions = useRef<ClassActionsHandle>(null);
   const lens = useLens(studios, filter);
-  const { today, zone } = lens;
-  const selected = day ?? today;
+  const { today, zone, now } = lens;
   const isNew = useHasSessions() === false;
+  // The view just left is hidden at once and taken down later, when nobody is waiting.
+  const settledKind = useSettled(kind);
+  const mounted = VIEWS.map(({ value }) => value).filter(
+    (view) => view === kind || view === settledKind,
+  );
 
-  const actions = useMemo<CalendarActions>(() => {
-    const pinned = (to: Day): Day | null => (to === today ? null : to);
-    const zoomTo = (view: PeriodKind) => (to: Day) =>
-      go({ kind: view, day: pinned(to), arrival: { x: 0, y: 1 } });
-    return {
-      onSelect: (to) => go({ day: pinned(to) }),
-      onOpenDay: zoomTo('day'),
-      onOpenMonth: zoomTo('month'),
+  const actions = useMemo<CalendarActions>(
+    () => ({
+      onSelect: moves.select,
+      onOpenDay: (day) => moves.show('day', day),
+      onOpenMonth: (day) => moves.show('month', day),
       onOpen: ({ id }) => navigate('ClassDetail', { id }),
       onHold: (session) => classActions.current?.offer(session),
-      onMove: (session, to) =>
-        void classActions.current?.move(session, instantAt(to.day, to.minutes, zone)),
+      onMove: (session, { day, minutes }) =>
+        void classActions.current?.move(session, instantAt(day, minutes, zone)),
       onAdd: (start) => navigate('ClassEditor', start),
-      onAddOn: (on) => navigate('ClassEditor', { day: on }),
-    };
-  }, [go, navigate, today, zone]);
+      onAddOn: (day) => navigate('ClassEditor', { day }),
+    }),
+    [moves, navigate, zone],
+  );
   const calendar = useMemo(
     () => ({ lens, filter, actions, isNew }),
     [lens, filter, actions, isNew],
   );
-
-  const slideTo = (to: Day): void => {
-    actions.onSelect(to);
-    go({ arrival: { x: Math.sign(periodNumber(kind, to) - periodNumber(kind, selected)), y: 0 } });
-  };
-  const switchTo = (view: PeriodKind): void =>
-    go({ kind: view, arrival: { x: 0, y: Math.sign(depthOf(kind) - depthOf(view)) } });
-  const setFilter = useCallback((next: CalendarFilter) => go({ filter: next }), [go]);
+  const addClass = useCallback(() => actions.onAddOn(moves.selected()), [actions, moves]);
 
   return (
     <CalendarContext value={calendar}>
-      <ZoneBanner zone={zone} now={lens.now} />
-      <CalendarControls kind={kind} selected={selected} onSwitch={switchTo} onGoTo={slideTo} />
-      {!isNew && <Legend studios={studios} filter={filter} onChange={setFilter} />}
+      <ZoneBanner zone={zone} now={now} />
+      <ViewSwitch kind={kind} today={today} moves={moves} />
+      <PeriodBar kind={kind} selected={selected} moves={moves} />
+      {!isNew && <Legend studios={studios} filter={filter} onChange={moves.filterBy} />}
       {kind === 'day' && <WeekStrip selected={selected} />}
       <SlideIn arrival={arrival}>
-        <PeriodPages
-          key={kind}
-          kind={kind}
-          selected={selected}
-          onSelect={actions.onSelect}
-          Page={PAGES[kind]}
-        />
+        {mounted.map((view) => (
+          <View key={view} style={view === kind ? styles.shown : styles.leaving}>
+            <PeriodPages
+              kind={view}
+              selected={selected}
+              onSelect={moves.select}
+              Page={PAGES[view]}
+            />
+          </View>
+        ))}
       </SlideIn>
       {isNew && kind !== 'month' && <FirstClassCard />}
-      <AddButton label="Add class" onPress={() => actions.onAddOn(selected)} />
-      <ClassActions ref={classActions} />
+      <SteadyAddButton label="Add class" onPress={addClass} />
+      {settledKind && <ClassActions ref={classActions} />}
     </CalendarContext>
   );
 }
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, leaving: { display: 'none' } });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
@@ -15,13 +15,8 @@ const HELP =
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactElement {
   const { colours } = useTheme();
   const state = useStudios();
-  const [place, go] = usePlace(route.params);
+  const [place, moves] = usePlace(route.params);
 
-  // Read at the tap, so that paging does not redraw the header.
-  const day = useRef(place.day);
-  useEffect(() => {
-    day.current = place.day;
-  }, [place.day]);
   const header = useMemo(
     () => (
       <ScreenHeader
@@ -37,20 +32,20 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
             <IconButton
               icon="timeOff"
               label="Time off"
-              onPress={() => navigation.navigate('TimeOff', { day: day.current ?? undefined })}
+              onPress={() => navigation.navigate('TimeOff', { day: moves.selected() })}
             />
           </>
         }
       />
     ),
-    [navigation],
+    [navigation, moves],
   );
 
   return (
     <View style={[styles.screen, { backgroundColor: colours.page }]}>
       {header}
       {state.data ? (
-        <CalendarBody studios={state.data} place={place} go={go} />
+        <CalendarBody studios={state.data} place={place} moves={moves} />
       ) : (
         <Loaded state={state}>{() => null}</Loaded>
       )}

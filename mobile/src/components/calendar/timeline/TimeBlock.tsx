@@ -55,10 +55,9 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
   );
 });
 
-// Scaled a little, to part blocks that sit side by side without a wrapper view for each.
 const styles = StyleSheet.create({
-  block: { marginTop: 1, borderWidth: 1, overflow: 'hidden' },
-  narrow: { paddingLeft: 2, borderRadius: 6, transform: [{ scaleX: 0.96 }] },
-  wide: { paddingHorizontal: 10, borderRadius: 10, transform: [{ scaleX: 0.985 }] },
+  block: { marginTop: 1, padding: 1, overflow: 'hidden' },
+  narrow: { paddingLeft: 3, borderRadius: 6 },
+  wide: { paddingHorizontal: 10, borderRadius: 10 },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -8,6 +8,9 @@ export const HOUR_GUTTER = 36;
 /** Room above the first hour for its label. */
 export const TOP_MARGIN = 10;
 
+/** Between blocks that sit side by side, as a percentage of the grid's width. */
+const SIDE_GAP = 0.4;
+
 /** A column for each day, and a row for each hour. */
 export interface Grid {
   days: readonly Day[];
@@ -36,8 +39,8 @@ export function frameOf(
     position: 'absolute',
     top,
     height: offsetOf(scale, place.to) - top,
-    left: `${(days.indexOf(place.day) * place.lanes + place.lane) * width}%`,
-    width: `${width}%`,
+    left: `${(days.indexOf(place.day) * place.lanes + place.lane) * width + SIDE_GAP}%`,
+    width: `${width - 1.5 * SIDE_GAP}%`,
   };
 }
 

@@ -86,6 +86,7 @@ export function useTimelineTouch(
     setLanding((shown) => (shown && next && isSameTime(shown.start, next.start) ? shown : next));
   };
 
+  /* eslint-disable react-hooks/refs -- The builder only stores these callbacks. */
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(HOLD_MS)
@@ -125,6 +126,7 @@ export function useTimelineTouch(
       scroll.stop();
       setLanding(null);
     });
+  /* eslint-enable react-hooks/refs */
 
   const groundProps: PressableProps = {
     onLayout: ({ nativeEvent }) => {

@@ -1,7 +1,8 @@
 import type { Day } from '@classbook/core/time/days';
 import { periodOf } from '@classbook/core/time/periods';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSettled } from '../../../animations/useSettled';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { space } from '../../../theme/metrics';
 import { useCalendar } from '../calendarContext';
@@ -17,7 +18,7 @@ export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactEl
   const month = periodOf('month', day);
   const state = useSessionsByDay(month);
   // Off the foot of the screen at first, so it is drawn after the rest.
-  const isThisMonth = useDeferredValue(month.from === periodOf('month', lens.today).from, false);
+  const isThisMonth = useSettled(month.from === periodOf('month', lens.today).from);
   return (
     <PageScroll state={state}>
       {(sessionsByDay) => (
