@@ -19,8 +19,8 @@ export interface Due extends PayerRef {
   amount: Hundredths;
   /** The days past its terms that this payer usually takes. Negative when early. */
   lateness: number;
-  /** An invoice, or a month's classes that are on none: those already started, or those ahead. */
-  source: { invoice: InvoiceSummary } | { month: Day; classCount: number; isAhead: boolean };
+  /** An invoice, or the classes that will make one: those already started, or those ahead. */
+  source: { invoice: InvoiceSummary } | { billedOn: Day; classCount: number; isAhead: boolean };
 }
 
 export interface ComingIn {
@@ -78,21 +78,21 @@ export function comingIn({ invoices, sessions, studios, now, zone }: Records): C
     studioId: session.studioId,
     payerName:
       studiosById.get(session.studioId ?? '')?.name ?? (session.clientName || 'Private client'),
-    month: `${dayOf(session.start, zone).slice(0, 7)}-01`,
+    billedOn: notBeforeToday(periodOf('month', dayOf(session.start, zone)).to),
     isAhead: session.status === 'scheduled' && session.start > now,
     amount: chargeOf(session),
   }));
-  const batches = groupBy(work, (item) => [payerKeyOf(item), item.month, item.isAhead].join());
+  const batches = groupBy(work, (item) => [payerKeyOf(item), item.billedOn, item.isAhead].join());
   const uninvoiced = [...batches.values()].flatMap((batch) =>
-    batch.slice(0, 1).map(({ month, isAhead, studioId, payerName }): Due => {
+    batch.slice(0, 1).map(({ billedOn, isAhead, studioId, payerName }): Due => {
       const { terms, lateness } = habitOf({ studioId, payerName });
       return {
         studioId,
         payerName,
-        day: addDays(notBeforeToday(periodOf('month', month).to), terms + lateness),
+        day: addDays(billedOn, terms + lateness),
         amount: sumBy(batch, ({ amount }) => amount),
         lateness,
-        source: { month, classCount: batch.length, isAhead },
+        source: { billedOn, classCount: batch.length, isAhead },
       };
     }),
   );

@@ -12,7 +12,7 @@ const TRACK_HEIGHT = 112;
 /** The page's gutters and what is left of the card's. */
 const INSETS = 42;
 /** The opacity of money that is not yet earned. */
-export const LIGHTER = 0.4;
+export const LIGHTER = 0.45;
 
 export interface Bar {
   label: string;

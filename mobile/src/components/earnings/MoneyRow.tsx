@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   amount: { fontSize: 15 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginTop: space.xs },
-  cell: { flexGrow: 1, minWidth: '25%', paddingRight: space.xs },
+  cell: { flexGrow: 1, minWidth: '25%', paddingRight: 2, fontSize: 12 },
   indented: { marginLeft: 20 },
 });

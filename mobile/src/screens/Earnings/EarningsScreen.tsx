@@ -8,6 +8,7 @@ import { useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';
+import { AwayBanner } from './AwayBanner';
 import { DeeperViews } from './DeeperViews';
 import { PeriodEarnings } from './PeriodEarnings';
 import { PeriodPicker } from './PeriodPicker';
@@ -46,6 +47,7 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>): 
       }
       onRefresh={() => Promise.all([state.retry(), extras.retry()])}
     >
+      <AwayBanner />
       <PeriodPicker {...picking} />
       <Loaded state={state}>
         {(data) => <PeriodEarnings period={period} extras={extras} {...data} />}

@@ -1,3 +1,4 @@
+import { counted } from '@classbook/core/calendar/tally';
 import { earningsOf } from '@classbook/core/earnings/earnings';
 import type { Extra } from '@classbook/core/earnings/ledger';
 import { otherIncomeOf } from '@classbook/core/earnings/otherIncome';
@@ -5,18 +6,16 @@ import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { countClasses } from '@classbook/core/words';
-import { useMemo, type ReactElement } from 'react';
-import { EmptyState } from '../../components/common/EmptyState';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { EarningsHeadline } from '../../components/earnings/EarningsHeadline';
 import { Figure } from '../../components/earnings/Figure';
 import { useAccount } from '../../data/account';
-import { useNow, useToday } from '../../device/clock';
+import { useNow } from '../../device/clock';
 import type { Loadable } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
 import { ChangeOnPrevious } from './ChangeOnPrevious';
-import { PeriodChart } from './PeriodChart';
-import { Splits } from './Splits';
-import { PERIOD_NOUNS, type Period } from './usePeriod';
+import { PeriodDetails } from './PeriodDetails';
+import type { Period } from './usePeriod';
 
 interface Props {
   period: Period;
@@ -29,18 +28,23 @@ export function PeriodEarnings({ period, sessions, studios, extras }: Props): Re
   const { navigate } = useNavigate();
   const { currency } = useAccount();
   const now = useNow();
-  const today = useToday();
   const { range } = period;
   const earnings = useMemo(() => earningsOf(sessions, now), [sessions, now]);
-  const counted = sessions.filter(({ status }) => status !== 'cancelled');
-  const estimates = counted.filter(({ rateSource }) => rateSource === 'estimate').length;
+  const shown = useMemo(
+    () => ({ period, sessions, studios, earnings }),
+    [period, sessions, studios, earnings],
+  );
+  // The figures answer a tap at once, and the chart and splits follow a frame behind.
+  const details = useDeferredValue<typeof shown | null>(shown, null);
+  const held = counted(sessions);
+  const estimates = held.filter(({ rateSource }) => rateSource === 'estimate').length;
   const other = extras.data && formatMoney(otherIncomeOf(sessions, extras.data).total, currency);
 
   return (
     <>
       <EarningsHeadline
         earnings={earnings}
-        detail={countClasses(counted.length) + (estimates > 0 ? `, ${estimates} estimated` : '')}
+        detail={countClasses(held.length) + (estimates > 0 ? `, ${estimates} estimated` : '')}
         currency={currency}
         onOpen={(measure) => navigate('Breakdown', { ...range, measure })}
         change={<ChangeOnPrevious period={period} sessions={sessions} />}
@@ -52,26 +56,7 @@ export function PeriodEarnings({ period, sessions, studios, extras }: Props): Re
           />
         }
       />
-      {counted.length === 0 ? (
-        <EmptyState
-          icon="earnings"
-          title={`Nothing earned or forecast in this ${PERIOD_NOUNS[period.name]}`}
-          hint="A class counts toward your forecast as soon as it is in the schedule."
-          action={{
-            label: 'Add a class',
-            onPress: () => navigate('ClassEditor', { day: period.holdsToday ? today : range.from }),
-          }}
-        />
-      ) : (
-        <>
-          <PeriodChart period={period} sessions={sessions} studios={studios} earnings={earnings} />
-          <Splits
-            earnings={earnings}
-            studios={studios}
-            onOpen={(part) => navigate('Breakdown', { ...range, ...part })}
-          />
-        </>
-      )}
+      {details && <PeriodDetails {...details} />}
     </>
   );
 }

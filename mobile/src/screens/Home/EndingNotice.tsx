@@ -1,6 +1,7 @@
 import { countOf } from '@classbook/core/words';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/common/Notice';
+import { SectionLabel } from '../../components/common/SectionLabel';
 import { useSessionsFrom } from '../../data/sessions';
 import { useToday } from '../../device/clock';
 import { useNavigate } from '../../navigation/routes';
@@ -11,9 +12,12 @@ export function EndingNotice(): ReactNode {
   const { undecided } = useEnding(useSessionsFrom(useToday()).data);
   if (undecided.length === 0) return null;
   return (
-    <Notice
-      message={`${countOf(undecided.length, 'weekly class ends', 'weekly classes end')} soon`}
-      action={{ label: 'Review', onPress: () => navigate('Outlook') }}
-    />
+    <>
+      <SectionLabel title="Your timetable" />
+      <Notice
+        message={`${countOf(undecided.length, 'weekly class ends', 'weekly classes end')} soon`}
+        action={{ label: 'Review', onPress: () => navigate('Outlook') }}
+      />
+    </>
   );
 }

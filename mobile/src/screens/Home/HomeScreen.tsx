@@ -16,6 +16,7 @@ import { useStudios } from '../../data/studios';
 import { deviceZone, useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
+import { AwayBanner } from '../Earnings/AwayBanner';
 import { useAfterFirstPaint } from '../Earnings/useAfterFirstPaint';
 import { NextEvent } from '../Events/NextEvent';
 import { ConfirmNotice } from './ConfirmNotice';
@@ -90,6 +91,7 @@ export function HomeScreen(): ReactElement {
         <AddButton label="Add class" onPress={() => navigate('ClassEditor', { day: today })} />
       }
     >
+      <AwayBanner />
       <Loaded state={{ ...schedule, retry }}>
         {({ sessions, studios }) => contentOf(sessions, studios)}
       </Loaded>

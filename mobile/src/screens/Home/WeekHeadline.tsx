@@ -51,7 +51,7 @@ export function WeekHeadline({ sessions }: { sessions: readonly Session[] }): Re
       </Tappable>
       <FigureRow>
         <Figure
-          label="Of which paid"
+          label="Paid"
           tone="paid"
           value={paid}
           onPress={() => navigate('Breakdown', { ...week, measure: 'paid' })}

@@ -5,7 +5,22 @@ import type { DayRange, Span } from '@classbook/core/time/periods';
 import { amountOrNull } from '../../database/columns';
 import type { Scope } from '../../database/scope';
 
-/** Only the columns that earnings need: a year of whole classes takes several times as long. */
+const ALIKE = [
+  's.type',
+  's.studioId',
+  's.status',
+  's.rate',
+  's.rateSource',
+  's.cancellationFee',
+  's.bookedAmount',
+  'line.amount',
+  'line.paid',
+] as const;
+
+/**
+ * One record for each class, good only for adding up: classes that earn alike are read as one row
+ * and share it, since a year of separate rows takes several times as long.
+ */
 export async function findEarners(scope: Scope, { start, end }: Span): Promise<Earner[]> {
   const rows = await scope.db
     .selectFrom('sessions as s')
@@ -14,25 +29,34 @@ export async function findEarners(scope: Scope, { start, end }: Span): Promise<E
         .onRef('line.instructorId', '=', 's.instructorId')
         .onRef('line.heldSessionId', '=', 's.id'),
     )
-    .select(['s.type', 's.studioId', 's.start', 's.status', 's.rate', 's.cancellationFee'])
-    .select(['s.rateSource', 's.paidDirectlyOn', 's.bookedAmount', 'line.amount', 'line.paid'])
+    .select(ALIKE)
+    .select((row) => [
+      row('s.start', '>', scope.now).as('isAhead'),
+      row('s.paidDirectlyOn', 'is', null).as('isNotDirect'),
+      row.fn.min('s.start').as('start'),
+      row.fn.min('s.paidDirectlyOn').as('paidDirectlyOn'),
+      row.fn.countAll<number>().as('count'),
+    ])
     .where('s.instructorId', '=', scope.instructorId)
     .where('s.start', '>=', start)
     .where('s.start', '<', end)
+    .groupBy([...ALIKE, 'isAhead', 'isNotDirect'])
     .execute();
-  return rows.map((row) => ({
-    type: row.type,
-    studioId: row.studioId,
-    start: row.start,
-    status: row.status,
-    rate: toAmount(row.rate),
-    rateSource: row.rateSource,
-    cancellationFee: amountOrNull(row.cancellationFee),
-    paidDirectlyOn: row.paidDirectlyOn,
-    bookedAmount: amountOrNull(row.bookedAmount),
-    invoicedAmount: amountOrNull(row.amount),
-    invoicedPaid: amountOrNull(row.paid),
-  }));
+  return rows.flatMap((row) =>
+    new Array<Earner>(Number(row.count)).fill({
+      type: row.type,
+      studioId: row.studioId,
+      start: row.start,
+      status: row.status,
+      rate: toAmount(row.rate),
+      rateSource: row.rateSource,
+      cancellationFee: amountOrNull(row.cancellationFee),
+      paidDirectlyOn: row.paidDirectlyOn,
+      bookedAmount: amountOrNull(row.bookedAmount),
+      invoicedAmount: amountOrNull(row.amount),
+      invoicedPaid: amountOrNull(row.paid),
+    }),
+  );
 }
 
 export async function findPaidDirectly(scope: Scope, { from, to }: DayRange): Promise<Direct[]> {

@@ -15,8 +15,10 @@ function describeSource({ source }: Due): string {
     const { number, status } = source.invoice;
     return status === 'draft' ? `${number}, if sent today` : number;
   }
-  const classes = `${countClasses(source.classCount)} in ${monthName(source.month)}`;
-  return `${classes}, ${source.isAhead ? 'still to teach' : 'to invoice'}`;
+  const classes = countClasses(source.classCount);
+  return source.isAhead
+    ? `${classes} in ${monthName(source.billedOn)}, still to teach`
+    : `${classes}, if invoiced on ${formatDayMonth(source.billedOn)}`;
 }
 
 export function DueRow({ due, studios }: { due: Due; studios: readonly Studio[] }): ReactElement {
@@ -30,7 +32,7 @@ export function DueRow({ due, studios }: { due: Due; studios: readonly Studio[] 
     if ('invoice' in source) return navigate('InvoiceDetail', { id: source.invoice.id });
     if (!source.isAhead) return navigate('MonthEnd');
     const studio = studioId ?? NO_STUDIO;
-    navigate('Breakdown', { ...periodOf('month', source.month), studio, measure: 'forecast' });
+    navigate('Breakdown', { ...periodOf('month', source.billedOn), studio, measure: 'forecast' });
   }
 
   return (

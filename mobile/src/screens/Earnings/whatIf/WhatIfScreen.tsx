@@ -1,4 +1,5 @@
 import { prospectsOf, type Books } from '@classbook/core/forecast/prospects';
+import { formatDayMonth } from '@classbook/core/time/format';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Card } from '../../../components/common/Card';
@@ -56,11 +57,12 @@ function WhatIf({ books }: { books: Books }): ReactElement {
         <SegmentsField control={control} name="kind" label="Change" options={KINDS} />
         {values.kind === 'timeOff' ? (
           <FieldPair>
-            <DateField control={control} name="from" label="First day" />
+            <DateField control={control} name="from" label="First day" format={formatDayMonth} />
             <DateField
               control={control}
               name="to"
               label="Last day"
+              format={formatDayMonth}
               placeholder="Choose"
               opensAt={values.from}
             />
