@@ -1,6 +1,7 @@
 import { sumBy } from '@classbook/core/collections';
 import { valueOf } from '@classbook/core/earnings/classValue';
-import { isOpen } from '@classbook/core/invoices/status';
+import { payerAccounts } from '@classbook/core/invoices/payers';
+import { chargeFor } from '@classbook/core/invoices/ready';
 import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
 import { isBillable } from '@classbook/core/sessions/session';
@@ -23,7 +24,6 @@ import { useOutstanding, useSessionsFrom } from '../../../data/sessions';
 import { useStudioTotals } from '../../../data/studioTotals';
 import { deviceZone, useNow, useToday } from '../../../device/clock';
 import { allOf } from '../../../loadable';
-import { chargeOf } from '../../Invoices/payers';
 
 function describeTaught({ taught, covers, firstTaughtAt }: Totals, currency: string): string {
   if (firstTaughtAt === null) return 'No classes marked taught yet';
@@ -38,7 +38,7 @@ export function StudioTotals({ studio }: { studio: Studio }): ReactElement {
   const now = useNow();
   const { data: totals, problem } = useStudioTotals(studio.id);
   const toCome = allOf({
-    invoices: useInvoices({ studioId: studio.id }),
+    invoices: useInvoices(),
     outstanding: useOutstanding(),
     sessions: useSessionsFrom(useToday()),
   });
@@ -62,9 +62,8 @@ export function StudioTotals({ studio }: { studio: Studio }): ReactElement {
       </HeadlineCard>
       <Loaded state={toCome}>
         {({ invoices, outstanding, sessions }) => {
-          const owed = sumBy(
-            invoices.filter(({ status }) => isOpen(status)),
-            ({ total, amountPaid }) => toHundredths(total) - toHundredths(amountPaid),
+          const [account] = payerAccounts(
+            invoices.filter(({ studioId }) => studioId === studio.id),
           );
           const billable = outstanding.filter(
             (one) => one.studioId === studio.id && isBillable(one),
@@ -74,8 +73,8 @@ export function StudioTotals({ studio }: { studio: Studio }): ReactElement {
             <MoneyStrip
               currency={currency}
               cells={[
-                { label: 'Owed', value: owed, tone: 'owed' },
-                { label: 'To invoice', value: sumBy(billable, chargeOf), tone: 'text' },
+                { label: 'Owed', value: toHundredths(account?.owed ?? '0'), tone: 'owed' },
+                { label: 'To invoice', value: chargeFor(billable), tone: 'text' },
                 { label: 'Ahead', value: ahead, tone: 'text' },
               ]}
             />

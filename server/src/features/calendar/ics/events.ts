@@ -111,7 +111,7 @@ function readTiming(get: Properties, zones: Zones): Timing {
 export function readEvent({ lines, size, isComplete }: EventSource, zones: Zones): CalendarEvent {
   const get = parseLines(lines);
   const heading: Heading = {
-    uid: textOf(get('uid')[0]),
+    uid: textOf(get('uid')[0]).replace(/\s/g, ''),
     sequence: Number(textOf(get('sequence')[0])) || 0,
     title: labelOf(get('summary')[0]),
     place: labelOf(get('location')[0]),

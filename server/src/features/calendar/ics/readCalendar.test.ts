@@ -94,6 +94,7 @@ describe('repeats', () => {
     ['EXDATE;TZID=Europe/Paris', '20270209T190000'],
     ['EXDATE', '20270209T180000Z'],
     ['EXDATE', '20270209T180000'],
+    ['EXDATE', '202702  \r\n 09T180000  '],
     ['EXDATE;VALUE=DATE', '20270101,20270209'],
   ])('honours %s:%s', async (name, value) => {
     expect(await startsOf(tuesdays({ [name]: value }))).toEqual(['02-02T18:00', '02-16T18:00']);

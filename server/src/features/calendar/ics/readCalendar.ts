@@ -16,7 +16,7 @@ import { newPace } from './pace';
 import { dayOfLocal, instantOf } from './times';
 import { seasonalOffsets, zoneFinder } from './zones';
 
-export interface FoundOccurrence extends Occurrence {
+interface FoundOccurrence extends Occurrence {
   title: string;
   place: string;
 }

@@ -15,7 +15,9 @@ export interface Written {
 }
 
 export function readTime(text: string, zone: string | null = null): Written {
-  const parts = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d))?)?(Z)?$/i.exec(text.trim());
+  const parts = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d))?)?(Z)?$/i.exec(
+    text.replace(/\s/g, ''),
+  );
   const [, year, month, date, hour, minute = '00', second = '00', utc] = parts ?? [];
   const iso = `${year}-${month}-${date}T${hour ?? '00'}:${minute}:${second}.000Z`;
   const local = Date.parse(iso);
