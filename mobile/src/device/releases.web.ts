@@ -10,7 +10,10 @@ const isAtRest = (): boolean => !document.querySelector('input, textarea, [aria-
 
 async function install(): Promise<void> {
   const { serviceWorker } = navigator;
-  const registration = await serviceWorker.register(`/${LINK_ROOT}/sw.js`);
+  // Home's address has no closing slash, so the scope must have none.
+  const registration = await serviceWorker.register(`/${LINK_ROOT}/sw.js`, {
+    scope: `/${LINK_ROOT}`,
+  });
   let release = serviceWorker.controller;
   let isOutdated = false;
 

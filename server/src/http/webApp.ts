@@ -12,6 +12,7 @@ export async function serveWebApp(app: App, root: string): Promise<void> {
         preCompressed: true,
         cacheControl: false,
         setHeaders(response, path) {
+          if (path.endsWith('sw.js')) response.setHeader('service-worker-allowed', '/app');
           const isNamedByContent = /[0-9a-f]{32}/.test(path.slice(root.length));
           response.setHeader(
             'cache-control',
