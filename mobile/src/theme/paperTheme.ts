@@ -1,30 +1,34 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { ComponentProps } from 'react';
+import { configureFonts, type PaperProvider } from 'react-native-paper';
 import { fonts } from './fonts';
 import { radius } from './metrics';
 import type { Theme } from './palettes';
 
-export function paperThemeOf({ isDark, colours }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+type PaperTheme = ComponentProps<typeof PaperProvider>['theme'];
+
+/** Only the colours that the components in use read: importing a stock theme bundles all of Paper. */
+export function paperThemeOf({ isDark, colours }: Theme): PaperTheme {
   return {
-    ...base,
+    dark: isDark,
     roundness: radius.field,
     // Each font file holds one weight; asking for another makes Android drop the family.
     fonts: configureFonts({
       config: { fontFamily: fonts.prose, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
       primary: colours.accentText,
       background: colours.card,
       surface: colours.card,
       surfaceVariant: colours.raised,
+      surfaceDisabled: colours.outline,
       onBackground: colours.text,
       onSurface: colours.text,
       onSurfaceVariant: colours.secondary,
+      onSurfaceDisabled: colours.faint,
       outline: colours.faint,
       outlineVariant: colours.outline,
       error: colours.destructive,
-      backdrop: colours.scrim,
+      elevation: { level0: 'transparent' },
     },
   };
 }
