@@ -34,18 +34,24 @@ export function AmountLine({
     <View style={styles.line}>
       {colour ? <View style={[styles.bar, { backgroundColor: colour }]} /> : null}
       <View style={styles.words}>
-        <Text>{title}</Text>
+        <View style={styles.top}>
+          <Text style={styles.title}>{title}</Text>
+          {amount ? (
+            <Text
+              variant="label"
+              tone={isStruck ? 'faint' : 'text'}
+              style={isStruck && styles.struck}
+            >
+              {amount}
+            </Text>
+          ) : null}
+        </View>
         {detail ? (
           <Text variant="caption" tone={detailTone}>
             {detail}
           </Text>
         ) : null}
       </View>
-      {amount ? (
-        <Text variant="label" tone={isStruck ? 'faint' : 'text'} style={isStruck && styles.struck}>
-          {amount}
-        </Text>
-      ) : null}
       {action}
     </View>
   );
@@ -55,5 +61,7 @@ const styles = StyleSheet.create({
   line: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: space.md },
   bar: { width: 4, alignSelf: 'stretch', marginRight: -space.xs, borderRadius: 2 },
   words: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  title: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

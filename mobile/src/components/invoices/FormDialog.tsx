@@ -10,8 +10,7 @@ interface Props {
   form: { isDirty: boolean; isSubmitting: boolean; errors: { root?: { message?: string } } };
   submitLabel: string;
   onSubmit: () => Promise<void>;
-  /** Takes the place of Cancel. */
-  otherAction?: ReactNode;
+
   onClose: () => void;
   children: ReactNode;
 }
@@ -22,7 +21,6 @@ export function FormDialog({
   form: { isDirty, isSubmitting, errors },
   submitLabel,
   onSubmit,
-  otherAction,
   onClose,
   children,
 }: Props): ReactElement {
@@ -50,8 +48,13 @@ export function FormDialog({
           <ProblemText problem={errors.root.message} />
         </View>
       ) : null}
-      {otherAction ?? <Button kind="text" label="Cancel" onPress={leave} />}
-      <Button kind="solid" label={submitLabel} busy={isSubmitting} onPress={() => void onSubmit()} />
+      <Button kind="text" label="Cancel" onPress={leave} />
+      <Button
+        kind="solid"
+        label={submitLabel}
+        busy={isSubmitting}
+        onPress={() => void onSubmit()}
+      />
     </>
   );
   return (

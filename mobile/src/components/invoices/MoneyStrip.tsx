@@ -6,7 +6,8 @@ import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 
-const LARGEST_FIGURE = 24;
+const LARGEST_OF_TWO = 24;
+const LARGEST_OF_THREE = 20;
 /** A digit's width in the figures' typeface, against its size. */
 const DIGIT_WIDTH = 0.6;
 
@@ -23,7 +24,8 @@ export function MoneyStrip({ cells, currency, children }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const longest = Math.max(...cells.map(({ value }) => formatMoney(value, currency).length));
   const room = (width - 2 * space.lg) / cells.length - space.lg;
-  const fontSize = Math.min(LARGEST_FIGURE, Math.floor(room / (longest * DIGIT_WIDTH * fontScale)));
+  const largest = cells.length > 2 ? LARGEST_OF_THREE : LARGEST_OF_TWO;
+  const fontSize = Math.min(largest, Math.floor(room / (longest * DIGIT_WIDTH * fontScale)));
   return (
     <View style={[styles.strip, { backgroundColor: colours.raised, borderColor: colours.outline }]}>
       <View style={styles.cells}>

@@ -57,7 +57,7 @@ export function LineDialog(props: Props): ReactElement {
       form={formState}
       submitLabel="Done"
       onSubmit={done}
-      otherAction={onRemove && <Button kind="danger" label="Remove" onPress={remove} />}
+
       onClose={onClose}
     >
       {line.date && (
@@ -79,6 +79,7 @@ export function LineDialog(props: Props): ReactElement {
         currency={currency}
         selectTextOnFocus
       />
+      {onRemove && <Button kind="danger" label={`Remove ${noun}`} onPress={remove} />}
     </FormDialog>
   );
 }

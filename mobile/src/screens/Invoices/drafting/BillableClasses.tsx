@@ -62,7 +62,9 @@ export function BillableClasses({ choices }: { choices: DraftChoices }): ReactEl
             <TickLine
               key={sessionId}
               title={description}
-              detail={waits ? 'Does not fit on this invoice, so it waits for a later one' : undefined}
+              detail={
+                waits ? 'Does not fit on this invoice, so it waits for a later one' : undefined
+              }
               detailTone="owed"
               amount={formatMoney(amount, currency)}
               isStruck={waits}
@@ -87,11 +89,16 @@ export function BillableClasses({ choices }: { choices: DraftChoices }): ReactEl
           <Button
             kind="text"
             label={areAllTicked ? 'Untick all' : 'Tick all'}
-            onPress={() => ticks.set(listed.map(({ id }) => id), !areAllTicked)}
+            onPress={() =>
+              ticks.set(
+                listed.map(({ id }) => id),
+                !areAllTicked,
+              )
+            }
           />
         )}
         {tickedCount > 0 && (
-          <Button kind="text" label="Already paid?" onPress={() => setSettling(true)} />
+          <Button kind="text" label="Paid directly?" onPress={() => setSettling(true)} />
         )}
       </View>
       {isSettling && (

@@ -5,6 +5,8 @@ import { countClasses } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { Chip, ChipRow } from '../../../components/common/Chip';
+import { DiscardGuard } from '../../../components/common/DiscardGuard';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { ProblemText } from '../../../components/common/ProblemText';
@@ -12,18 +14,17 @@ import { Screen } from '../../../components/common/Screen';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateField } from '../../../components/form/DateField';
 import { FieldPair } from '../../../components/form/FieldPair';
-import { SegmentsField } from '../../../components/form/SegmentsField';
 import { TextField } from '../../../components/form/TextField';
 import { ActionFooter } from '../../../components/invoices/ActionFooter';
 import { useAccount } from '../../../data/account';
 import { draftInvoice } from '../../../data/invoiceWrites';
 import { newId } from '../../../device/newId';
-import { useAction } from '../../../hooks/useAction';
+import { useFormSave } from '../../../hooks/useFormSave';
 import { useNavigate } from '../../../navigation/routes';
 import { nameOf, usePayerColour } from '../payerLook';
 import { BillableClasses } from './BillableClasses';
 import { Unconfirmed } from './Unconfirmed';
-import { RANGES, useDraftChoices } from './useDraftChoices';
+import { RANGES, useDraftChoices, type Choices } from './useDraftChoices';
 
 const HELP =
   'Taught classes, covers, private sessions and cancellation fees are listed until they are on an invoice. Whatever you untick waits for next time. The draft can be changed before you send it: add travel, a discount, a reference or a note.';
@@ -42,18 +43,19 @@ export function NewInvoiceForm({ payers, startingKey, onDrafted }: Props): React
   const { form, payer, plan, billable } = choices;
   const { control } = form;
   const [id] = useState(newId);
-  const { run, busy, problem } = useAction();
+  const { isSubmitting, errors, dirtyFields } = form.formState;
 
-  async function create(): Promise<void> {
-    const payerName = plan.payer.payerName || form.getValues('clientName').trim();
+  async function create({ clientName }: Choices): Promise<void> {
+    const payerName = plan.payer.payerName || clientName.trim();
     if (!payerName) throw invalid('clientName', 'Enter the client’s name.');
     await draftInvoice(id, { ...plan, payer: { studioId: plan.payer.studioId, payerName } });
-    onDrafted(id);
   }
+
+  const { submit, isSaved } = useFormSave(form, create, () => onDrafted(id));
 
   const footer = (
     <ActionFooter
-      problem={problem}
+      problem={errors.root?.message}
       total={{
         caption: countClasses(plan.sessions.length),
         amount: formatMoney(plan.total, currency),
@@ -62,9 +64,9 @@ export function NewInvoiceForm({ payers, startingKey, onDrafted }: Props): React
       <Button
         grow
         label="Create draft"
-        busy={busy}
+        busy={isSubmitting}
         disabled={lineCountOf(plan) === 0}
-        onPress={() => void run(create)}
+        onPress={() => void submit()}
       />
     </ActionFooter>
   );
@@ -86,7 +88,17 @@ export function NewInvoiceForm({ payers, startingKey, onDrafted }: Props): React
         {payer?.payerName === '' && (
           <TextField control={control} name="clientName" label="Client’s name" />
         )}
-        <SegmentsField control={control} name="dates" label="Dates" options={[...RANGES]} />
+        <ChipRow label="Dates" role="radiogroup">
+          {RANGES.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              chosen={value === choices.dates}
+              onPress={() => form.setValue('dates', value)}
+            />
+          ))}
+        </ChipRow>
         {choices.dates === 'custom' && (
           <FieldPair>
             <DateField control={control} name="from" label="From" />
@@ -111,6 +123,7 @@ export function NewInvoiceForm({ payers, startingKey, onDrafted }: Props): React
           hint="Their taught classes will be listed here."
         />
       )}
+      <DiscardGuard isDirty={!isSaved && dirtyFields.clientName === true} />
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function Unconfirmed({ sessions }: { sessions: Session[] }): ReactElement
   return (
     <Callout
       title={`${countClasses(sessions.length)} not confirmed`}
-      sentences={['Only taught classes are invoiced. Tap one to confirm or cancel it.']}
+      sentences={['Only taught classes are invoiced.']}
       actions={
         priced.length > 0 && (
           <Button

@@ -9,9 +9,9 @@ import { useHomeToday } from '../../../data/invoices';
 import { useTicks, type Ticks } from '../useTicks';
 
 export const RANGES = [
+  { value: 'everything', label: 'Everything' },
   { value: 'lastMonth', label: 'Last month' },
   { value: 'thisMonth', label: 'This month' },
-  { value: 'everything', label: 'Everything' },
   { value: 'custom', label: 'Custom' },
 ] as const;
 

@@ -24,14 +24,21 @@ import { useNavigate } from '../../../navigation/routes';
 import { Unconfirmed } from '../drafting/Unconfirmed';
 import { usePayerColour } from '../payerLook';
 import { useTicks } from '../useTicks';
-import { useBatch, type Failure } from './useBatch';
+import { useBatch } from './useBatch';
+
+export interface Attempt {
+  /** The id that the draft has, if it was made. */
+  id: string;
+  payerName: string;
+  failure: string | undefined;
+}
 
 interface Props {
   help: string;
   payers: Unbilled[];
   draftCount: number;
   onReviewDrafts: () => void;
-  onDrafted: (ids: string[], undrafted: Failure[]) => void;
+  onDrafted: (attempts: Attempt[]) => void;
 }
 
 function describePlan({ sessions, differences, overflow }: DraftPlan, zone: string): string {
@@ -68,13 +75,18 @@ export function DraftStep(props: Props): ReactElement {
 
   async function draftAll(): Promise<void> {
     setFrozen(props.payers);
-    const ids: string[] = [];
-    const failures = await runEach(ticked, async (plan) => ids.push((await draftInvoice(newId(), plan)).id));
+    const jobs = ticked.map((plan) => ({ id: newId(), plan }));
+    const failures = await runEach(jobs, ({ id, plan }) => draftInvoice(id, plan));
     if (!failures) return;
     setFrozen(null);
-    const undrafted = [...failures].map(([{ payer }, message]) => ({ payer, message }));
-    if (ids.length > 0) props.onDrafted(ids, undrafted);
-    else setProblem(undrafted[0]?.message);
+    if (failures.size === jobs.length) return setProblem([...failures.values()][0]);
+    props.onDrafted(
+      jobs.map((job) => ({
+        id: job.id,
+        payerName: job.plan.payer.payerName,
+        failure: failures.get(job),
+      })),
+    );
   }
 
   const footer = (
@@ -82,7 +94,10 @@ export function DraftStep(props: Props): ReactElement {
       problem={problem}
       total={{
         caption: countClasses(sumBy(ticked, ({ sessions }) => sessions.length)),
-        amount: formatMoney(sumBy(ticked, ({ total }) => total), currency),
+        amount: formatMoney(
+          sumBy(ticked, ({ total }) => total),
+          currency,
+        ),
       }}
     >
       <Button
@@ -96,7 +111,12 @@ export function DraftStep(props: Props): ReactElement {
   );
 
   return (
-    <Screen title="Month end" help={props.help} onBack={navigation.goBack} footer={plans[0] && footer}>
+    <Screen
+      title="Month end"
+      help={props.help}
+      onBack={navigation.goBack}
+      footer={plans[0] && footer}
+    >
       <Segments
         label="Classes to invoice"
         value={stopsAtLastMonth}
@@ -115,11 +135,18 @@ export function DraftStep(props: Props): ReactElement {
       {unnamed.length > 0 && (
         <Notice
           message={`Left out for want of a client’s name: ${countOf(unnamed.length, 'private session')}.`}
-          action={{ label: 'Invoice', onPress: () => navigation.navigate('NewInvoice', { clientName: '' }) }}
+          action={{
+            label: 'Invoice',
+            onPress: () => navigation.navigate('NewInvoice', { clientName: '' }),
+          }}
         />
       )}
       <Unconfirmed sessions={unconfirmed} />
-      <Ledger title="Ready to invoice" detail={`${ticked.length} of ${plans.length} ticked`} items={plans}>
+      <Ledger
+        title="Ready to invoice"
+        detail={`${ticked.length} of ${plans.length} ticked`}
+        items={plans}
+      >
         {(plan) => {
           const key = payerKeyOf(plan.payer);
           return (
@@ -136,7 +163,11 @@ export function DraftStep(props: Props): ReactElement {
         }}
       </Ledger>
       {plans.length === 0 && (
-        <EmptyState icon="done" title="Nothing to invoice" hint="Classes appear here once they are marked taught." />
+        <EmptyState
+          icon="done"
+          title="Nothing to invoice"
+          hint="Classes appear here once they are marked taught."
+        />
       )}
       {later.length > 0 && (
         <Text variant="caption" tone="secondary">

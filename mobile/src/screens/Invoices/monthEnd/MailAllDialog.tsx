@@ -39,11 +39,12 @@ export function MailAllDialog({ invoices, postscript, onSend, onClose }: Props):
   const count = useWatch({ control, name: 'addresses' }).filter((to) => to.trim()).length;
 
   const send = handleSubmit((typed) => {
-    const envelopes = invoices.flatMap((invoice, index) => {
-      const to = typed.addresses[index];
-      return to ? { invoice, to, message: invoiceLetter(invoice, typed.postscript).message } : [];
-    });
-    if (envelopes.length > 0) onSend(envelopes, typed.postscript);
+    const envelopes = invoices.map((invoice, index) => ({
+      invoice,
+      to: typed.addresses[index] ?? '',
+      message: invoiceLetter(invoice, typed.postscript).message,
+    }));
+    if (count > 0) onSend(envelopes, typed.postscript);
     else setError('root', { message: 'Enter an address, or share the invoices instead.' });
   });
 
@@ -87,7 +88,12 @@ export function MailAllDialog({ invoices, postscript, onSend, onClose }: Props):
           />
         ),
       )}
-      <TextField control={control} name="postscript" label="Add to each message (optional)" multiline />
+      <TextField
+        control={control}
+        name="postscript"
+        label="Add to each message (optional)"
+        multiline
+      />
     </FormDialog>
   );
 }

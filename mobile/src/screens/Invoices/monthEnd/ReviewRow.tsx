@@ -36,7 +36,9 @@ export function ReviewRow({ summary, failure, ticks }: Props): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        {status !== 'draft' && <Icon name="done" size={24} weight="fill" colour={colours.positive} />}
+        {status !== 'draft' && (
+          <Icon name="done" size={24} weight="fill" colour={colours.positive} />
+        )}
         <View style={[styles.line, status !== 'draft' && styles.afterIcon]}>
           {status === 'draft' ? (
             <TickLine
@@ -63,6 +65,6 @@ export function ReviewRow({ summary, failure, ticks }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  line: { flex: 1 },
+  line: { flex: 1, marginRight: -space.xs },
   afterIcon: { marginLeft: space.md },
 });

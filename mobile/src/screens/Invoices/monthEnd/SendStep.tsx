@@ -12,14 +12,14 @@ import { ActionFooter } from '../../../components/invoices/ActionFooter';
 import { Ledger } from '../../../components/invoices/Ledger';
 import { useAccount } from '../../../data/account';
 import { useNavigate } from '../../../navigation/routes';
+import type { Attempt } from './DraftStep';
 import { ReviewRow } from './ReviewRow';
-import type { Failure } from './useBatch';
 import { useSendAll } from './useSendAll';
 
 interface Props {
   help: string;
   invoices: InvoiceSummary[];
-  undrafted: Failure[];
+  undrafted: Attempt[];
   onDraftAgain: () => void;
 }
 
@@ -29,7 +29,10 @@ export function SendStep({ help, invoices, undrafted, onDraftAgain }: Props): Re
   const drafts = invoices.filter(({ status }) => status === 'draft');
   const sending = useSendAll(drafts);
   const { ticked, progress, busy } = sending;
-  const total = formatMoney(sumBy(invoices, (each) => toHundredths(each.total)), currency);
+  const total = formatMoney(
+    sumBy(invoices, (each) => toHundredths(each.total)),
+    currency,
+  );
   const isIdle = ticked.length === 0;
 
   const footer = (
@@ -68,10 +71,10 @@ export function SendStep({ help, invoices, undrafted, onDraftAgain }: Props): Re
           hint={`${total} in all. Record each payment from the Invoices tab when it arrives.`}
         />
       )}
-      {undrafted.map(({ payer, message }, index) => (
+      {undrafted.map(({ id, payerName, failure = '' }) => (
         <Notice
-          key={index}
-          message={`${payer.payerName} was not drafted. ${message}`}
+          key={id}
+          message={`${payerName} was not drafted. ${failure}`}
           action={{ label: 'Try again', onPress: onDraftAgain }}
         />
       ))}

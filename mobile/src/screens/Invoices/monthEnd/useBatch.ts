@@ -1,11 +1,5 @@
-import type { PayerRef } from '@classbook/core/invoices/payers';
 import { useRef, useState } from 'react';
 import { describeProblem } from '../../../data/problems';
-
-export interface Failure {
-  payer: PayerRef;
-  message: string;
-}
 
 interface Batch {
   /** "2 of 5" while it runs. */

@@ -51,6 +51,7 @@ export function useSendAll(drafts: InvoiceSummary[]): SendAll {
   }
 
   async function mailOne({ invoice, ...letter }: Envelope): Promise<void> {
+    if (!letter.to) throw new Error('It has no e-mail address. Share it instead.');
     try {
       await dispatch('send', invoice, { via: 'email', ...letter });
     } catch (error) {

@@ -59,7 +59,7 @@ export function PaymentDialog({ invoices, onClose }: Props): ReactElement {
   function outcomeOf({ id, balance }: InvoiceSummary): string {
     const share = shares.get(id) ?? 0;
     if (share === 0) return 'stays unpaid';
-    return share === toHundredths(balance) ? 'paid in full' : `${money(share)} paid`;
+    return share === toHundredths(balance) ? 'will be settled' : `will get ${money(share)}`;
   }
 
   return (

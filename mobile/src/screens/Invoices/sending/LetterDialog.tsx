@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/common/Button';
+import { MenuRow } from '../../../components/common/MenuRow';
 import { Text } from '../../../components/common/Text';
 import { TextField } from '../../../components/form/TextField';
 import { FormDialog } from '../../../components/invoices/FormDialog';
@@ -68,7 +68,7 @@ export function LetterDialog({ purpose, invoice, shareInvoice, onClose }: Props)
     setSharing(false);
   }
 
-  const shareLabel = isReminder ? 'Share' : 'Share PDF';
+  const shareLabel = isReminder ? 'Share reminder' : 'Share PDF';
   const { isDirty, isSubmitting, errors } = form.formState;
   const { cc } = invoice.recipient;
   return (
@@ -77,11 +77,16 @@ export function LetterDialog({ purpose, invoice, shareInvoice, onClose }: Props)
       form={{ isDirty, errors, isSubmitting: isSubmitting || isSharing }}
       submitLabel={mayMail ? 'Send e-mail' : shareLabel}
       onSubmit={mayMail ? mail : share}
-      otherAction={mayMail ? <Button kind="outlined" label={shareLabel} onPress={() => void share()} /> : undefined}
       onClose={onClose}
     >
       {mayMail && (
         <>
+          <MenuRow
+            icon="share"
+            label={shareLabel}
+            detail="With another app, instead of this e-mail"
+            onPress={() => void share()}
+          />
           <TextField
             control={control}
             name="to"
@@ -95,7 +100,13 @@ export function LetterDialog({ purpose, invoice, shareInvoice, onClose }: Props)
         </>
       )}
       {(mayMail || isReminder) && (
-        <TextField control={control} name="message" label="Message" multiline contentStyle={styles.letter} />
+        <TextField
+          control={control}
+          name="message"
+          label="Message"
+          multiline
+          contentStyle={styles.letter}
+        />
       )}
       {mayMail && (
         <Text variant="caption" tone="secondary">
@@ -108,5 +119,5 @@ export function LetterDialog({ purpose, invoice, shareInvoice, onClose }: Props)
 }
 
 const styles = StyleSheet.create({
-  letter: { minHeight: 220 },
+  letter: { minHeight: 200 },
 });
