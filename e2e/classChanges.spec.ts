@@ -1,3 +1,4 @@
+import { publish } from '../server/src/testing/bookings';
 import { at } from '../server/src/testing/client';
 import { expectAccessible, tapsTo } from './checks';
 import { controlsOf, expectStored, pickDay } from './classControls';
@@ -193,4 +194,19 @@ test('a class is paid directly or invoiced, and a change then leaves the invoice
   await button('Undo').click();
   await expectStored(instructor, 'invoiceId', [invoice.id]);
   expect((await instructor.get(`/invoices/${invoice.id}`)).total).toBe('30.00');
+});
+
+test('a booked session is cancelled through its booking', async ({ page, server, instructor, open }) => {
+  const { button, text } = controlsOf(page);
+  const profile = await publish(server.url, instructor, { sessionPrice: '60.00' });
+  const booking = await profile.buy('2027-01-07 09:00');
+  const [{ id }] = (await instructor.get('/sessions')).items;
+  await open(`classes/${id}`);
+  await expect(button('Delete class')).toBeDisabled();
+  await button('Cancel class').click();
+  await expect(text('They are refunded £60.00.')).toBeVisible();
+  await button('Cancel booking').click();
+  await expect(button('Restore class')).toBeVisible();
+  await expect.poll(async () => (await profile.read(booking)).status).toBe('refunded');
+  await page.screenshot({ path: '/tmp/team/shots/CLASSES/n2.png' }); console.log((await instructor.get('/sessions')).items);
 });

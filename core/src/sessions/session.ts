@@ -11,7 +11,7 @@ export const MAX_SERIES_LENGTH = 104;
 export const sessionTypeSchema = z.enum(['studio', 'cover', 'private']);
 export type SessionType = z.infer<typeof sessionTypeSchema>;
 
-export const sessionStatusSchema = z.enum(['scheduled', 'taught', 'cancelled']);
+const sessionStatusSchema = z.enum(['scheduled', 'taught', 'cancelled']);
 
 /** What an instructor types or chooses. */
 const detailsSchema = z.object({

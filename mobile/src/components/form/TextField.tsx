@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   affix: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   prefix: { left: space.lg, pointerEvents: 'none' },
   trailing: { right: 2 },
-  beforeTrailing: { marginRight: TOUCH_TARGET, paddingRight: 0, paddingLeft: space.md },
+  beforeTrailing: { marginRight: TOUCH_TARGET - space.sm, paddingRight: 0, paddingLeft: space.md },
 });

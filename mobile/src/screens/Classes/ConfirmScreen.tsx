@@ -124,7 +124,7 @@ export function ConfirmScreen({ navigation }: ScreenProps<'Confirm'>): ReactElem
         {() =>
           waiting.length === 0 ? (
             <EmptyState
-              icon="check"
+              icon="done"
               title="Nothing to confirm"
               hint="Classes appear here once they have started."
             />

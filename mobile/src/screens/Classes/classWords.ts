@@ -1,7 +1,7 @@
 import type { Session, SessionType } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
-import type { Instant } from '@classbook/core/time/days';
-import { formatClock, formatShortDay } from '@classbook/core/time/format';
+import { DAY_MS, type Instant } from '@classbook/core/time/days';
+import { formatClock, formatPeriod, formatShortDay } from '@classbook/core/time/format';
 import { wallClockOf } from '@classbook/core/time/zones';
 import { countClasses } from '@classbook/core/words';
 import { deviceZone } from '../../device/clock';
@@ -13,10 +13,13 @@ export const TYPE_NAMES: Record<SessionType, string> = {
   private: 'Private session',
 };
 
-/** "Tue 30 Mar, 18:30" */
+const HALF_A_YEAR_MS = 183 * DAY_MS;
+
+/** "Tue 30 Mar, 18:30", with the year when it is far enough away to be in doubt. */
 export function whenOf(start: Instant, zone: string = deviceZone()): string {
   const { day, minutes } = wallClockOf(start, zone);
-  return `${formatShortDay(day)}, ${formatClock(minutes, uses24Hours)}`;
+  const isFar = Math.abs(Date.parse(start) - Date.now()) > HALF_A_YEAR_MS;
+  return `${isFar ? formatPeriod('day', day) : formatShortDay(day)}, ${formatClock(minutes, uses24Hours)}`;
 }
 
 /** One class by its title, and several by their number. */
