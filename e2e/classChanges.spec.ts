@@ -196,7 +196,12 @@ test('a class is paid directly or invoiced, and a change then leaves the invoice
   expect((await instructor.get(`/invoices/${invoice.id}`)).total).toBe('30.00');
 });
 
-test('a booked session is cancelled through its booking', async ({ page, server, instructor, open }) => {
+test('a booked session is cancelled through its booking', async ({
+  page,
+  server,
+  instructor,
+  open,
+}) => {
   const { button, text } = controlsOf(page);
   const profile = await publish(server.url, instructor, { sessionPrice: '60.00' });
   const booking = await profile.buy('2027-01-07 09:00');
@@ -208,5 +213,4 @@ test('a booked session is cancelled through its booking', async ({ page, server,
   await button('Cancel booking').click();
   await expect(button('Restore class')).toBeVisible();
   await expect.poll(async () => (await profile.read(booking)).status).toBe('refunded');
-  await page.screenshot({ path: '/tmp/team/shots/CLASSES/n2.png' }); console.log((await instructor.get('/sessions')).items);
 });

@@ -8,6 +8,8 @@ import type { FieldProps } from './fieldProps';
 import { Input, type InputProps } from './Input';
 
 const PREFIX_LETTER_WIDTH = 11;
+// Not in the stylesheet: in a browser, Paper's own inline padding would overrule it.
+const BEFORE_TRAILING = { paddingLeft: space.md, paddingRight: TOUCH_TARGET - space.sm };
 
 export type TextFieldProps<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> &
   Omit<InputProps, 'value' | 'onChangeText' | 'onBlur'> & {
@@ -53,13 +55,13 @@ export function TextField<Values extends FieldValues, Parsed>({
           isInvalid={error !== undefined}
           value={text}
           onChangeText={(typed) => {
-onChange(typed);
-onEdit?.(typed);
-}}
+            onChange(typed);
+            onEdit?.(typed);
+          }}
           onBlur={leave}
           contentStyle={[
             prefix ? { paddingLeft: space.xl + prefix.length * PREFIX_LETTER_WIDTH } : null,
-            trailing ? styles.beforeTrailing : null,
+            trailing ? BEFORE_TRAILING : null,
           ]}
           {...inputProps}
         />
@@ -80,5 +82,4 @@ const styles = StyleSheet.create({
   affix: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   prefix: { left: space.lg, pointerEvents: 'none' },
   trailing: { right: 2 },
-  beforeTrailing: { marginRight: TOUCH_TARGET - space.sm, paddingRight: 0, paddingLeft: space.md },
 });
