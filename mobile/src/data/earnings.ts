@@ -17,16 +17,13 @@ import type { Loadable } from '../loadable';
 import { useAccount } from './account';
 import { api } from './client/api';
 import { prefetch, useRead } from './client/useRead';
-import { pendingEditOf, sendQueuedEdits, useQueuedEdits } from './edits';
+import { sendQueuedEdits, useChangesSinceBooks } from './edits';
 import { useStudios } from './studios';
 
 function useQueued(): Queued {
-  const commands = useQueuedEdits();
+  const changes = useChangesSinceBooks();
   const studios = useStudios().data;
-  return useMemo(
-    () => ({ changes: pendingEditOf(commands).sessions, studios: studios ?? [] }),
-    [commands, studios],
-  );
+  return useMemo(() => ({ changes, studios: studios ?? [] }), [changes, studios]);
 }
 
 /** The key and the fetch of a list of entries. */

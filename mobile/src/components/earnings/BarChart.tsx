@@ -59,7 +59,7 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
   // Only when the bars themselves change, so that a tap on one does not move it.
   const names = bars.map((bar) => bar.label).join();
   const reveal = useEffectEvent(() => {
-    if (!fits) scroller.current?.scrollTo({ x: offset, animated: false });
+    if (offset > 0) scroller.current?.scrollTo({ x: offset, animated: false });
   });
   useEffect(() => reveal(), [names]);
 

@@ -1,15 +1,26 @@
+import { isRegular } from '@classbook/core/forecast/regulars';
+import { endingSeries } from '@classbook/core/sessions/extend';
 import { countOf } from '@classbook/core/words';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Notice } from '../../components/common/Notice';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { useAccount } from '../../data/account';
 import { useSessionsFrom } from '../../data/sessions';
-import { useToday } from '../../device/clock';
+import { useNow, useToday } from '../../device/clock';
 import { useNavigate } from '../../navigation/routes';
-import { useEnding } from '../Earnings/outlook/useEnding';
 
 export function EndingNotice(): ReactNode {
   const { navigate } = useNavigate();
-  const { undecided } = useEnding(useSessionsFrom(useToday()).data);
+  const { finalClassIds } = useAccount();
+  const now = useNow();
+  const sessions = useSessionsFrom(useToday()).data;
+  const undecided = useMemo(
+    () =>
+      endingSeries(sessions ?? [], now).filter(
+        (last) => isRegular(last) && !finalClassIds.includes(last.id),
+      ),
+    [sessions, now, finalClassIds],
+  );
   if (undecided.length === 0) return null;
   return (
     <>

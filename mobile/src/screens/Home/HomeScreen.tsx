@@ -51,7 +51,7 @@ export function HomeScreen(): ReactElement {
   const listed = { from: week.from, to: today === week.to ? nextWeek.from : week.to };
 
   function contentOf(sessions: Session[], studios: Studio[]): ReactElement {
-    const isNew = hasSessions === false && sessions.length === 0;
+    const isNew = hasSessions === false && sessions.length === 0 && !overdue.data?.length;
     return (
       <>
         <WeekHeadline sessions={sessions} />

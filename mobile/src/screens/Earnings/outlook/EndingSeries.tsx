@@ -1,10 +1,10 @@
 import type { Books, Prospects } from '@classbook/core/forecast/prospects';
 import { worthAMonth } from '@classbook/core/forecast/regulars';
-import { planExtension } from '@classbook/core/sessions/extend';
+import { endingSeries, planExtension } from '@classbook/core/sessions/extend';
 import type { Session } from '@classbook/core/sessions/session';
 import { formatShortDay } from '@classbook/core/time/format';
 import { dayOf } from '@classbook/core/time/zones';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { EdgeRow } from '../../../components/common/EdgeRow';
@@ -17,10 +17,9 @@ import { saveUndoable } from '../../../data/undo';
 import { useAction } from '../../../hooks/useAction';
 import { space } from '../../../theme/metrics';
 import { useMoney } from '../useMoney';
-import { useEnding } from './useEnding';
 
 const WEEKS_ADDED = 12;
-const FIRST_SHOWN = 2;
+const FIRST_SHOWN = 3;
 
 interface Props {
   books: Books;
@@ -30,12 +29,12 @@ interface Props {
 function EndingRow({ last, books, prospects }: Props & { last: Session }): ReactElement {
   const money = useMoney();
   const { run, problem } = useAction();
-  const { sessions, studios, timeOff, finalClassIds, zone } = books;
+  const { sessions, studios, timeOff, finalClassIds, now, zone } = books;
   const { name, colour } = sourceOf(last.studioId, studios);
   const isFinal = finalClassIds.includes(last.id);
   const facts = [
     last.clientName || name,
-    `ends ${formatShortDay(dayOf(last.start, zone))}`,
+    `${last.start > now ? 'ends' : 'ended'} ${formatShortDay(dayOf(last.start, zone))}`,
     `${money(worthAMonth(last))} a month`,
   ];
 
@@ -85,26 +84,26 @@ function EndingRow({ last, books, prospects }: Props & { last: Session }): React
   );
 }
 
+/** The weekly classes that need a decision soon, and on request, all the others. */
 export function EndingSeries(props: Props): ReactNode {
-  const { undecided, final } = useEnding(props.books.sessions);
+  const { sessions, now } = props.books;
   const [showsAll, setShowsAll] = useState(false);
-  const isStillLast = ({ id }: Session): boolean =>
-    props.prospects.regulars.some(({ last }) => last.id === id);
-  const ending = [...undecided, ...final.filter(isStillLast)];
-  const shown = showsAll ? ending : ending.slice(0, FIRST_SHOWN);
-  if (ending.length === 0) return null;
+  const soon = useMemo(() => endingSeries(sessions, now), [sessions, now]);
+  const all = props.prospects.regulars.map(({ last }) => last);
+  const ending = all.filter((last) => last.start <= now || soon.includes(last));
+  const shown = showsAll ? all : ending.slice(0, FIRST_SHOWN);
+  if (all.length === 0) return null;
   return (
     <>
-      <SectionLabel title="About to end" />
+      <SectionLabel
+        title={showsAll || ending.length === 0 ? 'Weekly classes' : 'About to end'}
+        detail={ending.length > 0 ? `${ending.length} ending soon` : 'None ending soon'}
+      />
       {shown.map((last) => (
         <EndingRow key={last.id} last={last} {...props} />
       ))}
-      {shown.length < ending.length && (
-        <Button
-          kind="text"
-          label={`Show ${ending.length - shown.length} more`}
-          onPress={() => setShowsAll(true)}
-        />
+      {shown.length < all.length && (
+        <Button kind="text" label="Show when each one ends" onPress={() => setShowsAll(true)} />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { prospectsOf, type Books } from '@classbook/core/forecast/prospects';
+import { addDays } from '@classbook/core/time/days';
 import { formatDayMonth } from '@classbook/core/time/format';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -37,7 +38,8 @@ function WhatIf({ books }: { books: Books }): ReactElement {
   const money = useMoney();
   const prospects = useMemo(() => prospectsOf(books), [books]);
   const [timeOffId] = useState(newId);
-  const blank = { kind: 'drop', target: '', from: prospects.today, to: '', amount: '' } as const;
+  const tomorrow = addDays(prospects.today, 1);
+  const blank = { kind: 'drop', target: '', from: tomorrow, to: '', amount: '' } as const;
   const { control } = useForm<ScenarioValues>({ defaultValues: blank });
   const values = { ...blank, ...useWatch({ control }) };
   const reading = readScenario(values, prospects, { style: { currency, decimalMark }, timeOffId });
