@@ -6,7 +6,7 @@ import { formatMoney } from '../money/currency';
 import { formatDate } from '../time/format';
 import type { ClassChange, Invoice, InvoiceLine } from './invoice';
 import { chargeOf, lineFor, nameOfLine, type BilledFacts } from './lines';
-import { payerKeyOf, payerOf, type PayerRef } from './payers';
+import { payerOf, type PayerRef } from './payers';
 
 /** A line on offer for a payer's next invoice, since a class changed after its own was paid. */
 export const differenceSchema = z.object({
@@ -20,6 +20,8 @@ export const differenceSchema = z.object({
 });
 export type Difference = z.infer<typeof differenceSchema>;
 
+type PayerAmount = PayerRef & { amount: Hundredths };
+
 /** An invoiced class that has been edited since. */
 export interface EditedClass {
   invoice: PayerRef & Pick<Invoice, 'id' | 'number'>;
@@ -28,7 +30,7 @@ export interface EditedClass {
   /** Null once deleted. */
   now: BilledFacts | null;
   /** The differences already billed for it on other live invoices. */
-  corrections: (PayerRef & { amount: Hundredths })[];
+  corrections: PayerAmount[];
 }
 
 type Home = Pick<Invoice, 'currency'> & { timeZone: string };
@@ -46,26 +48,27 @@ function kindOf({ invoice, was, now }: EditedClass): ClassChange['kind'] {
   return now.status === 'cancelled' && was.status !== 'cancelled' ? 'cancelled' : 'changed';
 }
 
-/** What each payer has been billed too little or too much for the class, by payer key. */
-function shortfalls(edited: EditedClass): Map<string, PayerRef & { amount: Hundredths }> {
+/** Each payer who has been billed too little for the class, or as a negative, too much. */
+function shortfalls(edited: EditedClass): PayerAmount[] {
   const { invoice, line, was, now, corrections } = edited;
   const isMoved = kindOf(edited) === 'moved';
   const owed = now ? chargeOf(now) : '0.00';
   // A line priced by hand stands for as long as its class's own price does.
-  if (now && !isMoved && !corrections.length && owed === chargeOf(was)) return new Map();
+  if (now && !isMoved && !corrections.length && owed === chargeOf(was)) return [];
   const payer = now && isMoved ? payerOf(now) : invoice;
   const entries = [
     { ...payer, amount: toHundredths(owed) },
     { ...invoice, amount: -toHundredths(line.amount) },
     ...corrections.map((correction) => ({ ...correction, amount: -correction.amount })),
   ];
-  const byPayer = [...groupBy(entries, payerKeyOf)].flatMap(([key, own]) => {
+  // A class has one client, however the name was spelt on each invoice.
+  const byPayer = [...groupBy(entries, ({ studioId }) => studioId).values()].flatMap((own) => {
     const amount = sumBy(own, (entry) => entry.amount);
-    return own[0] && amount !== 0 ? [[key, { ...own[0], amount }] as const] : [];
+    return own[0] && amount !== 0 ? { ...own[0], amount } : [];
   });
   // The new payer is billed only once the others have been credited, so never both at once.
-  const others = byPayer.filter(([key]) => key !== payerKeyOf(payer));
-  return new Map(others.length ? others : byPayer);
+  const others = byPayer.filter(({ studioId }) => studioId !== payer.studioId);
+  return others.length ? others : byPayer;
 }
 
 const GONE = { deleted: 'was deleted', moved: 'was moved to another payer' };
@@ -74,7 +77,8 @@ const GONE = { deleted: 'was deleted', moved: 'was moved to another payer' };
 export function changeOf(edited: EditedClass, { timeZone, currency }: Home): ClassChange | null {
   const { invoice, line, was, now, corrections } = edited;
   const kind = kindOf(edited);
-  const difference = shortfalls(edited).get(payerKeyOf(invoice))?.amount ?? 0;
+  const difference =
+    shortfalls(edited).find(({ studioId }) => studioId === invoice.studioId)?.amount ?? 0;
   if (corrections.length && difference === 0) return null;
   const flag = (what: string, suggested: InvoiceLine | null): ClassChange => ({
     sessionId: was.id,
@@ -110,10 +114,10 @@ export function differencesOf(edited: EditedClass): Difference[] {
   const { invoice, line, was } = edited;
   const kind = kindOf(edited);
   const name = nameOfLine({ ...line, description: was.title });
-  return [...shortfalls(edited)].map(([key, { studioId, payerName, amount }]) => {
+  return shortfalls(edited).map(({ studioId, payerName, amount }) => {
     const reason = kind === 'changed' ? 'Difference for' : amount < 0 ? 'Credit for' : 'Charge for';
     // Another payer's invoice number would mean nothing to this one.
-    const source = key === payerKeyOf(invoice) ? `, paid on ${invoice.number}` : '';
+    const source = studioId === invoice.studioId ? `, paid on ${invoice.number}` : '';
     return {
       sessionId: was.id,
       studioId,

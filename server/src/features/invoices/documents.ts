@@ -1,8 +1,8 @@
 import type { InvoiceSummary, Revision } from '@classbook/core/invoices/invoice';
 import { invoiceFileName } from '@classbook/core/invoices/letters';
 import { missing } from '@classbook/core/refusal';
-import type { Scope } from '../../database/scope';
-import type { Stamp } from './pdf/drawInvoice';
+import { inSnapshot, type Scope } from '../../database/scope';
+import type { Stamp } from './pdf/paper';
 import { contextOf, contextsOf, latestRevision, toSummary } from './reading';
 import { findKeptPdf, getFrozenRevision, keepPdf } from './revisionStore';
 import { findInvoiceRows, getStoredInvoice } from './store';
@@ -48,7 +48,7 @@ export function drawAsItStands(
 
 /** A revision as it was issued, or with none named, the invoice as it stands. */
 export async function getPdf(scope: Scope, id: string, revision?: number): Promise<PdfFile> {
-  const stored = await getStoredInvoice(scope, id);
+  const stored = await inSnapshot(scope, (frozen) => getStoredInvoice(frozen, id));
   if (revision && revision > stored.revision) throw missing('revision');
   const context = await contextOf(scope, stored.studioId);
   const invoice = toSummary(stored, context);

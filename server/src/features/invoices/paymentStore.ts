@@ -1,4 +1,3 @@
-import { sumBy } from '@classbook/core/collections';
 import type { Payment } from '@classbook/core/invoices/invoice';
 import { receivedIn } from '@classbook/core/invoices/settling';
 import { toAmount, toHundredths, type Hundredths } from '@classbook/core/money/amount';
@@ -94,8 +93,4 @@ export async function receiptsBetween(
       ...invoice,
     }))
     .filter(({ amount }) => amount !== 0);
-}
-
-export async function receivedBetween(scope: Scope, range: DayRange): Promise<Hundredths> {
-  return sumBy(await receiptsBetween(scope, range), ({ amount }) => amount);
 }

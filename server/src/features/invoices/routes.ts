@@ -11,7 +11,7 @@ import { clientSchema } from '@classbook/core/invoices/payers';
 import { creditInputSchema, refundInputSchema } from '@classbook/core/invoices/settling';
 import { sessionSchema } from '@classbook/core/sessions/session';
 import type { FastifyRequest } from 'fastify';
-import type { Scope } from '../../database/scope';
+import { inSnapshot, type Scope } from '../../database/scope';
 import type { App, Feature } from '../../http/feature';
 import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
 import type { Parts } from '../../parts';
@@ -80,7 +80,7 @@ function addInvoiceRoutes(app: App, parts: Parts): void {
     },
   );
   app.get('/invoices/:id', { schema: oneInvoice }, ({ scope, params }) =>
-    getInvoice(scope, params.id),
+    inSnapshot(scope, (frozen) => getInvoice(frozen, params.id)),
   );
   app.patch(
     '/invoices/:id',

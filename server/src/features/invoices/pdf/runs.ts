@@ -1,6 +1,6 @@
 import bidiFactory from 'bidi-js';
 import type { Font } from 'fontkit';
-import { fontFor, type Weight } from './fonts';
+import { fontFor, houseFont, type Weight } from './fonts';
 
 /** A stretch of text in one font and one direction. */
 export interface Run {
@@ -16,12 +16,14 @@ interface LevelledRun extends Run {
 const bidi = bidiFactory();
 const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
-const PLAIN = /^[ -~\u00a0-\u017f]*$/;
+/** Text that the house font is known to have in full. */
+const EVERYDAY = /^[ -~£€·–‘’“”]*$/;
+const WORD = /[\p{L}\p{M}]+/gu;
 const RIGHT_TO_LEFT_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const DECORATION = /\p{Extended_Pictographic}|\p{Regional_Indicator}|^\p{Cf}+$/u;
 
 export function graphemesOf(text: string): string[] {
-  if (PLAIN.test(text)) return Array.from(text);
+  if (EVERYDAY.test(text)) return Array.from(text);
   return Array.from(segmenter.segment(text), ({ segment }) => segment);
 }
 
@@ -65,19 +67,31 @@ function forShaping({ text, font, level }: LevelledRun): Run {
   return { text: graphemes.join(''), font };
 }
 
+/** The font for each code unit of a word that one font can draw, so that no word mixes faces. */
+function wordFontsOf(line: string, weight: Weight): (Font | undefined)[] {
+  const fonts = new Array<Font | undefined>(line.length);
+  for (const { 0: word, index } of line.matchAll(WORD)) {
+    fonts.fill(fontFor(word, weight), index, index + word.length);
+  }
+  return fonts;
+}
+
 /** Splits one line of text into runs, in the order in which they are drawn from the left. */
 export function runsOf(line: string, weight: Weight): Run[] {
-  const levels = PLAIN.test(line) ? undefined : bidi.getEmbeddingLevels(line, 'ltr').levels;
+  if (EVERYDAY.test(line)) return line ? [{ text: line, font: houseFont(weight) }] : [];
+  const { levels } = bidi.getEmbeddingLevels(line, 'ltr');
+  const wordFonts = wordFontsOf(line, weight);
   const runs: LevelledRun[] = [];
   let offset = 0;
   for (const grapheme of graphemesOf(line)) {
-    const level = levels?.[offset] ?? 0;
+    const [level = 0, font] = [levels[offset], wordFonts[offset]];
     offset += grapheme.length;
-    const piece = drawable(grapheme, weight);
+    const isWhole = font && wordFonts[offset - 1] === font;
+    const piece = isWhole ? { text: grapheme, font } : drawable(grapheme, weight);
     if (!piece) continue;
     const last = runs.at(-1);
     if (last?.font === piece.font && last.level === level) last.text += piece.text;
     else runs.push({ ...piece, level });
   }
-  return levels ? inVisualOrder(runs).map(forShaping) : runs;
+  return inVisualOrder(runs).map(forShaping);
 }

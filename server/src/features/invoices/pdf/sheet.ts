@@ -1,18 +1,24 @@
-import { lineHeightOf, Typesetter, type TextStyle } from './typesetter';
+import type { Document } from './document';
+import { Typesetter, type TextStyle } from './typesetter';
 
 export const PAGE_WIDTH = 595.28;
-export const LEFT = 52;
+export const PAGE_HEIGHT = 841.89;
+export const LEFT = 48;
 export const RIGHT = PAGE_WIDTH - LEFT;
-export const FOOTER_TOP = 796;
-const TOP = 56;
-const BOTTOM = 772;
+export const WIDTH = RIGHT - LEFT;
+export const FOOTER_TOP = 802;
+const TOP = 44;
+const BOTTOM = 790;
 
-/** Text to be set at a width, one paragraph under another. Empty paragraphs are left out. */
+/** Text in a style, or a gap. Empty text is left out, and so is a gap with no text after it. */
+export type Paragraph = [text: string, style: TextStyle] | number;
+
+/** Paragraphs set at a width, one under another. */
 export interface Column {
   left: number;
   width: number;
   alignRight?: boolean;
-  paragraphs: [text: string, style: TextStyle][];
+  paragraphs: Paragraph[];
 }
 
 interface PlacedLine {
@@ -28,34 +34,59 @@ export interface Row {
   height: number;
 }
 
+/** Rows laid over each other, each at its distance from the top. */
+export function overlay(...layers: [row: Row, top: number][]): Row {
+  return {
+    lines: layers.flatMap(([{ lines }, top]) =>
+      lines.map((line) => ({ ...line, offset: line.offset + top })),
+    ),
+    height: Math.max(0, ...layers.map(([{ height }, top]) => (height ? height + top : 0))),
+  };
+}
+
+/** Rows one under another. */
+export function stack(rows: readonly Row[]): Row {
+  return rows.reduce((above, row) => overlay([above, 0], [row, above.height]), overlay());
+}
+
 /** A4 pages that fill from the top down. */
 export class Sheet {
   readonly type: Typesetter;
   y = TOP;
 
-  constructor(readonly pdf: PDFKit.PDFDocument) {
+  constructor(readonly pdf: Document) {
     this.type = new Typesetter(pdf);
   }
 
-  layOut(columns: Column[]): Row {
+  layOut(...columns: Column[]): Row {
     const lines: PlacedLine[] = [];
     let height = 0;
     for (const column of columns) {
       let offset = 0;
-      for (const [paragraph, style] of column.paragraphs.filter(([text]) => text !== '')) {
-        for (const text of this.type.wrap(paragraph.replace(/\t/g, ' '), style, column.width)) {
+      for (const paragraph of column.paragraphs) {
+        if (typeof paragraph === 'number') {
+          offset += offset && paragraph;
+          continue;
+        }
+        const [words, style] = paragraph;
+        const tidy = words.replace(/\t/g, ' ').replace(/\s*\n\s*\n/g, '\n\n');
+        for (const text of tidy ? this.type.wrap(tidy, style, column.width) : []) {
           lines.push({ column, text, style, offset });
-          offset += lineHeightOf(style);
+          offset += style.leading;
+          height = Math.max(height, offset);
         }
       }
-      height = Math.max(height, offset);
     }
-    return { lines: lines.sort((a, b) => a.offset - b.offset), height };
+    return { lines, height };
+  }
+
+  fits(height: number): boolean {
+    return this.y + height <= BOTTOM;
   }
 
   /** Turns the page unless this much fits, and says whether it did. */
   makeRoom(height: number): boolean {
-    if (this.y + height <= BOTTOM || this.y === TOP) return false;
+    if (this.fits(height) || this.y === TOP) return false;
     this.pdf.addPage();
     this.y = TOP;
     return true;
@@ -63,10 +94,12 @@ export class Sheet {
 
   /** Draws a row and moves below it. One that is too tall carries on overleaf. */
   draw({ lines, height }: Row): void {
+    // Column by column where it can, since that is the order in which text is copied.
+    const ordered = this.fits(height) ? lines : lines.toSorted((a, b) => a.offset - b.offset);
     let top = this.y;
-    for (const { column, text, style, offset } of lines) {
+    for (const { column, text, style, offset } of ordered) {
       this.y = top + offset;
-      if (this.makeRoom(lineHeightOf(style))) top = this.y - offset;
+      if (this.makeRoom(style.leading)) top = this.y - offset;
       const { left, width, alignRight } = column;
       if (alignRight) this.type.drawEndingAt(text, style, left + width, this.y);
       else this.type.draw(text, style, left, this.y);

@@ -1,3 +1,6 @@
+import { sumBy } from '@classbook/core/collections';
+import type { Font } from 'fontkit';
+import type { Document } from './document';
 import type { Weight } from './fonts';
 import { graphemesOf, runsOf, type Run } from './runs';
 
@@ -5,37 +8,60 @@ export interface TextStyle {
   size: number;
   weight: Weight;
   colour: string;
+  /** From one line's top to the next. */
+  leading: number;
+  /** Extra space after each letter. */
+  tracking?: number;
+  /** Digits of one width, so that columns of figures line up. */
+  isTabular?: boolean;
 }
 
-export function lineHeightOf({ size }: TextStyle): number {
-  return size * 1.45;
+/** Scripts whose glyphs are merged and reordered, so that a reader cannot work out the text. */
+const RESHAPED = /[\u0900-\u0e7f]/;
+
+function optionsOf({ tracking, isTabular }: TextStyle): PDFKit.Mixins.TextOptions {
+  return {
+    characterSpacing: tracking,
+    features: isTabular ? ['tnum'] : undefined,
+    lineBreak: false,
+    baseline: 'alphabetic',
+  };
+}
+
+function widthOfRun({ text, font }: Run, style: TextStyle): number {
+  const { features, characterSpacing = 0 } = optionsOf(style);
+  // pdfkit shapes a word at a time, unless it is given features.
+  const parts = features ? [text] : text.split(/(?<= )/);
+  const advance = sumBy(parts, (part) => font.layout(part, features).advanceWidth);
+  return (advance * style.size) / font.unitsPerEm + characterSpacing * (text.length - 1);
 }
 
 /** Measures, wraps and draws text in several fonts at once, which pdfkit cannot do by itself. */
 export class Typesetter {
-  constructor(private readonly pdf: PDFKit.PDFDocument) {}
+  constructor(private readonly pdf: Document) {}
 
   widthOf(line: string, style: TextStyle): number {
-    return runsOf(line, style.weight).reduce(
-      (width, run) => width + this.select(run, style).widthOfString(run.text),
-      0,
-    );
+    return sumBy(runsOf(line, style.weight), (run) => widthOfRun(run, style));
   }
 
   /** Breaks at spaces where it can, and inside a word that is too long for a line of its own. */
   wrap(text: string, style: TextStyle, width: number): string[] {
-    const fits = (line: string): boolean => this.widthOf(line.trimEnd(), style) <= width;
+    const fits = (part: string): boolean => this.widthOf(part, style) <= width;
+    const piecesOf = (word: string): string[] =>
+      fits(word.trimEnd())
+        ? [word]
+        : word.split(/(?<=[@/-])/).flatMap((part) => (fits(part) ? part : graphemesOf(part)));
     return text.split('\n').flatMap((paragraph) => {
       if (fits(paragraph)) return [paragraph];
-      const words = paragraph.split(/(?<=[ \t])/);
       const lines: string[] = [];
-      let line = '';
-      for (const piece of words.flatMap((word) => (fits(word) ? [word] : graphemesOf(word)))) {
-        if (line && !fits(line + piece)) {
+      let [line, used] = ['', 0];
+      for (const piece of paragraph.split(/(?<= )/).flatMap(piecesOf)) {
+        if (line && used + this.widthOf(piece.trimEnd(), style) > width) {
           lines.push(line.trimEnd());
-          line = '';
+          [line, used] = ['', 0];
         }
         line += piece;
+        used += this.widthOf(piece, style);
       }
       return [...lines, line];
     });
@@ -43,14 +69,13 @@ export class Typesetter {
 
   /** Draws one line with its top at y. */
   draw(line: string, style: TextStyle, x: number, y: number): void {
+    const baseline = y + style.leading / 2 + style.size * 0.35;
     let left = x;
     this.pdf.fillColor(style.colour);
-    for (const run of runsOf(line, style.weight)) {
-      this.select(run, style).text(run.text, left, y + style.size, {
-        lineBreak: false,
-        baseline: 'alphabetic',
-      });
-      left += this.pdf.widthOfString(run.text);
+    for (const { text, font } of runsOf(line, style.weight)) {
+      this.pdf.readsAs = RESHAPED.test(text) ? text : undefined;
+      this.select(font, style).text(text, left, baseline, optionsOf(style));
+      left += widthOfRun({ text, font }, style);
     }
   }
 
@@ -58,10 +83,8 @@ export class Typesetter {
     this.draw(line, style, right - this.widthOf(line, style), y);
   }
 
-  private select({ font }: Run, { size }: TextStyle): PDFKit.PDFDocument {
-    const name = String(font.postscriptName);
+  private select(font: Font, { size }: TextStyle): PDFKit.PDFDocument {
     // pdfkit takes a parsed font, though its published types do not say so.
-    this.pdf.registerFont(name, font as unknown as Buffer);
-    return this.pdf.font(name, size);
+    return this.pdf.font(font as unknown as Buffer, size);
   }
 }
