@@ -15,7 +15,7 @@ function SignedIn(): ReactNode {
   if (!state.data) return <Loaded state={state}>{() => null}</Loaded>;
   return (
     <AccountContext value={state.data}>
-      <AppNavigator stage={state.data.onboarded ? 'ready' : 'onboarding'} footer={<SyncStatus />}>
+      <AppNavigator first={state.data.onboarded ? 'Tabs' : 'Onboarding'} footer={<SyncStatus />}>
         {state.data.onboarded && <Reminders />}
         <Snackbar />
       </AppNavigator>
@@ -31,7 +31,7 @@ export function AppFrame(): ReactNode {
     <View style={[styles.page, { backgroundColor: colours.page }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={styles.column}>
-        {signInKey === null && <AppNavigator stage="signedOut" />}
+        {signInKey === null && <AppNavigator first="SignIn" />}
         {signInKey ? <SignedIn key={signInKey} /> : null}
       </View>
     </View>

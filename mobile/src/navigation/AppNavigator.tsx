@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/useTheme';
 import { hasLanded, landingOn } from './landing';
-import { linkingAt } from './linking';
+import { linkingFrom, pathsAbove, type FirstScreen } from './linking';
 import type { StackRoutes } from './routes';
-import { SCREENS_AT, type Stage } from './stages';
+import { screenNamed } from './screens';
+import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
 
@@ -14,31 +15,39 @@ const Stack = createStackNavigator<StackRoutes>();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 interface Props {
-  stage: Stage;
+  first: FirstScreen;
   /** Floats over every screen, and may navigate. */
   children?: ReactNode;
   /** Takes its own room beneath them. */
   footer?: ReactNode;
 }
 
-export function AppNavigator({ stage, children, footer }: Props): ReactNode {
+export function AppNavigator({ first, children, footer }: Props): ReactNode {
   const { isDark, colours } = useTheme();
-  const base = isDark ? DarkTheme : DefaultTheme;
-  const linking = useMemo(() => linkingAt(stage), [stage]);
+  const theme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colours.page } };
+  }, [isDark, colours]);
+  const linking = useMemo(() => linkingFrom(first), [first]);
+  const names = [first, ...Object.keys(pathsAbove(first))] as (keyof StackRoutes)[];
   return (
     <NavigationContainer
-      key={stage}
-      theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
+      key={first}
+      theme={theme}
       linking={linking}
-      initialState={landingOn(SCREENS_AT[stage][0][0])}
-      onReady={stage === 'ready' ? hasLanded : undefined}
+      initialState={landingOn(first)}
+      onReady={first === 'Tabs' ? hasLanded : undefined}
       documentTitle={{ formatter: () => 'Classbook' }}
     >
       {/* Its own provider, so that screens do not pad for a home bar that the footer covers. */}
       <SafeAreaProvider>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          {SCREENS_AT[stage].map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          {names.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={() => (name === 'Tabs' ? Tabs : screenNamed(name))}
+            />
           ))}
         </Stack.Navigator>
         {children}

@@ -1,18 +1,16 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { APP_SCHEME, LINK_ROOT, SERVER_URL } from '../device/addresses';
-import type { StackRoutes } from './routes';
-import { SCREENS_AT, type Stage } from './stages';
+import { OPEN_PATHS, PATHS, TAB_PATHS } from './paths';
+import type { StackRoutes, UpperRoutes } from './routes';
 
-const TAB_PATHS = {
-  Home: '',
-  Schedule: 'schedule',
-  Invoices: 'invoices',
-  Earnings: 'earnings',
-  More: 'more',
-};
+/** The screen beneath all others, which says how far in she is. */
+export type FirstScreen = 'SignIn' | 'Onboarding' | 'Tabs';
 
-export function linkingAt(stage: Stage): LinkingOptions<StackRoutes> {
-  const [[first], ...above] = SCREENS_AT[stage];
+export function pathsAbove(first: FirstScreen): Partial<Record<keyof UpperRoutes, string>> {
+  return first === 'Tabs' ? PATHS : OPEN_PATHS;
+}
+
+export function linkingFrom(first: FirstScreen): LinkingOptions<StackRoutes> {
   // Any other link waits at the first screen, and opens once she is through.
   const firstPaths = first === 'Tabs' ? { screens: TAB_PATHS } : { path: '', alias: ['*'] };
   return {
@@ -20,10 +18,7 @@ export function linkingAt(stage: Stage): LinkingOptions<StackRoutes> {
     config: {
       path: LINK_ROOT,
       initialRouteName: first,
-      screens: {
-        [first]: firstPaths,
-        ...Object.fromEntries(above.map(([name, { path }]) => [name, path])),
-      },
+      screens: { [first]: firstPaths, ...pathsAbove(first) },
     },
   };
 }
