@@ -252,9 +252,7 @@ test.describe('abroad, with reduced motion', () => {
     await instructor.post('/edits', { timeOff: [{ op: 'add', record }] });
     await open('schedule');
 
-    await expect(
-      shown(page, 'Showing New York time, 5 h behind your home zone, London.'),
-    ).toBeVisible();
+    await expect(shown(page, 'Showing New York time, 5 h behind home (London).')).toBeVisible();
     await button(page, 'Thursday 7 January 2027, 1 class').click();
     await expect(button(page, /^Flow, 22:00/)).toBeVisible();
     await button(page, /^Extend Flow/).click();

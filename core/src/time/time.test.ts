@@ -28,11 +28,9 @@ describe('zones', () => {
     const gapTo = (zone) => describeZoneGap(zone, LONDON, '2027-01-06T23:00:00.000Z');
     expect(gapTo(LONDON)).toBeNull();
     expect(gapTo('Asia/Kathmandu')).toBe(
-      'Showing Kathmandu time, 5 h 45 min ahead of your home zone, London.',
+      'Showing Kathmandu time, 5 h 45 min ahead of home (London).',
     );
-    expect(gapTo('Europe/Lisbon')).toBe(
-      'Showing Lisbon time, the same for now as your home zone, London.',
-    );
+    expect(gapTo('Europe/Lisbon')).toBe('Showing Lisbon time, the same for now as home (London).');
   });
 
   it('accepts only real zone names', () => {

@@ -16,5 +16,5 @@ export function describeZoneGap(zone: string, homeZone: string, now: Instant): s
     ahead === 0
       ? 'the same for now as'
       : `${formatDuration(Math.abs(ahead))} ${ahead > 0 ? 'ahead of' : 'behind'}`;
-  return `Showing ${zoneName(zone)} time, ${gap} your home zone, ${zoneName(homeZone)}.`;
+  return `Showing ${zoneName(zone)} time, ${gap} home (${zoneName(homeZone)}).`;
 }

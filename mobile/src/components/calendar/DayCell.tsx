@@ -87,7 +87,7 @@ export const DayCell = memo(function DayCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { width: `${100 / 7}%`, minHeight: 52, gap: 1, padding: 1, paddingVertical: 2 },
+  cell: { width: `${100 / 7}%`, minHeight: 46, gap: 1, padding: 1, paddingVertical: 2 },
   block: {
     padding: 1,
     paddingLeft: 3,

@@ -8,6 +8,7 @@ import { countClasses } from '@classbook/core/words';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { tint } from '../../theme/contrast';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
@@ -65,7 +66,7 @@ export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): React
         style={styles.picture}
         viewBox={`0 0 ${MINI_MONTH.width} ${MINI_MONTH.height}`}
       >
-        {empty ? <Path d={empty} fill={colours.raised} /> : null}
+        {empty ? <Path d={empty} fill={tint(colours.outline, 0.6)} /> : null}
         {[...byColour].map(([colour, path]) => (
           <Path key={colour} d={path} fill={colour} />
         ))}

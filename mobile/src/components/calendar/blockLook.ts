@@ -8,15 +8,15 @@ import type { Lens } from './lens';
 
 export const MARKS = { taught: '✓', toConfirm: '!', pending: '↻', cover: 'C', private: 'P' };
 
-/** Takes the place of a block's one point of padding. */
-const OUTLINE = { borderWidth: 1, padding: 0 };
+/** Takes the place of a block's one point of padding above and below. */
+const OUTLINE = { borderWidth: 1, paddingVertical: 0 };
 
 /** How a class is painted. Every state has a mark or a shape, so colour is never the only cue. */
 export interface BlockLook {
   colour: string;
   box: Pick<
     TextStyle,
-    'backgroundColor' | 'borderColor' | 'borderStyle' | 'borderWidth' | 'padding'
+    'backgroundColor' | 'borderColor' | 'borderStyle' | 'borderWidth' | 'paddingVertical'
   >;
   words: Pick<TextStyle, 'color' | 'textDecorationLine'>;
   /** Ink and ground changed over. */

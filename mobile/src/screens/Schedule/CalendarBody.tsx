@@ -9,6 +9,7 @@ import { PeriodPages } from '../../components/calendar/PeriodPages';
 import { AddButton } from '../../components/common/AddButton';
 import { useHasSessions } from '../../data/hasSessions';
 import { useNavigate } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
 import { CalendarContext, type CalendarActions } from './calendarContext';
 import { ClassActions, type ClassActionsHandle } from './ClassActions';
 import { FirstClassCard } from './FirstClass';
@@ -70,7 +71,11 @@ export function CalendarBody({ studios, place, moves }: Props): ReactElement {
       <ZoneBanner zone={zone} now={now} />
       <ViewSwitch kind={kind} today={today} moves={moves} />
       <PeriodBar kind={kind} selected={selected} moves={moves} />
-      {!isNew && <Legend studios={studios} filter={filter} onChange={moves.filterBy} />}
+      {isNew ? (
+        <View style={styles.gap} />
+      ) : (
+        <Legend studios={studios} filter={filter} onChange={moves.filterBy} />
+      )}
       {kind === 'day' && <WeekStrip selected={selected} />}
       <SlideIn arrival={arrival}>
         {mounted.map((view) => (
@@ -91,4 +96,8 @@ export function CalendarBody({ studios, place, moves }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, leaving: { display: 'none' } });
+const styles = StyleSheet.create({
+  gap: { height: space.sm },
+  shown: { flex: 1 },
+  leaving: { display: 'none' },
+});

@@ -5,13 +5,7 @@ import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
 export function FirstClass(): ReactElement {
-  return (
-    <EmptyState
-      icon="schedule"
-      title="Add your first class"
-      hint="Tap + for a weekly class, a cover or a private session."
-    />
-  );
+  return <EmptyState icon="schedule" title="Add your first class" hint="Tap + to begin." />;
 }
 
 /** Lies over an empty view and lets taps through to it. */

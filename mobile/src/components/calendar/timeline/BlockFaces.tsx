@@ -1,4 +1,4 @@
-import type { Session } from '@classbook/core/sessions/session';
+import type { Piece } from '@classbook/core/calendar/pieces';
 import type { Instant } from '@classbook/core/time/days';
 import { formatClock } from '@classbook/core/time/format';
 import { wallClockOf } from '@classbook/core/time/zones';
@@ -16,7 +16,7 @@ const SMALL = { maxFontSizeMultiplier: 1.2, ellipsizeMode: 'clip', numberOfLines
 const LARGE = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const;
 
 interface Props {
-  session: Session;
+  piece: Piece;
   look: BlockLook;
   words: ClassWords;
   zone: string;
@@ -27,7 +27,7 @@ const clockOf = (instant: Instant, zone: string): string =>
   formatClock(wallClockOf(instant, zone).minutes, uses24Hours);
 
 /** In a week's column: the title, the start and the studio's initials, as far as they fit. */
-export function NarrowFace({ session, look, words, zone, height }: Props): ReactElement {
+export function NarrowFace({ piece: { session }, look, words, zone, height }: Props): ReactElement {
   const start = clockOf(session.start, zone).replace(/^0|\s[ap]m$/g, '');
   const initials = initialsOf(words.place.split(' · ')[0] ?? '');
   const facts = [styles.smallFacts, CLIPPED, { color: look.words.color }];
@@ -47,7 +47,15 @@ export function NarrowFace({ session, look, words, zone, height }: Props): React
 }
 
 /** Across a day's timeline, where there is room to say it in words. */
-export function WideFace({ session, look, words, zone, height }: Props): ReactElement {
+export function WideFace({
+  piece: { session, lanes },
+  look,
+  words,
+  zone,
+  height,
+}: Props): ReactElement {
+  // Beside another class the amount would be cut short, and half an amount misleads.
+  const price = lanes === 1 && words.price;
   const times = `${clockOf(session.start, zone)} – ${clockOf(session.end, zone)}`;
   const facts = [styles.facts, { color: look.words.color }];
   return (
@@ -61,7 +69,7 @@ export function WideFace({ session, look, words, zone, height }: Props): ReactEl
       </Text>
       {height >= 54 && (
         <Text {...LARGE} style={facts}>
-          {[words.status, words.pending, words.price].filter(Boolean).join(' · ')}
+          {[words.status, words.pending, price].filter(Boolean).join(' · ')}
         </Text>
       )}
     </>

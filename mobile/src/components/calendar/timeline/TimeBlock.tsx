@@ -50,7 +50,7 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
         pressed && styles.pressed,
       ]}
     >
-      <Face session={session} look={look} words={words} zone={lens.zone} height={height} />
+      <Face piece={piece} look={look} words={words} zone={lens.zone} height={height} />
     </Pressable>
   );
 });
