@@ -196,8 +196,7 @@ test('two tabs share one outbox, through a lost reply, a hotspot’s page and a 
     await expect(status(each)).toContainText('Offline · 2 changes waiting');
   await setFaults(server, { loseReply: true });
   await context.unroute('**/sync');
-  await button(status(page), 'Retry').click();
-  await page.waitForEvent('requestfailed');
+  await Promise.all([page.waitForEvent('requestfailed'), button(status(page), 'Retry').click()]);
   await setFaults(server, {});
   await other.close();
   await expect(status(page)).toBeHidden();

@@ -2,7 +2,7 @@ import { useConnection } from './client/api';
 import { describeProblem } from './problems';
 import { useSyncState } from './replica/syncing';
 
-export { catchUp } from './replica/syncing';
+export { startAfresh as retrySync } from './replica/syncing';
 
 /** True from a request that got no answer until the next one that does. */
 export function useIsOffline(): boolean {

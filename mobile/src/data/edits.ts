@@ -10,7 +10,6 @@ import { replica } from './replica/current';
 import { catchUp, syncIn, syncNow } from './replica/syncing';
 import { useView } from './replica/useView';
 
-export { pendingEditOf };
 export type QueuedEdit = Command;
 
 /** Lets the edit be drawn first, and a burst of them share a request. */

@@ -1,7 +1,7 @@
 import { monthsIn } from '@classbook/core/edits/months';
 import { addMinutes, MINUTES_PER_DAY } from '@classbook/core/time/days';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { queryClient, restoreEssentials } from './client/cache';
+import { ESSENTIALS_KEY, queryClient, restoreEssentials } from './client/cache';
 import { READS_PREFIX, removeRows, SCHEDULE_PREFIX } from './client/disk';
 import { OUTBOX_PREFIX } from './outbox/outbox';
 import { replica, replicaOwner, switchReplica } from './replica/current';
@@ -23,7 +23,7 @@ export async function openLocalData(accountId: string): Promise<void> {
   // Another account's queued edits wait for it, but its copies would only take up room.
   if (!view().head) {
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== accountId });
-    await removeKeys((key) => isCopy(key) && !key.includes(accountId));
+    await removeKeys((key) => isCopy(key) && !key.includes(accountId) && key !== ESSENTIALS_KEY);
   }
   const now = new Date().toISOString();
   const around = {

@@ -27,6 +27,7 @@ export interface Kept {
 }
 
 export const KEPT_KEY = ['kept'];
+export const ESSENTIALS_KEY = `${READS_PREFIX}/essentials`;
 const STALE_MS = 30_000;
 const TRIM_EVERY_BYTES = MAX_READS_BYTES / 6;
 
@@ -43,7 +44,7 @@ const isEssential = ({ queryKey }: { queryKey: QueryKey }): boolean =>
 
 const essentials = createAsyncStoragePersister({
   storage: AsyncStorage,
-  key: `${READS_PREFIX}/essentials`,
+  key: ESSENTIALS_KEY,
   throttleTime: 0,
 });
 

@@ -15,7 +15,6 @@ const commandSchema = z.object({
 });
 export type Command = z.infer<typeof commandSchema>;
 
-export const UNREADABLE = 'unreadable';
 /** Keeps a request small enough for a weak signal. */
 const MAX_CHANGES_PER_SYNC = 500;
 
@@ -25,7 +24,7 @@ export function readCommand(id: string, row: string): Command {
     return commandSchema.parse(JSON.parse(row));
   } catch {
     const message = 'This version of Classbook cannot read it. It is kept until you discard it.';
-    const refusal = { code: UNREADABLE, message };
+    const refusal = { code: 'unreadable', message };
     return { version: 1, id, position: 0, label: 'An unreadable change', edit: {}, refusal };
   }
 }

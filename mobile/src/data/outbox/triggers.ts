@@ -11,6 +11,7 @@ import { replica } from '../replica/current';
 import {
   catchUp,
   resetBackOff,
+  startAfresh,
   stopSyncing,
   syncIn,
   syncLater,
@@ -19,7 +20,7 @@ import {
 import { OUTBOX_PREFIX } from './outbox';
 
 /** Leaves the start to the first screen. */
-const WARM_UP_AFTER_MS = 400;
+const WARM_UP_AFTER_MS = 800;
 /** Long enough for the tab that made an edit to send it first. */
 const OTHER_TAB_MS = 2000;
 let warmUpTimer: ReturnType<typeof setTimeout> | undefined;
@@ -42,13 +43,8 @@ function onGrant(): void {
   stopSyncing();
   if (!currentAccountId()) return;
   keepAppOnDevice();
-  startAfresh();
+  void startAfresh();
   warmUpTimer = setTimeout(() => void warmUp(), WARM_UP_AFTER_MS);
-}
-
-function startAfresh(): void {
-  resetBackOff();
-  void catchUp();
 }
 
 async function onOtherTabWrite(key: string): Promise<void> {
@@ -70,12 +66,12 @@ async function onOtherTabWrite(key: string): Promise<void> {
 /** Syncs on signing in, reconnecting and returning to the app, until the returned function is called. */
 export function keepInSync(): () => void {
   const network = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) startAfresh();
+    if (isConnected) void startAfresh();
     else useConnection.setState({ isOffline: true });
   });
   const returns = AppState.addEventListener(
     'change',
-    (state) => state === 'active' && startAfresh(),
+    (state) => state === 'active' && void startAfresh(),
   );
   const stops = [
     () => network.remove(),

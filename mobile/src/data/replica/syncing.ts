@@ -65,6 +65,12 @@ export function syncNow(): Promise<void> {
   return sync;
 }
 
+/** Syncs on a fresh sign of life, forgetting earlier failures. */
+export function startAfresh(): Promise<void> {
+  resetBackOff();
+  return catchUp();
+}
+
 /** Syncs, if anyone is signed in. A failure shows in the sync status. */
 export async function catchUp(): Promise<void> {
   if (currentAccountId()) await syncNow().catch(() => undefined);

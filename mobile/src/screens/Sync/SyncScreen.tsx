@@ -8,7 +8,7 @@ import { Icon } from '../../components/common/Icon';
 import { Screen } from '../../components/common/Screen';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
-import { catchUp, useSyncProblem } from '../../data/connection';
+import { retrySync, useSyncProblem } from '../../data/connection';
 import { useQueuedEdits } from '../../data/edits';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
@@ -56,14 +56,14 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
       title="Sync"
       help={HELP}
       onBack={navigation.goBack}
-      onRefresh={catchUp}
+      onRefresh={retrySync}
       footer={
         <Button
           grow
           kind="outlined"
           label="Sync now"
           busy={busy}
-          onPress={() => void run(catchUp)}
+          onPress={() => void run(retrySync)}
         />
       }
     >

@@ -5,7 +5,7 @@ import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { useAccount } from '../../data/account';
-import { catchUp } from '../../data/connection';
+import { retrySync } from '../../data/connection';
 import { useAction } from '../../hooks/useAction';
 import { useNavigate } from '../../navigation/routes';
 import { CONTROL_HEIGHT, PRESSED_OPACITY, space } from '../../theme/metrics';
@@ -46,7 +46,7 @@ function Strip({ kind, icon, headline }: SyncSummary): ReactElement {
       </Pressable>
       {kind === 'attention' && onboarded && <Button kind="text" label="Review" onPress={open} />}
       {(kind === 'offline' || kind === 'failing') && (
-        <Button kind="text" label="Retry" busy={busy} onPress={() => void run(catchUp)} />
+        <Button kind="text" label="Retry" busy={busy} onPress={() => void run(retrySync)} />
       )}
     </View>
   );
