@@ -1,8 +1,7 @@
 import { groupBy, indexById, sumBy } from '../collections';
-import { valueOf } from '../earnings/classValue';
 import { byDay } from '../earnings/ledger';
-import { feeOf } from '../earnings/otherIncome';
 import type { InvoiceSummary } from '../invoices/invoice';
+import { chargeOf } from '../invoices/lines';
 import { payerKeyOf, usualDaysToPay, type PayerRef } from '../invoices/payers';
 import { isOpen } from '../invoices/status';
 import { USUAL_TERMS_DAYS } from '../invoices/terms';
@@ -40,11 +39,9 @@ interface Records {
   zone: string;
 }
 
-const chargeOf = (session: Session): Hundredths => valueOf(session) + feeOf(session);
-
 function isUnbilled(session: Session): boolean {
   const { invoiceId, paidDirectlyOn, bookedAmount } = session;
-  return !invoiceId && !paidDirectlyOn && !bookedAmount && chargeOf(session) > 0;
+  return !invoiceId && !paidDirectlyOn && !bookedAmount && toHundredths(chargeOf(session)) > 0;
 }
 
 /** When her money should arrive, if she invoices at each month's end and payers keep their habits. */
@@ -80,7 +77,7 @@ export function comingIn({ invoices, sessions, studios, now, zone }: Records): C
       studiosById.get(session.studioId ?? '')?.name ?? (session.clientName || 'Private client'),
     billedOn: notBeforeToday(periodOf('month', dayOf(session.start, zone)).to),
     isAhead: session.status === 'scheduled' && session.start > now,
-    amount: chargeOf(session),
+    amount: toHundredths(chargeOf(session)),
   }));
   const batches = groupBy(work, (item) => [payerKeyOf(item), item.billedOn, item.isAhead].join());
   const uninvoiced = [...batches.values()].flatMap((batch) =>

@@ -29,6 +29,7 @@ interface Props {
 export function MoneyRow(props: Props): ReactElement {
   const { name, amount, detail, cells = [], colour, tone, onPress } = props;
   const { colours } = useTheme();
+  const column = { minWidth: `${Math.floor(100 / cells.length)}%` } as const;
   const spoken = [
     `${name}: ${amount}`,
     detail?.replace(/ · |\n/g, ', '),
@@ -57,7 +58,7 @@ export function MoneyRow(props: Props): ReactElement {
       {cells.length > 0 && (
         <View style={styles.cells}>
           {cells.map((cell) => (
-            <Text key={cell.label} variant="caption" tone={cell.tone} style={styles.cell}>
+            <Text key={cell.label} variant="caption" tone={cell.tone} style={[styles.cell, column]}>
               {`${cell.label}\n${cell.amount}`}
             </Text>
           ))}
@@ -79,6 +80,6 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   amount: { fontSize: 15 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginTop: space.xs },
-  cell: { flexGrow: 1, minWidth: '25%', paddingRight: 2, fontSize: 12 },
+  cell: { paddingRight: 2, fontSize: 12 },
   indented: { marginLeft: 20 },
 });
