@@ -320,7 +320,7 @@ test('a changed class is amended, or once paid, goes on the next invoice', async
   const { studioId, sessionIds } = await teachThree(instructor);
   const paid = await send(instructor, { studioId, sessionIds: sessionIds.slice(0, 1) });
   await instructor.post('/payments', { invoiceId: paid.id, amount: '30.00' });
-  await send(instructor, { studioId, sessionIds: sessionIds.slice(1) });
+  const unpaid = await send(instructor, { studioId, sessionIds: sessionIds.slice(1) });
   for (const id of sessionIds.slice(0, 2))
     await instructor.patch(`/sessions/${id}`, { rate: '35.00' });
   await open('invoices');
@@ -328,7 +328,12 @@ test('a changed class is amended, or once paid, goes on the next invoice', async
   await press(page, /^INV-0002.*A class has changed/);
   await expect(page.getByText(/is now £35\.00, not £30\.00/)).toBeVisible();
   await press(page, 'Amend to match');
+  await expect(page.getByRole('status', { name: 'Total £80.00' })).toBeVisible();
+  await instructor.patch(`/invoices/${unpaid.id}`, { note: 'From another device' });
   await press(page, 'Save changes');
+  await expect(alertOf(page, 'changed while you were amending')).toBeVisible();
+  await press(page, 'Save mine anyway');
+  await expect(page.getByText('From another device')).toBeVisible();
   await expect(figure(page, 'Total £80.00')).toBeVisible();
   await expect(button(page, 'Amend to match')).toBeHidden();
 
@@ -378,5 +383,11 @@ test.describe(() => {
     await press(page, 'Send e-mail');
     await expect(alertOf(page, '1 day overdue. Reminded on 21 Jan.')).toBeVisible();
     expect(await mailFrom(server)).toMatchObject([{ to: 'a@studio.test' }]);
+
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await press(page, 'Remind');
+    await press(page, /^Share reminder/);
+    await expect(list(page, 'History')).toContainText('Reminder sent by share sheet');
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('INV-0001');
   });
 });

@@ -1,6 +1,6 @@
 import type { Hundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -14,12 +14,10 @@ const DIGIT_WIDTH = 0.6;
 interface Props {
   cells: { label: string; value: Hundredths; tone: 'text' | 'owed' | 'paid' | 'destructive' }[];
   currency: string;
-  /** A remark beneath the amounts. */
-  children?: ReactNode;
 }
 
 /** Two or three captioned amounts side by side, as large as fits. Zeros are faint. */
-export function MoneyStrip({ cells, currency, children }: Props): ReactElement {
+export function MoneyStrip({ cells, currency }: Props): ReactElement {
   const { colours } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const longest = Math.max(...cells.map(({ value }) => formatMoney(value, currency).length));
@@ -28,38 +26,34 @@ export function MoneyStrip({ cells, currency, children }: Props): ReactElement {
   const fontSize = Math.min(largest, Math.floor(room / (longest * DIGIT_WIDTH * fontScale)));
   return (
     <View style={[styles.strip, { backgroundColor: colours.raised, borderColor: colours.outline }]}>
-      <View style={styles.cells}>
-        {cells.map(({ label, value, tone }, index) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label} ${formatMoney(value, currency)}`}
-            style={[styles.cell, index > 0 && styles.ruled, { borderColor: colours.outline }]}
-          >
-            <Text variant="caption" tone="secondary">
-              {label}
-            </Text>
-            <Text variant="title" tone={value === 0 ? 'faint' : tone} style={{ fontSize }}>
-              {formatMoney(value, currency)}
-            </Text>
-          </View>
-        ))}
-      </View>
-      {children}
+      {cells.map(({ label, value, tone }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label} ${formatMoney(value, currency)}`}
+          style={[styles.cell, index > 0 && styles.ruled, { borderColor: colours.outline }]}
+        >
+          <Text variant="caption" tone="secondary">
+            {label}
+          </Text>
+          <Text variant="title" tone={value === 0 ? 'faint' : tone} style={{ fontSize }}>
+            {formatMoney(value, currency)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    alignItems: 'center',
-    gap: space.sm,
+    flexDirection: 'row',
     paddingVertical: space.lg,
     borderWidth: 1,
     borderRadius: radius.panel,
   },
-  cells: { alignSelf: 'stretch', flexDirection: 'row' },
+
   cell: { flex: 1, alignItems: 'center' },
   ruled: { borderLeftWidth: 1 },
 });

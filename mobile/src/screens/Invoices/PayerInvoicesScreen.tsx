@@ -13,7 +13,7 @@ export function PayerInvoicesScreen({
   const studio = useStudios().data?.find(({ id }) => id === payer.studioId);
   return (
     <Screen title={studio?.name ?? (payer.payerName || 'Invoices')} onBack={navigation.goBack}>
-      <PayerInvoices payer={payer} />
+      <PayerInvoices payer={payer} showsOwed />
     </Screen>
   );
 }

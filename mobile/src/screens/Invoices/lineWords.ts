@@ -1,6 +1,6 @@
 import type { NewLine } from '@classbook/core/invoices/lines';
 import { formatMoney } from '@classbook/core/money/currency';
-import { formatClock, formatShortDay } from '@classbook/core/time/format';
+import { formatClock, formatPeriod } from '@classbook/core/time/format';
 import { readTypedClock } from '@classbook/core/time/typedClock';
 import type { AmountLineProps } from '../../components/invoices/AmountLine';
 import { uses24Hours } from '../../device/locale';
@@ -11,7 +11,7 @@ export function wordsFor(line: NewLine, currency: string): AmountLineProps {
   const clock = formatClock(readTypedClock(time ?? '') ?? 0, uses24Hours);
   return {
     title: description,
-    detail: date ? `${formatShortDay(date)} · ${clock}` : undefined,
+    detail: date ? `${formatPeriod('day', date)} · ${clock}` : undefined,
     amount: formatMoney(amount, currency),
   };
 }

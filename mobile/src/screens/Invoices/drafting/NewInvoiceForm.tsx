@@ -3,6 +3,7 @@ import { formatMoney } from '@classbook/core/money/currency';
 import { invalid } from '@classbook/core/refusal';
 import { countClasses } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Chip, ChipRow } from '../../../components/common/Chip';
@@ -90,13 +91,14 @@ export function NewInvoiceForm({ payers, startingKey, onDrafted }: Props): React
         )}
         <ChipRow label="Dates" role="radiogroup">
           {RANGES.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              chosen={value === choices.dates}
-              onPress={() => form.setValue('dates', value)}
-            />
+            <View key={value} style={styles.range}>
+              <Chip
+                role="radio"
+                label={label}
+                chosen={value === choices.dates}
+                onPress={() => form.setValue('dates', value)}
+              />
+            </View>
           ))}
         </ChipRow>
         {choices.dates === 'custom' && (
@@ -127,3 +129,7 @@ export function NewInvoiceForm({ payers, startingKey, onDrafted }: Props): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  range: { flexGrow: 1, flexBasis: '40%' },
+});

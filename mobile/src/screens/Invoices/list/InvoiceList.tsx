@@ -7,7 +7,7 @@ import { SearchBox } from '../../../components/common/SearchBox';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { Segments } from '../../../components/common/Segments';
 import { matchesFilter } from '../../../data/invoices';
-import type { InvoicesParams } from '../../../navigation/areas/invoices';
+import type { TabRoutes } from '../../../navigation/routes';
 import { InvoiceRows } from './InvoiceRows';
 
 const FILTERS = [
@@ -21,7 +21,7 @@ const FILTERS = [
 interface Props {
   invoices: InvoiceSummary[];
   /** Each new one from a link or another screen chooses the filter. */
-  request: InvoicesParams;
+  request: TabRoutes['Invoices'];
 }
 
 export function InvoiceList({ invoices, request }: Props): ReactElement {
@@ -57,8 +57,12 @@ export function InvoiceList({ invoices, request }: Props): ReactElement {
       {matching.length === 0 && (
         <EmptyState
           icon={sought ? 'search' : 'invoices'}
-          title={filter === 'all' ? 'No invoices match' : `No ${filter} invoices${sought && ' match'}`}
-          hint={sought ? 'Try a number, a name, a month or a total.' : 'Choose All to see the rest.'}
+          title={
+            filter === 'all' ? 'No invoices match' : `No ${filter} invoices${sought && ' match'}`
+          }
+          hint={
+            sought ? 'Try a number, a name, a month or a total.' : 'Choose All to see the rest.'
+          }
         />
       )}
       <InvoiceRows key={filter} invoices={matching} />

@@ -7,13 +7,14 @@ import { useNavigate } from '../../../navigation/routes';
 import { usePayerColour } from '../payerLook';
 
 const FIRST_ROWS = 10;
+const ROWS_IN_VIEW = 3;
 
 export function InvoiceRows({ invoices }: { invoices: readonly InvoiceSummary[] }): ReactElement {
   const { currency } = useAccount();
   const navigation = useNavigate();
   const colourOf = usePayerColour();
   return (
-    <Bounded items={invoices} first={FIRST_ROWS}>
+    <Bounded items={invoices} first={FIRST_ROWS} inView={ROWS_IN_VIEW}>
       {(shown) =>
         shown.map((invoice) => (
           <InvoiceRow

@@ -20,7 +20,13 @@ import { PaymentDialog } from '../paying/PaymentDialog';
 import { unpaidOf } from '../paying/unpaid';
 import { InvoiceRows } from './InvoiceRows';
 
-function PayerAccount({ payer, all }: { payer: PayerRef; all: InvoiceSummary[] }): ReactElement {
+interface Props {
+  payer: PayerRef;
+  /** Left out where the screen already says what is owed. */
+  showsOwed?: boolean;
+}
+
+function PayerAccount({ payer, showsOwed, all }: Props & { all: InvoiceSummary[] }): ReactElement {
   const { currency } = useAccount();
   const navigation = useNavigate();
   const key = payerKeyOf(payer);
@@ -43,19 +49,20 @@ function PayerAccount({ payer, all }: { payer: PayerRef; all: InvoiceSummary[] }
   const withCredit = invoices.find(({ credit }) => toHundredths(credit) > 0);
   return (
     <>
-      <MoneyStrip
-        currency={currency}
-        cells={[
-          { label: 'Owed', value: toHundredths(account.owed), tone: 'owed' },
-          { label: 'Overdue', value: toHundredths(account.overdue), tone: 'destructive' },
-        ]}
-      >
-        {account.usualDaysToPay !== null && (
-          <Text variant="caption" tone="secondary">
-            Usually pays in {countOf(account.usualDaysToPay, 'day')}
-          </Text>
-        )}
-      </MoneyStrip>
+      {showsOwed && (
+        <MoneyStrip
+          currency={currency}
+          cells={[
+            { label: 'Owed', value: toHundredths(account.owed), tone: 'owed' },
+            { label: 'Overdue', value: toHundredths(account.overdue), tone: 'destructive' },
+          ]}
+        />
+      )}
+      {account.usualDaysToPay !== null && (
+        <Text tone="secondary" style={styles.habit}>
+          Usually pays in {countOf(account.usualDaysToPay, 'day')}
+        </Text>
+      )}
       {withCredit && (
         <Notice
           message={`They have ${formatMoney(account.credit, currency)} of credit to apply or refund.`}
@@ -78,11 +85,12 @@ function PayerAccount({ payer, all }: { payer: PayerRef; all: InvoiceSummary[] }
 }
 
 /** What one studio or client owes, how promptly they pay, and their invoices. */
-export function PayerInvoices({ payer }: { payer: PayerRef }): ReactElement {
+export function PayerInvoices(props: Props): ReactElement {
   const state = useInvoices();
-  return <Loaded state={state}>{(all) => <PayerAccount payer={payer} all={all} />}</Loaded>;
+  return <Loaded state={state}>{(all) => <PayerAccount {...props} all={all} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({
+  habit: { textAlign: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

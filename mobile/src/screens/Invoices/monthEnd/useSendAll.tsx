@@ -76,7 +76,7 @@ export function useSendAll(drafts: InvoiceSummary[]): SendAll {
     failures,
     progress,
     busy: busy || progress !== null,
-    problem: problem ?? (unsent > 0 ? `${unsent} not sent. The reason is beside each.` : null),
+    problem: problem ?? (unsent > 0 ? `${unsent} not sent. The list says why.` : null),
     shareNext: () => firstSend.guard(() => void run(shareFirst)),
     mailAll: () => firstSend.guard(() => void run(askToMail)),
     dialogs: (
