@@ -64,7 +64,7 @@ export function ClassEditor({ title, session: latest, opensWith, prices }: Props
   const schema = useMemo(() => classFormSchema({ currency, decimalMark }), [currency]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { errors, isDirty, isSubmitting } = form.formState;
-  // The last section starts out of view, so the editor opens without it.
+  // The lower sections follow a frame later, so that the editor starts to open at once.
   const isPastFirstFrame = useDeferredValue(true, false);
   const firstStart = useRef<string>(undefined);
 
@@ -108,7 +108,7 @@ export function ClassEditor({ title, session: latest, opensWith, prices }: Props
         {warning}
         {session?.seriesId ? <SeriesSection form={form} session={session} series={series} /> : null}
         <WhatSection form={form} studios={prices.studios} isBlank={defaultValues.title === ''} />
-        <WhenSection form={form} isNew={session === null} />
+        {isPastFirstFrame && <WhenSection form={form} isNew={session === null} />}
         {isPastFirstFrame && <DetailsSection form={form} session={session} prices={prices} />}
         <DiscardGuard isDirty={isDirty && !isSaved} />
       </Screen>
