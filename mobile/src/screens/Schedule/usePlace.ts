@@ -4,7 +4,7 @@ import { periodNumber, stepPeriod, type PeriodKind } from '@classbook/core/time/
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { Arrival } from '../../animations/SlideIn';
 import { useToday } from '../../device/clock';
-import type { ScheduleParams } from '../../navigation/areas/calendar';
+import type { TabRoutes } from '../../navigation/routes';
 
 export const VIEWS: readonly { value: PeriodKind; label: string }[] = [
   { value: 'day', label: 'Day' },
@@ -33,7 +33,7 @@ export interface Moves {
 }
 
 /** A malformed part of a link is ignored. The filter goes, so that a class just saved is seen. */
-function follow(params: ScheduleParams, place: Place): Place {
+function follow(params: TabRoutes['Schedule'], place: Place): Place {
   const selected = params?.day === undefined ? undefined : daySchema.safeParse(params.day).data;
   return {
     ...place,
@@ -57,7 +57,7 @@ function zoomed(place: Place, kind: PeriodKind, selected: Day): Place {
  * Another screen or a link can point the calendar somewhere through the route. Moving about is kept
  * out of the route, since each change there redraws every navigator.
  */
-export function usePlace(params: ScheduleParams): [Place, Moves] {
+export function usePlace(params: TabRoutes['Schedule']): [Place, Moves] {
   const today = useToday();
   const [place, setPlace] = useState(() =>
     follow(params, { kind: 'month', selected: today, filter: NO_FILTER, arrival: null }),

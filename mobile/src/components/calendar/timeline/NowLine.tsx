@@ -13,7 +13,10 @@ export function NowLine({ grid, lens }: { grid: Grid; lens: Lens }): ReactElemen
   const frame = frameOf(grid, { day, from: minutes, to: minutes, lane: 0, lanes: 1 });
   const fill = { backgroundColor: colours.destructive };
   return (
-    <View testID="now-line" style={[frame, styles.line, fill]}>
+    <View
+      testID="now-line"
+      style={[frame, styles.line, fill, grid.days.length > 1 && styles.behind]}
+    >
       <View style={[styles.dot, fill]} />
     </View>
   );
@@ -21,5 +24,7 @@ export function NowLine({ grid, lens }: { grid: Grid; lens: Lens }): ReactElemen
 
 const styles = StyleSheet.create({
   line: { height: 2, marginTop: -1, pointerEvents: 'none' },
+  // Across a week's small text it would pass for the strike of a cancelled class.
+  behind: { zIndex: -1 },
   dot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4 },
 });

@@ -57,7 +57,7 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   block: { marginTop: 1, padding: 1, overflow: 'hidden' },
-  narrow: { paddingLeft: 3, borderRadius: 6 },
+  narrow: { paddingTop: 2, paddingLeft: 3, borderRadius: 6 },
   wide: { paddingHorizontal: 10, borderRadius: 10 },
   pressed: { opacity: PRESSED_OPACITY },
 });

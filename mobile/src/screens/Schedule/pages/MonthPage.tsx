@@ -17,8 +17,9 @@ export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactEl
   const { lens, actions, isNew } = useCalendar();
   const month = periodOf('month', day);
   const state = useSessionsByDay(month);
+  const isThisMonth = month.from === periodOf('month', lens.today).from;
   // Off the foot of the screen at first, so it is drawn after the rest.
-  const isThisMonth = useSettled(month.from === periodOf('month', lens.today).from);
+  const showsEndings = useSettled(isThisMonth);
   return (
     <PageScroll state={state}>
       {(sessionsByDay) => (
@@ -32,13 +33,13 @@ export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactEl
             onHold={actions.onAddOn}
           />
           <View style={styles.agenda}>
-            {isNew ? (
+            {isNew && isThisMonth ? (
               <FirstClass />
             ) : (
               <DayAgenda day={day} sessions={sessionsByDay.get(day) ?? []} />
             )}
             <TimeOffNote day={day} />
-            {isThisMonth && <EndingSeries />}
+            {showsEndings && <EndingSeries />}
           </View>
         </>
       )}
