@@ -4,37 +4,12 @@ import { openBooks } from './testing/books';
 import { textOf } from './testing/pdfText';
 
 const server = await startServer();
-let ann,
-  studioId,
-  ids,
-  teach,
-  draft,
-  send,
-  sent,
-  reload,
-  amend,
-  act,
-  pay,
-  idsAt,
-  billable,
-  received;
+let ann, studioId, ids, teach, draft, send, sent, reload;
+let amend, act, pay, idsAt, billable, received;
 beforeEach(async () => {
-  ({
-    ann,
-    studioId,
-    ids,
-    teach,
-    draft,
-    send,
-    sent,
-    reload,
-    amend,
-    act,
-    pay,
-    idsAt,
-    billable,
-    received,
-  } = await openBooks(server));
+  const books = await openBooks(server);
+  ({ ann, studioId, ids, teach, draft, send, sent, reload } = books);
+  ({ amend, act, pay, idsAt, billable, received } = books);
 });
 
 const discard = (invoice) => act(invoice, 'void');
