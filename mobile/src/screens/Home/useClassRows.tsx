@@ -5,8 +5,10 @@ import { ClassRow } from '../../components/classes/ClassRow';
 import { useAccount } from '../../data/account';
 import { usePendingIds } from '../../data/edits';
 import { deviceZone, useNow } from '../../device/clock';
+import { later } from '../../navigation/later';
 import { useNavigate } from '../../navigation/routes';
-import { QuickActions } from '../Classes/QuickActions';
+
+const QuickActions = later('QuickActions');
 
 interface RowProps extends Omit<ComponentProps<typeof ClassRow>, 'onPress' | 'onLongPress'> {
   onOpen: (session: Session) => void;
@@ -26,7 +28,7 @@ const Row = memo(function Row({ onOpen, onHold, ...props }: RowProps): ReactElem
 interface ClassRows {
   rowOf: (session: Session) => ReactElement;
   /** The quick actions that a long press raises. Render it once. */
-  sheet: ReactElement;
+  sheet: ReactElement | null;
 }
 
 export function useClassRows(
@@ -57,6 +59,6 @@ export function useClassRows(
         onHold={setHeld}
       />
     ),
-    sheet: <QuickActions session={held} onClose={() => setHeld(null)} />,
+    sheet: held && <QuickActions session={held} onClose={() => setHeld(null)} />,
   };
 }
