@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import type { InvoiceLine, Revision } from '@classbook/core/invoices/invoice';
 import { invoiceTitle } from '@classbook/core/invoices/letters';
 import { formatMoney } from '@classbook/core/money/currency';
@@ -21,6 +22,7 @@ import {
 } from './sheet';
 
 const ROW_PADDING = 2.5;
+const LINES_PER_TURN = 40;
 const CLOSING_GAP = 10;
 const WATERMARK_SCALE = 0.14;
 
@@ -51,7 +53,7 @@ function rowFor(
 }
 
 /** The headings stay with a page's first line, and `below` points of room with the last. */
-function drawLines(sheet: Sheet, { lines, currency }: Paper, below: number): void {
+async function drawLines(sheet: Sheet, { lines, currency }: Paper, below: number): Promise<void> {
   const { label } = styles;
   const head = tableRow(
     sheet,
@@ -60,7 +62,9 @@ function drawLines(sheet: Sheet, { lines, currency }: Paper, below: number): voi
     ['DESCRIPTION', label],
     ['AMOUNT', label],
   );
-  lines.forEach((line, index) => {
+  for (const [index, line] of lines.entries()) {
+    // A thousand lines must not hold up everyone else's requests.
+    if (index % LINES_PER_TURN === LINES_PER_TURN - 1) await setImmediate();
     const row = rowFor(sheet, line, currency);
     const isLast = index === lines.length - 1;
     const above = index === 0 ? head.height + ROW_PADDING : 0;
@@ -76,7 +80,7 @@ function drawLines(sheet: Sheet, { lines, currency }: Paper, below: number): voi
     sheet.draw(row);
     sheet.y += ROW_PADDING;
     sheet.rule(isLast ? colours.text : colours.outline, isLast ? 0.75 : 0.5);
-  });
+  }
 }
 
 /** As outlines, so that it never gets into copied text. */
@@ -110,7 +114,7 @@ function drawFooters({ pdf, type }: Sheet, title: string): void {
 }
 
 /** Draws from the revision alone, with no clock, so that it gives the same file every time. */
-export function drawInvoice(revision: Revision, stamp?: Stamp): Promise<Buffer> {
+export async function drawInvoice(revision: Revision, stamp?: Stamp): Promise<Buffer> {
   const paper = paperOf(revision, stamp);
   const title = `Invoice ${invoiceTitle(paper)}${stamp ? ` · ${stamp.toUpperCase()}` : ''}`;
   const pdf = new Document({
@@ -134,7 +138,7 @@ export function drawInvoice(revision: Revision, stamp?: Stamp): Promise<Buffer> 
   const sheet = new Sheet(pdf);
   const closing = layOutClosing(sheet, paper);
   drawHeading(sheet, paper);
-  drawLines(sheet, paper, CLOSING_GAP + closing.row.height);
+  await drawLines(sheet, paper, CLOSING_GAP + closing.row.height);
   sheet.y += CLOSING_GAP;
   drawClosing(sheet, closing);
   drawFooters(sheet, title);

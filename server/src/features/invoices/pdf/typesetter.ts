@@ -38,10 +38,17 @@ function widthOfRun({ text, font }: Run, style: TextStyle): number {
 
 /** Measures, wraps and draws text in several fonts at once, which pdfkit cannot do by itself. */
 export class Typesetter {
+  // Text with no spaces, such as Chinese, is wrapped by measuring each letter again and again.
+  private readonly widths = new Map<TextStyle, Map<string, number>>();
+
   constructor(private readonly pdf: Document) {}
 
   widthOf(line: string, style: TextStyle): number {
-    return sumBy(runsOf(line, style.weight), (run) => widthOfRun(run, style));
+    const known = this.widths.get(style) ?? new Map<string, number>();
+    const width =
+      known.get(line) ?? sumBy(runsOf(line, style.weight), (run) => widthOfRun(run, style));
+    this.widths.set(style, known.set(line, width));
+    return width;
   }
 
   /** Breaks at spaces where it can, and inside a word that is too long for a line of its own. */
