@@ -1,6 +1,6 @@
 import type { Session } from '@classbook/core/sessions/session';
 import type { ReactElement } from 'react';
-import type * as SheetModule from './actions/ActionSheet';
+import { ActionSheet } from './actions/ActionSheet';
 
 interface Props {
   /** Null while the sheet is closed. */
@@ -8,10 +8,8 @@ interface Props {
   onClose: () => void;
 }
 
+/** Modules run on first use, so the sheet's library does not until a class is held. */
 export function QuickActions({ session, onClose }: Props): ReactElement | null {
   if (!session) return null;
-  // Start-up never needs the sheet's library, so it is run on first use.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { ActionSheet } = require('./actions/ActionSheet') as typeof SheetModule;
   return <ActionSheet key={session.id} session={session} onClose={onClose} />;
 }
