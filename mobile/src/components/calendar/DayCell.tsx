@@ -8,7 +8,7 @@ import { useTheme } from '../../theme/useTheme';
 import { blockLook } from './blockLook';
 import { CLIPPED } from './clipped';
 import { DateDisc } from './DateDisc';
-import { dayLabel } from './dayLabel';
+import { dayButton } from './dayButton';
 import type { Lens } from './lens';
 import { Tags } from './Tags';
 import { timeOffWash } from './timeOffWash';
@@ -43,10 +43,7 @@ export const DayCell = memo(function DayCell({
   const hidden = sessions.length - MAX_BLOCKS;
   return (
     <Pressable
-      role="button"
-      aria-label={dayLabel(day, sessions, { isToday, isOff })}
-      accessibilityState={{ selected: isSelected }}
-      aria-pressed={isSelected}
+      {...dayButton(day, sessions, { isToday, isOff, isSelected })}
       onPress={() => (isSelected ? onOpen : onSelect)(day)}
       onLongPress={() => onHold(day)}
       style={({ pressed }) => [

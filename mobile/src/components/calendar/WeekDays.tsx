@@ -11,7 +11,7 @@ import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 import { colourOf } from './classColour';
 import { DateDisc } from './DateDisc';
-import { dayLabel } from './dayLabel';
+import { dayButton } from './dayButton';
 import type { Lens } from './lens';
 
 const MAX_DOTS = 6;
@@ -37,10 +37,7 @@ const DayHead = memo(function DayHead(props: HeadProps): ReactElement {
   const isOff = timeOffOn(day, lens.timeOff).length > 0;
   return (
     <Pressable
-      role="button"
-      aria-label={dayLabel(day, sessions, { isToday, isOff })}
-      accessibilityState={{ selected: isSelected }}
-      aria-pressed={isSelected}
+      {...dayButton(day, sessions, { isToday, isOff, isSelected })}
       onPress={() => onPress(day)}
       style={({ pressed }) => [styles.head, pressed && { backgroundColor: colours.raised }]}
     >
