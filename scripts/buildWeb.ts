@@ -46,6 +46,7 @@ async function makeInstallable(): Promise<void> {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: 'index.html',
     clientsClaim: true,
+    skipWaiting: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });

@@ -8,41 +8,29 @@ let isKept = false;
 /** A reload now would lose nothing that she has typed or been asked. */
 const isAtRest = (): boolean => !document.querySelector('input, textarea, [aria-modal="true"]');
 
-async function install(): Promise<void> {
-  const { serviceWorker } = navigator;
-  // Home's address has no closing slash, so the scope must have none.
-  const registration = await serviceWorker.register(`/${LINK_ROOT}/sw.js`, {
-    scope: `/${LINK_ROOT}`,
-  });
+/** Reloads into a new release as she leaves or returns, or before she has touched anything. */
+function followReleases({ serviceWorker }: Navigator): void {
   let release = serviceWorker.controller;
   let isOutdated = false;
-
-  /** Changes release as she leaves or returns, or before she has touched anything. */
-  function moveOn(isGoodMoment: boolean): void {
-    if (!isGoodMoment || !isAtRest()) return;
-    if (isOutdated) location.reload();
-    else registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+  function moveOn(): void {
+    if (isOutdated && isAtRest()) location.reload();
   }
-  const isUnattended = (): boolean => document.hidden || !navigator.userActivation?.hasBeenActive;
-  const check = (): void => void registration.update().catch(() => undefined);
-  let isReturning = false;
-
-  registration.addEventListener('updatefound', () =>
-    registration.installing?.addEventListener('statechange', () => moveOn(isUnattended())),
-  );
   serviceWorker.addEventListener('controllerchange', () => {
     isOutdated = release !== null;
     release = serviceWorker.controller;
-    moveOn(isReturning || isUnattended());
+    if (document.hidden || navigator.userActivation?.hasBeenActive === false) moveOn();
   });
-  document.addEventListener('visibilitychange', () => {
-    isReturning = true;
-    addEventListener('pointerdown', () => (isReturning = false), { once: true });
-    moveOn(true);
-    if (!document.hidden) check();
-  });
-  setInterval(check, CHECK_EVERY_MS);
-  moveOn(isUnattended());
+  document.addEventListener('visibilitychange', moveOn);
+}
+
+/** Also looks for a new release. With no connection it does nothing, until the next time. */
+async function install(): Promise<void> {
+  // Home's address has no closing slash, so the scope must have none.
+  const scope = `/${LINK_ROOT}`;
+  await navigator.serviceWorker
+    .register(`${scope}/sw.js`, { scope })
+    .then((registration) => registration.update())
+    .catch(() => undefined);
 }
 
 /** Installs the service worker that starts the app offline, and takes up new releases. */
@@ -51,5 +39,8 @@ export function keepAppOnDevice(): void {
   isKept = true;
   // Asks the browser not to clear queued edits when it runs short of space.
   void navigator.storage?.persist?.();
-  setTimeout(() => install().catch(() => (isKept = false)), INSTALL_AFTER_MS);
+  followReleases(navigator);
+  setTimeout(install, INSTALL_AFTER_MS);
+  setInterval(install, CHECK_EVERY_MS);
+  document.addEventListener('visibilitychange', () => document.hidden || install());
 }
