@@ -9,6 +9,7 @@ import { SCHEDULE_PREFIX } from '../client/disk';
 import { currentAccountId, GRANT_KEY, useGrantStore } from '../client/grant';
 import { replica } from '../replica/current';
 import {
+  allowSyncing,
   catchUp,
   resetBackOff,
   startAfresh,
@@ -77,7 +78,7 @@ export function keepInSync(): () => void {
     () => network.remove(),
     () => returns.remove(),
     () => clearTimeout(warmUpTimer),
-    stopSyncing,
+    allowSyncing(),
     useGrantStore.subscribe(onGrant),
     watchOtherTabs((key) => void onOtherTabWrite(key)),
     useSyncState.subscribe(({ successes }, before) => {

@@ -20,11 +20,12 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 let retryMs = FIRST_RETRY_MS;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let isHalted = false;
 let running: Promise<void> | undefined;
 
 export function syncIn(delayMs: number): void {
   clearTimeout(timer);
-  timer = setTimeout(() => void catchUp(), delayMs);
+  if (!isHalted) timer = setTimeout(() => void catchUp(), delayMs);
 }
 
 /** Tries again after a pause, which doubles until `resetBackOff`. */
@@ -35,6 +36,15 @@ export function syncLater(): void {
 
 export function resetBackOff(): void {
   retryMs = FIRST_RETRY_MS;
+}
+
+/** Lets syncs be scheduled, until the returned function is called. */
+export function allowSyncing(): () => void {
+  isHalted = false;
+  return () => {
+    isHalted = true;
+    stopSyncing();
+  };
 }
 
 export function stopSyncing(): void {
