@@ -1,6 +1,6 @@
 import { test as base } from '@playwright/test';
 import { at, clientOf, signUpAt } from '../server/src/testing/client';
-import { startProgram } from './program';
+import { startProgram } from '../server/src/testing/program';
 
 export { expect } from '@playwright/test';
 

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { textOf } from '../server/src/features/invoices/testing/pdfText';
 import { at, PASSWORD } from '../server/src/testing/client';
 import { emptyDatabase } from '../server/src/testing/database';
-import { startProgram } from './program';
+import { startProgram } from '../server/src/testing/program';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();

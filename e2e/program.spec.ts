@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { clientOf, signUpAt } from '../server/src/testing/client';
 import { emptyDatabase } from '../server/src/testing/database';
-import { pathOf, startProgram } from './program';
+import { pathOf, startProgram } from '../server/src/testing/program';
 
 test('the server names a port in use and a missing setting', async () => {
   const { settings, drop } = await emptyDatabase();

@@ -18,9 +18,10 @@ import { invoices } from './features/invoices/routes';
 import { sessions } from './features/sessions/routes';
 import { studios } from './features/studios/routes';
 import { timeOff } from './features/timeOff/routes';
-import { sendError, validateWithZod } from './http/errors';
+import { sendError, sendSocketError, validateWithZod } from './http/errors';
 import type { App, Feature } from './http/feature';
 import { guard } from './http/guard';
+import { LOGGER } from './http/log';
 import { serveWebApp } from './http/webApp';
 import type { Parts } from './parts';
 
@@ -47,9 +48,13 @@ export interface AppOptions {
 function createFastify({ trustProxy }: Parts): App {
   const app = Fastify({
     trustProxy,
-    // Request lines would put clients' addresses and the secrets of links into the log.
-    logger: { level: 'warn', serializers: { req: ({ method }) => ({ method }) } },
+    logger: LOGGER,
     frameworkErrors: sendError,
+    clientErrorHandler: sendSocketError,
+    // Time for the largest upload on a poor signal.
+    requestTimeout: 5 * 60_000,
+    // A request that meets a server which is stopping is served, on a connection that then closes.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validateWithZod);
   // The tests hold replies to their schemas; doing so on every request would halve throughput.

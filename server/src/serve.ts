@@ -12,6 +12,16 @@ export function addressOf(app: App): string {
   return `http://${isLocal ? '127.0.0.1' : isIPv6(address) ? `[${address}]` : address}:${port}`;
 }
 
+// Within the 30 seconds that most service managers allow.
+const GRACE_MS = 25_000;
+
+async function stop(app: App): Promise<void> {
+  // A connection that was busy when the signal came would otherwise be kept alive for a minute more.
+  setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  await app.close();
+}
+
 /** Listens until a signal comes, then finishes the requests in flight and runs `afterwards`. */
 export async function serve(
   app: App,
@@ -25,8 +35,10 @@ export async function serve(
         : `Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.message}`,
     );
   });
+  let stopping: Promise<void> | undefined;
+  // A signal often comes twice, from the terminal or the service manager and again through npm.
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close().then(afterwards));
+    process.on(signal, () => void (stopping ??= stop(app).then(afterwards)));
   }
 }
 

@@ -7,13 +7,24 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type PostgresPoolClient,
 } from 'kysely';
+import { DatabaseAway } from './outages';
 import type { Db } from './tables';
 
 class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly database: SQLite.Database) {
+    super({ database });
+  }
+
   // A deferred transaction that meets another writer fails at once instead of waiting its turn.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // SQLite rolls back by itself on a full disk, and a second rollback's error would hide the first.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -42,19 +53,45 @@ export function openSqlite(path: string, { alone = false }: { alone?: boolean } 
     throw error;
   }
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createDriver = () => new ImmediateDriver(database);
   dialect.createAdapter = () => new TransactionalAdapter();
   return new Kysely({ dialect });
 }
 
-export async function openPostgres(connectionString: string): Promise<Db> {
+/** With `patienceMs`, a statement that has no answer by then fails, as does a stalled transaction. */
+export async function openPostgres(
+  connectionString: string,
+  { patienceMs }: { patienceMs?: number } = {},
+): Promise<Db> {
   const { default: pg } = await import('pg');
   // Amounts, counts and sums are whole numbers far below 2^53.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  // A dropped connection fails its own query, if any, and the pool makes a new one.
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    query_timeout: patienceMs,
+    async onConnect(client) {
+      // A dropped connection fails its own query, if any, and the pool makes a new one.
+      client.on('error', () => undefined);
+      // Or a process whose machine has vanished would keep an instructor's lock for hours.
+      await client.query(`set idle_in_transaction_session_timeout = ${(patienceMs ?? 0) * 2}`);
+    },
+  });
   pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect().catch((error) => Promise.reject(new DatabaseAway(error)));
+    let lost: DatabaseAway | undefined;
+    async function query(text: string, values: unknown[]): Promise<unknown> {
+      // After a time-out its state is unknown: used again, it could be inside a dead transaction.
+      if (lost) throw lost;
+      return client.query(text, values).catch((error: unknown) => {
+        if (error instanceof pg.DatabaseError && error.severity !== 'FATAL') throw error;
+        throw (lost = new DatabaseAway(error));
+      });
+    }
+    return { query: query as PostgresPoolClient['query'], release: () => client.release(lost) };
+  }
+  return new Kysely({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
 }

@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import { Refusal } from '@classbook/core/refusal';
 import { addMinutes, minutesBetween } from '@classbook/core/time/days';
 import { countOf } from '@classbook/core/words';
@@ -11,7 +12,21 @@ export interface Limit {
   minutes: number;
 }
 
-const keyOf = (limit: Limit, subject: string): string => digestOf(`${limit.of}\n${subject}`);
+/** One IPv6 subscriber has a whole /64 to draw addresses from, so that is what is counted. */
+function networkOf(address: string): string {
+  const url = `http://[${address.split('%')[0]}]`;
+  const [head = [], tail = []] = new URL(url).hostname
+    .slice(1, -1)
+    .split('::')
+    .map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  const isIPv4 = groups.slice(0, 6).join(':') === '0:0:0:0:0:ffff';
+  return groups.slice(0, isIPv4 ? 8 : 4).join(':');
+}
+
+function keyOf(limit: Limit, subject: string): string {
+  return digestOf(`${limit.of}\n${isIPv6(subject) ? networkOf(subject) : subject}`);
+}
 
 /**
  * Counts one attempt by a subject (an address, an e-mail) and refuses it past the limit. The count
@@ -40,5 +55,6 @@ export async function refund(parts: Parts, limit: Limit, subject: string): Promi
     .updateTable('attempts')
     .set((row) => ({ count: row('count', '-', 1) }))
     .where('key', '=', keyOf(limit, subject))
+    .where('count', '>', 0)
     .execute();
 }

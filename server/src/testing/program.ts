@@ -10,7 +10,7 @@ export async function startProgram(name, settings) {
   const child = spawn(process.execPath, [pathOf(name)], {
     env: { PORT: '0', ...settings },
   });
-  const exit = once(child, 'exit');
+  const exit = once(child, 'close');
   let output = '';
   child.stderr.on('data', (chunk) => (output += chunk));
   const url = await new Promise((resolve, reject) => {
@@ -20,5 +20,5 @@ export async function startProgram(name, settings) {
     });
     child.on('close', () => reject(new Error(output)));
   });
-  return { url, stop: () => (child.kill('SIGKILL'), exit) };
+  return { url, child, exit, output: () => output, stop: () => (child.kill('SIGKILL'), exit) };
 }
