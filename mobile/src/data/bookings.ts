@@ -3,14 +3,14 @@ import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { refresh, useRead } from './client/useRead';
 
-export function useAttendees(eventId: string): Loadable<Booking[]> {
-  return useRead(['bookings', eventId], () => api.getAll<Booking>('/bookings', { eventId }));
+type BookingFilter = { eventId: string } | { kind: 'session' };
+
+export function readOfBookings(filter: BookingFilter): [key: unknown[], fetch: () => Promise<Booking[]>] {
+  return [['bookings', filter], () => api.getAll<Booking>('/bookings', filter)];
 }
 
-export function useSessionBookings(): Loadable<Booking[]> {
-  return useRead(['bookings', 'sessions'], () =>
-    api.getAll<Booking>('/bookings', { kind: 'session' }),
-  );
+export function useBookings(filter: BookingFilter): Loadable<Booking[]> {
+  return useRead(...readOfBookings(filter));
 }
 
 export function refreshBookings(): Promise<void> {

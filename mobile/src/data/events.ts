@@ -1,13 +1,27 @@
-import type { EventFields, EventPatch, TicketedEvent } from '@classbook/core/events/event';
+import { isUpcoming, type EventFields, type EventPatch, type TicketedEvent } from '@classbook/core/events/event';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
-import { refreshingAfter } from './bookings';
-import { useRead } from './client/useRead';
-import { codeOf } from './refusals';
+import { readOfBookings, refreshingAfter } from './bookings';
+import { prefetch, useRead } from './client/useRead';
+import { refusalIn } from './problems';
+
+const LISTS_KEPT = 3;
+const KEY = ['events'];
+const fetchEvents = (): Promise<TicketedEvent[]> => api.getAll<TicketedEvent>('/events');
+
+/** Keeps the events, and who is coming to the next few, for a venue with no signal. */
+export async function keepEvents(): Promise<void> {
+  // Never taken as current, since a hold lapses with no write to say so.
+  const isCurrent = (): boolean => false;
+  const now = new Date().toISOString();
+  const events = await prefetch(KEY, fetchEvents, isCurrent);
+  const next = events.filter((event) => isUpcoming(event, now) && event.confirmed > 0);
+  await Promise.all(next.slice(0, LISTS_KEPT).map(({ id }) => prefetch(...readOfBookings({ eventId: id }), isCurrent)));
+}
 
 /** Every event, by start. */
 export function useEvents(): Loadable<TicketedEvent[]> {
-  return useRead(['events'], () => api.getAll<TicketedEvent>('/events'));
+  return useRead(KEY, fetchEvents);
 }
 
 export function updateEvent(id: string, patch: EventPatch): Promise<void> {
@@ -18,7 +32,7 @@ export async function addEvent(id: string, fields: EventFields): Promise<void> {
   try {
     await refreshingAfter(api.post('/events', { id, ...fields }));
   } catch (error) {
-    if (codeOf(error) !== 'id_taken') throw error;
+    if (refusalIn(error)?.code !== 'id_taken') throw error;
     // An earlier try got through, and its reply was lost.
     await updateEvent(id, fields);
   }

@@ -4,8 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { queryClient } from './client/cache';
-import { describeProblem } from './problems';
-import { codeOf } from './refusals';
+import { describeProblem, isRefused } from './problems';
 
 const POLL_MS = 3000;
 
@@ -24,7 +23,7 @@ function useVisit<Data>(
     queryKey: ['visit', url, params],
     queryFn: () =>
       api.get<Data>(url, params).catch((refusal: unknown) => {
-        if (['not_found', 'invalid'].includes(codeOf(refusal) ?? '')) return null;
+        if (isRefused(refusal)) return null;
         throw refusal;
       }),
     persister: undefined,

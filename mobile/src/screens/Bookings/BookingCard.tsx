@@ -66,8 +66,7 @@ export function BookingCard({ booking, children }: Props): ReactElement {
           {booking.clientEmail} · {formatPrice(price, currency, 'you')}
         </Text>
         {booking.status === 'confirmed' && (
-          <View style={styles.row}>
-            <View style={styles.wide}>{children}</View>
+          <View style={[styles.row, styles.actions]}><View style={styles.wide}>{children}</View>
             <Button kind="text" label={isPaid ? 'Refund' : 'Cancel'} onPress={() => setAsking(true)} />
           </View>
         )}
@@ -89,4 +88,5 @@ const styles = StyleSheet.create({
   card: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wide: { flex: 1 },
+ actions: { marginRight: -space.md, marginBottom: -space.md },
 });

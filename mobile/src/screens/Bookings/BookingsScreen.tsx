@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
-import { useSessionBookings } from '../../data/bookings';
+import { useBookings } from '../../data/bookings';
 import { useNow } from '../../device/clock';
 import type { ScreenProps } from '../../navigation/routes';
 import { BookingCard, isWorthListing } from './BookingCard';
@@ -12,7 +12,7 @@ import { RowSection } from './RowSection';
 const rowOf = (booking: Booking): ReactElement => <BookingCard key={booking.id} booking={booking} />;
 
 export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactElement {
-  const state = useSessionBookings();
+  const state = useBookings({ kind: 'session' });
   const now = useNow();
   const isAhead = ({ ending, end }: Booking): boolean => ending === null && end > now;
   return (

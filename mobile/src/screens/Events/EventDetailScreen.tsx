@@ -12,7 +12,7 @@ import { Notice } from '../../components/common/Notice';
 import { ProblemText } from '../../components/common/ProblemText';
 import { Screen } from '../../components/common/Screen';
 import { useAccount } from '../../data/account';
-import { refreshBookings, useAttendees } from '../../data/bookings';
+import { refreshBookings, useBookings } from '../../data/bookings';
 import { cancelEvent, updateEvent } from '../../data/events';
 import { useNow } from '../../device/clock';
 import { useAction } from '../../hooks/useAction';
@@ -26,7 +26,7 @@ import { WithEvent } from './WithEvent';
 function EventDetail({ event }: { event: TicketedEvent }): ReactElement {
   const navigation = useNavigate();
   const account = useAccount();
-  const attendees = useAttendees(event.id);
+  const attendees = useBookings({ eventId: event.id });
   const isAhead = isUpcoming(event, useNow());
   const { run, busy, problem } = useAction();
   const [isAsking, setAsking] = useState(false);

@@ -76,11 +76,8 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
       <HeadlineCard>
         <View style={styles.who}>
           <Avatar name={displayName} photoUrl={profile.photoUrl} />
-          <View style={styles.words}>
-            <Text variant="title">{displayName}</Text>
-            {disciplines.length > 0 && <Text tone="secondary">{disciplines.join(' · ')}</Text>}
-          </View>
-        </View>
+          <Text variant="title" style={styles.name}>{displayName}</Text></View>
+{disciplines.length > 0 && <Text variant="label" tone="secondary">{disciplines.join(' · ')}</Text>}
         {bio ? <Text>{bio}</Text> : null}
       </HeadlineCard>
       {profile.slots.length > 0 && <SessionCard profile={profile} />}
@@ -97,7 +94,8 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  who: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  who: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+ name: { flexShrink: 1 },
   words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 2 },
   lines: { gap: 2 },
 });

@@ -36,6 +36,16 @@ export async function updateCharge(
   return numUpdatedRows > 0;
 }
 
+/** Makes an unpaid charge due. The new count stops a reading already under way from undoing that. */
+export async function promptReading({ db, instructorId, now }: Scope, id: string): Promise<void> {
+  await db
+    .updateTable('charges')
+    .set((row) => ({ dueAt: now, tries: row('tries', '+', 1) }))
+    .where((row) => row.and({ instructorId, id }))
+    .where('state', 'in', ['open', 'closed'])
+    .execute();
+}
+
 export function findDueCharges(db: Db, now: Instant): Promise<ChargeKey[]> {
   const query = db.selectFrom('charges').select(['instructorId', 'id']).where('dueAt', '<=', now);
   return query.orderBy('dueAt').execute();

@@ -19,12 +19,12 @@ const MAX_TRIES_TO_OPEN = 10;
 
 function inTime<Result>(call: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('no answer in time')), CALL_TIMEOUT_MS);
+    const timer = setTimeout(() => reject(Object.assign(new Error('No answer in time'), { code: 'ETIMEDOUT' })), CALL_TIMEOUT_MS);
     Promise.resolve(call).then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
-export function awaitsPayment(charge: Charge | undefined): charge is Charge {
+function awaitsPayment(charge: Charge | undefined): charge is Charge {
   return charge?.state === 'open' || charge?.state === 'closed';
 }
 
@@ -41,11 +41,13 @@ async function takePayment(parts: Parts, scope: Scope, booking: Booking): Promis
 }
 
 /** Acts on what the processor said, unless another process already has. Needs a locked scope. */
-async function record(parts: Parts, scope: Scope, id: string, status: CheckoutStatus): Promise<void> {
+async function record(parts: Parts, scope: Scope, { id, tries }: Charge, status: CheckoutStatus): Promise<void> {
   if (!awaitsPayment(await findCharge(scope, id))) return;
   const booking = await getBooking(scope, id);
   if (status === 'paid') return takePayment(parts, scope, booking);
-  await updateCharge(scope, id, { state: 'closed', dueAt: null, request: null });
+  await updateCharge(scope, id, { state: 'closed', request: null });
+ // A webhook since this reading began may mean that it is out of date.
+ await updateCharge(scope, id, { dueAt: null }, { tries });
   if (booking.status !== 'pending') return;
   const ending = status === 'declined' ? 'declined' : 'calledOff';
   await updateBooking(scope, id, { status: 'cancelled', ending });
@@ -63,7 +65,7 @@ async function readPayment(parts: Parts, processor: Processor, charge: Charge): 
   const isOver = (await getBooking(scope, charge.id)).status !== 'pending';
   // No client was ever given a checkout that never opened.
   if (!charge.ref && (!charge.request || (isOver && charge.tries > MAX_TRIES_TO_OPEN))) {
-    return withLock(scope, (locked) => record(parts, locked, charge.id, 'cancelled'));
+    return withLock(scope, (locked) => record(parts, locked, charge, 'cancelled'));
   }
   const ref = charge.ref ?? (await openCheckout(processor, scope, charge));
   if (isOver && charge.state === 'open') {
@@ -74,7 +76,7 @@ async function readPayment(parts: Parts, processor: Processor, charge: Charge): 
   }
   const status = await inTime(processor.readStatus(ref));
   if (!['paid', 'declined', 'cancelled'].includes(status)) return;
-  await withLock(scopeOf(parts, charge.instructorId), (locked) => record(parts, locked, charge.id, status));
+  await withLock(scopeOf(parts, charge.instructorId), (locked) => record(parts, locked, charge, status));
 }
 
 /** Books the next try before this one is made, so that a process which dies loses nothing. */
@@ -105,7 +107,7 @@ export async function advanceCharge(parts: Parts, key: ChargeKey, when: 'now' | 
     const scope = scopeOf(parts, key.instructorId);
     const charge = await findCharge(scope, key.id);
     if (awaitsPayment(charge) && (when === 'now' || (await claim(scope, charge)))) {
-      await readPayment(parts, processor, charge);
+      await readPayment(parts, processor, { ...charge, tries: charge.tries + Number(when === 'ifDue') });
     }
     await refundIfDue(parts, processor, key);
   } catch (error) {

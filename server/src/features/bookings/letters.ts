@@ -3,7 +3,7 @@ import { inChunks } from '@classbook/core/collections';
 import type { Span } from '@classbook/core/time/periods';
 import { addMinutes } from '@classbook/core/time/days';
 import { sql } from 'kysely';
-import type { Mail } from '../../adapters/mail';
+import { MailFailure, type Mail } from '../../adapters/mail';
 import type { Scope } from '../../database/scope';
 import type { Tables } from '../../database/tables';
 import type { Parts } from '../../parts';
@@ -59,9 +59,10 @@ async function compose(parts: Parts, row: Row): Promise<Mail> {
   return { ...mail, headers, attachments: [file] };
 }
 
-function isUndeliverable(error: unknown): boolean {
-  const { command, responseCode = 0 } = Object(error) as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500;
+/** When it may have arrived, a client had better have it twice, and a follower not. */
+function isWorthRetrying({ followerId, tries }: Row, error: unknown): boolean {
+  const outcome = error instanceof MailFailure ? error.outcome : 'failed';
+  return tries < MAX_TRIES && (outcome === 'failed' || (outcome === 'uncertain' && !followerId));
 }
 
 /** Sends a letter unless another process has claimed it. */
@@ -77,7 +78,7 @@ export async function sendLetter(parts: Parts, row: Row): Promise<void> {
     await parts.mailer?.send(await compose(parts, row));
   } catch (error) {
     reportFailure('Mail to a client or follower', error);
-    if (!isUndeliverable(error) && tries < MAX_TRIES) {
+    if (isWorthRetrying(row, error)) {
       await update.set({ dueAt: nextTryAt(parts.now(), tries) }).execute();
       return;
     }

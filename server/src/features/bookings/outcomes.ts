@@ -9,7 +9,7 @@ import type { Parts } from '../../parts';
 import { digestOf, newSecret } from '../../secrets';
 import { getAccount } from '../account/store';
 import { findSessions, saveSessions } from '../sessions/store';
-import { updateCharge } from './chargeStore';
+import { promptReading, updateCharge } from './chargeStore';
 import { tellClients } from './clientMail';
 import { getBooking, updateBooking } from './store';
 
@@ -66,7 +66,7 @@ export async function callOff(parts: Parts, scope: Scope, bookings: Booking[]): 
     const { id, sessionId } = booking;
     if (booking.status === 'pending') {
       await updateBooking(scope, id, { status: 'cancelled', ending: 'calledOff' });
-      await updateCharge(scope, id, { dueAt: scope.now }, { state: 'open' });
+      await promptReading(scope, id);
     } else if (booking.status === 'confirmed') {
       const status = isPaidByCard(booking) ? 'refunded' : 'cancelled';
       await updateBooking(scope, id, { status, ending: 'calledOff', refundedAt: scope.now });

@@ -8,8 +8,8 @@ import { withLock, type Scope } from '../../database/scope';
 import { scopeOf, type Parts } from '../../parts';
 import { getAccount } from '../account/store';
 import { hasPlace } from './availability';
-import { findCharge, findChargeByRef, insertCharge, updateCharge } from './chargeStore';
-import { advanceCharge, awaitsPayment } from './charging';
+import { findCharge, findChargeByRef, insertCharge, promptReading } from './chargeStore';
+import { advanceCharge } from './charging';
 import { bookingLinkOf, getClientBooking } from './clientMail';
 import { callOff } from './outcomes';
 import { getBooking, ownerOfBooking } from './store';
@@ -88,9 +88,8 @@ export async function hearWebhook(
     throw invalid('signature', 'That webhook could not be verified.');
   }
   const charge = ref ? await findChargeByRef(parts.db, ref) : undefined;
-  if (!awaitsPayment(charge)) return;
+  if (!charge) return;
   // Made due first, so that the reading is tried again if this one fails.
-  const scope = scopeOf(parts, charge.instructorId);
-  await updateCharge(scope, charge.id, { dueAt: scope.now }, { state: charge.state });
-  await advanceCharge(parts, charge, 'ifDue');
+  await promptReading(scopeOf(parts, charge.instructorId), charge.id);
+ await advanceCharge(parts, charge, 'now');
 }

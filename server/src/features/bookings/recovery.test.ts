@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, expect, it, vi } from 'vitest';
+import { MailFailure } from '../../adapters/mail';
 import { createTestProcessor } from '../../stand-in/testProcessor';
 import { publishedAt } from '../../testing/bookings';
 import { rowsOf } from '../../testing/database';
@@ -89,10 +90,26 @@ it('takes over the mail of a process that died sending it, under the same messag
   expect(file).toContain('SUMMARY:A\\; B\\, "C" with Ann');
 });
 
+it('does not lose a payment that lands while its checkout is being cancelled', async () => {
+  processor.result = 'pending';
+  const booking = await ann.buy(await ann.addEvent());
+  await runErrands(parts);
+  const readStatus = vi.spyOn(processor, 'readStatus');
+  readStatus.mockImplementationOnce(async (ref) => {
+    const { body, headers } = await processor.payInTest(ref, 'confirmed');
+    readStatus.mockRejectedValueOnce(new Error('down'));
+    await server.visitor.post('/card-payments/webhook', body, headers);
+    return 'cancelled';
+  });
+  await setClock('2027-01-06 12:10');
+  await setClock('2027-01-06 12:11');
+  expect((await ann.get(`/events/${booking.eventId}`)).confirmed).toBe(1);
+});
+
 it('gives up on an address that the mail server refuses for good', async () => {
   const bea = await publishedAt(server.url);
   send.mockRejectedValue(
-    Object.assign(new Error('No such user'), { command: 'RCPT TO', responseCode: 550 }),
+    new MailFailure('refused', 'No such user'),
   );
   await bea.hold('2027-01-07 10:00');
   await runErrands(parts);

@@ -13,12 +13,12 @@ import { toHundredths } from '@classbook/core/money/amount';
 import { conflict, invalid, missing, Refusal } from '@classbook/core/refusal';
 import { addMinutes } from '@classbook/core/time/days';
 import type { Span } from '@classbook/core/time/periods';
-import { withLock, type Scope } from '../../database/scope';
+import type { Scope } from '../../database/scope';
 import type { Parts } from '../../parts';
 import { digestOf, newSecret } from '../../secrets';
 import { getAccount, lockCurrency } from '../account/store';
 import { getEvent } from '../events/store';
-import { scopeOfProfile } from '../profile/reading';
+import { withProfileLock } from '../profile/reading';
 import { findBusySpans } from './availability';
 import { getClientBooking } from './clientMail';
 import { confirmBooking } from './outcomes';
@@ -96,9 +96,8 @@ export async function book(
   visitorAddress: string,
 ): Promise<ClientBooking & { secret: string }> {
   const { id = randomUUID(), secret = newSecret() } = input;
-  const profile = await scopeOfProfile(parts, input.handle);
-  const visitorHash = digestOf(`${profile.instructorId} ${visitorAddress}`);
-  return withLock(profile, async (scope) => {
+  return withProfileLock(parts, input.handle, async (scope) => {
+const visitorHash = digestOf(`${scope.instructorId} ${visitorAddress}`);
     const isRepeat = (await ownerOfBooking(scope.db, id, secret)) === scope.instructorId;
     if (!isRepeat) await reserve(parts, scope, { ...input, id, secret, visitorHash });
     return { ...(await getClientBooking(scope, id)), secret };

@@ -6,8 +6,8 @@ export function nextTryAt(now: Instant, tries: number): Instant {
   return addMinutes(now, Math.min(2 ** tries, LONGEST_WAIT_MINUTES));
 }
 
-/** Logs a code in preference to a message, which may quote a client's address. */
+/** Logs no message, since one may quote a client's address. */
 export function reportFailure(what: string, error: unknown): void {
-  const { code, message } = Object(error) as Partial<NodeJS.ErrnoException>;
-  console.error(`${what} failed: ${code ?? message}`);
+  const { code, name } = Object(error) as Partial<NodeJS.ErrnoException>;
+  console.error(`${what} failed: ${code ?? name}`);
 }

@@ -11,7 +11,7 @@ import { newSecret } from '../../secrets';
 import { getAccount } from '../account/store';
 import { dropLettersTo, queueLetters, type Letter } from '../bookings/letters';
 import { deleteFollower, findFollowerRows, saveFollower, type FollowerRow } from './followerStore';
-import { scopeOfProfile } from './reading';
+import { withProfileLock } from './reading';
 
 const ASK_AGAIN_MINUTES = 60;
 
@@ -30,7 +30,7 @@ function letterTo(parts: Parts, follower: FollowerRow, mail: Pick<Letter, 'sende
 
 /** Stores the follow at once, and asks the address to confirm it. The caller learns nothing. */
 export async function follow(parts: Parts, handle: string, email: string): Promise<void> {
-  await withLock(await scopeOfProfile(parts, handle), async (scope) => {
+  await withProfileLock(parts, handle, async (scope) => {
     const { db, instructorId, now } = scope;
     const [known] = await findFollowerRows(db, { instructorId, email });
     if (known && (known.confirmed || now < addMinutes(known.askedAt, ASK_AGAIN_MINUTES))) return;

@@ -4,8 +4,9 @@ import { publicNameOf, type PublicProfile } from '@classbook/core/bookings/profi
 import { bookableDays, freeSlots } from '@classbook/core/bookings/slots';
 import { missing } from '@classbook/core/refusal';
 import { spanOf } from '@classbook/core/time/periods';
-import type { Scope } from '../../database/scope';
+import { withLock, type Scope } from '../../database/scope';
 import { scopeOf, type Parts } from '../../parts';
+import { getAccount } from '../account/store';
 import { findBusySpans } from '../bookings/availability';
 import { findEvents } from '../events/store';
 import { findPublicClasses, ownerOfPublished } from './store';
@@ -16,6 +17,14 @@ export async function scopeOfProfile(parts: Parts, typedHandle: string): Promise
   const instructorId = handle && (await ownerOfPublished(parts.db, handle));
   if (!instructorId) throw missing('profile');
   return scopeOf(parts, instructorId);
+}
+
+/** A visitor's write. It looks again under the lock, since she may just have unpublished. */
+export async function withProfileLock<Result>(parts: Parts, handle: string, work: (locked: Scope) => Promise<Result>): Promise<Result> {
+  return withLock(await scopeOfProfile(parts, handle), async (scope) => {
+    if (!(await getAccount(scope)).published) throw missing('profile');
+    return work(scope);
+  });
 }
 
 /** Names each field, so that one added to a record later stays private. */
