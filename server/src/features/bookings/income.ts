@@ -1,6 +1,6 @@
 import { PRIVATE_SESSION } from '@classbook/core/bookings/wording';
 import { compareText } from '@classbook/core/collections';
-import { toHundredths, type Hundredths } from '@classbook/core/money/amount';
+import type { Hundredths } from '@classbook/core/money/amount';
 import type { Instant } from '@classbook/core/time/days';
 import { isWithin, type Span } from '@classbook/core/time/periods';
 import type { Scope } from '../../database/scope';
