@@ -169,8 +169,15 @@ test('an event survives a declined card, sells out, and frees a refunded seat', 
   await expect(text(client, 'Sold out')).toBeVisible();
   await expect(client.getByRole('button', { name: 'Book a seat' })).toHaveCount(0);
 
+  const listKept = page.waitForEvent('requestfinished', (sent) =>
+    sent.url().includes('/bookings?eventId'),
+  );
   await open();
+  await listKept;
+  await clientOf(server.url).put('/stand-in/faults', { fail: true });
   await page.getByRole('button', { name: /Breath workshop.*2 of 2 booked/ }).click();
+  await expect(text(page, '0 of 2 checked in')).toBeVisible();
+  await clientOf(server.url).put('/stand-in/faults', {});
   await page.getByRole('checkbox', { name: 'Check in Bo' }).click();
   await expect(text(page, '1 of 2 checked in')).toBeVisible();
   await expectAccessible(page, 'Event detail');

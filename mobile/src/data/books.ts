@@ -13,11 +13,12 @@ import {
 import { currentAccountId } from './client/grant';
 import { prefetchedBy } from './client/useRead';
 import { keepEarnings } from './earnings';
+import { keepEvents } from './events';
 import { keepInvoices } from './invoices';
 import { replica } from './replica/current';
 
 /** Each prefetches the reads that its screens need offline. */
-const KEEPERS: (() => Promise<void>)[] = [keepInvoices, keepEarnings];
+const KEEPERS: (() => Promise<void>)[] = [keepInvoices, keepEarnings, keepEvents];
 
 /** Changes whenever a read other than the schedule may have. Invoices fall overdue by the day. */
 function stampOfBooks(): string {
