@@ -52,12 +52,12 @@ export type SessionFields = z.infer<typeof sessionFieldsSchema>;
 const billingSchema = z.object({
   invoiceId: idSchema.nullable(),
   invoiceLineId: idSchema.nullable(),
-  invoicedAmount: z.string().nullable(),
+  invoicedAmount: z.string().max(20).nullable(),
   /** How much of its line is covered; null until the invoice is sent. */
-  invoicedPaid: z.string().nullable(),
+  invoicedPaid: z.string().max(20).nullable(),
   bookingId: idSchema.nullable(),
   /** What a client paid for it online. */
-  bookedAmount: z.string().nullable(),
+  bookedAmount: z.string().max(20).nullable(),
 });
 
 export const UNBILLED: z.infer<typeof billingSchema> = {

@@ -29,8 +29,9 @@ export const instantSchema = z
       abort: true,
     }),
   )
-  .refine(inRange, { error: OUT_OF_RANGE, abort: true })
-  .overwrite((text) => toInstant(Date.parse(text)));
+  .overwrite((text) => toInstant(Date.parse(text)))
+  // Checked in UTC, or an offset could carry a time past the end that it was accepted within.
+  .refine(inRange, { error: OUT_OF_RANGE, abort: true });
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();

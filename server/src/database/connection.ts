@@ -10,11 +10,12 @@ import {
   type PostgresPoolClient,
 } from 'kysely';
 import { DatabaseAway } from './outages';
+import { reusingStatements } from './statements';
 import type { Db } from './tables';
 
 class ImmediateDriver extends SqliteDriver {
   constructor(private readonly database: SQLite.Database) {
-    super({ database });
+    super({ database: reusingStatements(database) });
   }
 
   // A deferred transaction that meets another writer fails at once instead of waiting its turn.

@@ -1,7 +1,7 @@
-import { invalid, Refusal } from '@classbook/core/refusal';
+import { invalid } from '@classbook/core/refusal';
 import type { FastifyRequest } from 'fastify';
 import { withLock, type Scope } from '../database/scope';
-import { ownerOfToken } from '../features/auth/tokens';
+import { ownerOfToken, signedOut } from '../features/auth/tokens';
 import type { Parts } from '../parts';
 import type { App } from './feature';
 import { onlyOnce } from './receipts';
@@ -40,7 +40,7 @@ export function guard(app: App, { db, now }: Parts): void {
   app.addHook('onRequest', async (request, reply) => {
     const at = now();
     const instructorId = await ownerOfToken(db, bearerTokenOf(request), at);
-    if (!instructorId) throw new Refusal('unauthorised', 'signed_out', 'Sign in to continue.');
+    if (!instructorId) throw signedOut();
     request.scope = { db, instructorId, now: at };
     reply.header('cache-control', 'no-store');
   });

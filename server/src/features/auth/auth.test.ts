@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { PASSWORD } from '../../testing/client';
 import { rowsOf } from '../../testing/database';
 import { startServer } from '../../testing/server';
+import { changePassword } from './passwords';
 
 const server = await startServer();
 const signIn = (email, password) =>
@@ -64,4 +65,15 @@ it('allows ten wrong passwords in fifteen minutes, even when sent at once', asyn
   expect((await signIn(email, PASSWORD)).body.message).toMatch(/Try again in 15 minutes/);
   await server.setClock('2027-01-06 12:15');
   expect((await signIn(email, PASSWORD)).status).toBe(200);
+});
+
+it('drops a password change whose token was revoked after the guard passed it', async () => {
+  const ann = await server.signUp();
+  const scope = { db: server.db, instructorId: ann.id, now: server.parts.now() };
+  await ann.post('/auth/sign-out');
+  const change = { password: PASSWORD, newPassword: 'another password' };
+  await expect(
+    changePassword(server.parts, { scope, token: ann.token }, change),
+  ).rejects.toMatchObject({ code: 'signed_out' });
+  expect((await signIn(ann.email, PASSWORD)).status).toBe(200);
 });

@@ -7,8 +7,9 @@ import {
   type LinkUse,
 } from '@classbook/core/account/links';
 import { conflict, Refusal } from '@classbook/core/refusal';
+import { MailFailure } from '../../adapters/mail';
 import { withLock, type Scope } from '../../database/scope';
-import { spend, type Limit } from '../../http/limits';
+import { refund, spend, type Limit } from '../../http/limits';
 import type { Parts } from '../../parts';
 import { findCredentials, getAccount, insertAccount, saveCredentials } from '../account/store';
 import { issueLink, spendLink } from './linkStore';
@@ -33,7 +34,10 @@ async function deliver(
   await spend(parts, LINKS_PER_ADDRESS, to);
   if (parts.mailer) {
     const text = `${opening}\n\n${await link()}\n\nIf you did not ask for this, ignore it.\n`;
-    await parts.mailer.send({ to, subject, text }).catch(() => {
+    await parts.mailer.send({ to, subject, text }).catch(async (error: unknown) => {
+      // Or trying while the mail server is down would lock her out once it is back.
+      if (error instanceof MailFailure && error.outcome === 'failed')
+        await refund(parts, LINKS_PER_ADDRESS, to);
       throw new Refusal(
         'unavailable',
         'mail_failed',

@@ -8,7 +8,7 @@ import { refund, spend, type Limit } from '../../http/limits';
 import type { Parts } from '../../parts';
 import { findCredentials, getAccount, insertAccount, saveCredentials } from '../account/store';
 import { revokeLinks } from './linkStore';
-import { cameByFreshLink, issueToken, revokeTokens } from './tokens';
+import { cameByFreshLink, issueToken, ownerOfToken, revokeTokens, signedOut } from './tokens';
 
 const SIGN_UPS: Limit = { of: 'new accounts from this network', max: 100, minutes: 15 };
 const FAILURES_PER_ACCOUNT: Limit = { of: 'sign-in attempts', max: 10, minutes: 15 };
@@ -86,6 +86,17 @@ export async function requireProof(
   }
 }
 
+/** Checking a password takes time, in which the account's true owner may have signed this caller out. */
+export function whileSignedIn(
+  { scope, token }: Caller,
+  work: (locked: Scope) => Promise<void>,
+): Promise<void> {
+  return withLock(scope, async (locked) => {
+    if (!(await ownerOfToken(locked.db, token, locked.now))) throw signedOut();
+    await work(locked);
+  });
+}
+
 /** Signs out every other device. */
 export async function changePassword(
   parts: Parts,
@@ -94,7 +105,7 @@ export async function changePassword(
 ): Promise<void> {
   await requireProof(parts, caller, change);
   const passwordHash = await hash(change.newPassword);
-  await withLock(caller.scope, async (scope) => {
+  await whileSignedIn(caller, async (scope) => {
     await saveCredentials(scope, { passwordHash });
     await revokeTokens(scope, { except: caller.token });
     await revokeLinks(scope.db, (await getAccount(scope)).email);

@@ -1,5 +1,6 @@
 import type { Grant } from '@classbook/core/account/credentials';
 import { LINK_MINUTES } from '@classbook/core/account/links';
+import { Refusal } from '@classbook/core/refusal';
 import { addMinutes, MINUTES_PER_DAY, type Instant } from '@classbook/core/time/days';
 import type { Scope } from '../../database/scope';
 import type { Db } from '../../database/tables';
@@ -40,10 +41,15 @@ export async function ownerOfToken(db: Db, token: string, now: Instant): Promise
   if (!row || row.expiresAt <= now) return null;
   if (row.expiresAt < addMinutes(now, LIFETIME_MINUTES - MINUTES_PER_DAY)) {
     const expiresAt = addMinutes(now, LIFETIME_MINUTES);
-    await db.updateTable('tokens').set({ expiresAt }).where('hash', '=', hash).execute();
+    const renewal = db.updateTable('tokens').set({ expiresAt }).where('hash', '=', hash);
+    // On a full disk she can still read, and a later request renews it.
+    await renewal.execute().catch(() => undefined);
   }
   return row.instructorId;
 }
+
+export const signedOut = (): Refusal =>
+  new Refusal('unauthorised', 'signed_out', 'Sign in to continue.');
 
 export async function revokeToken({ db, instructorId }: Scope, token: string): Promise<void> {
   await db

@@ -18,6 +18,7 @@ import { searchKey } from '@classbook/core/sessions/search';
 import { addMonths } from '@classbook/core/time/days';
 import type { DayRange } from '@classbook/core/time/periods';
 import { dayOf } from '@classbook/core/time/zones';
+import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { getAccount } from '../account/store';
 import { applyEdit } from '../edits/service';
@@ -122,6 +123,7 @@ export async function addImported(
   const chosen = groups.map(({ clashes, ...group }) => group);
   const sessions = planImport({ ...choice, groups: chosen }, prices, { now: scope.now, zone });
   await saveSessions(scope, sessions);
+  await checkQuota(scope, 'sessions');
   const ids = sessions.map(({ id }) => id);
   return { added: ids.length, ids, ...summarise([...earlierSkips, ...skips]) };
 }

@@ -7,6 +7,7 @@ import { checkSessionChange } from '@classbook/core/sessions/checks';
 import { UNBILLED, type Session } from '@classbook/core/sessions/session';
 import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { MAX_STUDIOS, type Studio } from '@classbook/core/studios/studio';
+import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { noteClassEdits } from '../invoices/editedClasses';
 import { deleteSessions, findSessions, saveSessions } from '../sessions/store';
@@ -43,6 +44,7 @@ async function changeTimeOff(
     if (timeOff.to < timeOff.from) throw invalid('to', 'Time off cannot end before it starts.');
     if (timeOff.studioIds?.some((id) => !studios.has(id))) throw missing('studio');
     await insertTimeOff(scope, timeOff);
+    if (!stored) await checkQuota(scope, 'timeOff');
   }
 }
 
@@ -69,6 +71,7 @@ async function changeSessions(
     ids.filter((id) => !sessions.has(id)),
   );
   await saveSessions(scope, [...sessions.values()]);
+  if (sessions.size > before.length) await checkQuota(scope, 'sessions');
   await noteClassEdits(scope, before, sessions);
   return [...before, ...sessions.values()].map(({ start }) => monthOf(start));
 }

@@ -5,6 +5,7 @@ import { lineFor } from '@classbook/core/invoices/lines';
 import { payerKeyOf, payerOf, type Client } from '@classbook/core/invoices/payers';
 import { conflict, invalid, missing } from '@classbook/core/refusal';
 import type { Session } from '@classbook/core/sessions/session';
+import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { lockCurrency } from '../account/store';
 import { findSessions } from '../sessions/store';
@@ -96,6 +97,7 @@ export async function draftInvoice(scope: Scope, input: InvoiceInput): Promise<s
   checkDates(toSummary(draft, context));
   await lockCurrency(scope);
   await saveChange(scope, draft, { kind: 'drafted' });
+  await checkQuota(scope, 'invoices');
   await noteDifferenceLines(scope, lines);
   return id;
 }
