@@ -1,5 +1,6 @@
 import { idSchema, MAX_PAGE_SIZE, type Page } from '@classbook/core/fields';
 import { invalid } from '@classbook/core/refusal';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 export const idParams = z.object({ id: idSchema });
@@ -30,6 +31,16 @@ export function toPage<Item>(
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: last ? Buffer.from(positionOf(last)).toString('base64url') : null };
+}
+
+/** Answers with a page whose items are JSON already. */
+export function sendJsonPage(
+  reply: FastifyReply,
+  { items, nextCursor }: Page<string>,
+): FastifyReply {
+  const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  // As text it would be encoded twice, once to measure it and once to send it.
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
 }
 
 /** The position that toPage put into a cursor, checked against its expected form. */

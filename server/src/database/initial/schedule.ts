@@ -1,6 +1,6 @@
 import type { Session } from '@classbook/core/sessions/session';
 import type { Kysely } from 'kysely';
-import { recordsTable, required, type Flag } from '../columns';
+import { instructorsTable, recordsTable, required, type Flag } from '../columns';
 
 export interface ScheduleTables {
   studios: {
@@ -19,6 +19,7 @@ export interface ScheduleTables {
     archived: Flag;
   };
   timeOff: { instructorId: string; id: string; from: string; to: string; studioIds: string | null };
+  /** A class is its record. The other columns repeat the fields that queries sort, pick or add up. */
   sessions: {
     instructorId: string;
     id: string;
@@ -28,24 +29,29 @@ export interface ScheduleTables {
     discipline: string;
     start: string;
     end: string;
-    timeZone: string;
     rate: number;
     rateSource: Session['rateSource'];
-    headcount: number | null;
     status: Session['status'];
-    coveredFor: string | null;
     clientName: string | null;
     isPublic: Flag;
-    notes: string;
     cancellationFee: number | null;
     paidDirectlyOn: string | null;
     seriesId: string | null;
-    seriesIndex: number | null;
-    moved: Flag;
-    timeOffId: string | null;
-    bookingId: string | null;
     bookedAmount: number | null;
+    notes: string;
+    bookingId: string | null;
     searchText: string;
+    /** In JSON, without what its invoice line adds. */
+    record: string;
+  };
+  /** Each UTC month that holds a class, so that no request has to read a whole history. */
+  sessionMonths: {
+    instructorId: string;
+    month: string;
+    /** New whenever one of its classes, or the invoice line of one, is written. */
+    tag: string;
+    /** Whether a class in it is still to be confirmed or invoiced. */
+    isOpen: Flag;
   };
 }
 
@@ -77,28 +83,30 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('discipline', 'text', required)
     .addColumn('start', 'text', required)
     .addColumn('end', 'text', required)
-    .addColumn('timeZone', 'text', required)
     .addColumn('rate', 'bigint', required)
     .addColumn('rateSource', 'text', required)
-    .addColumn('headcount', 'integer')
     .addColumn('status', 'text', required)
-    .addColumn('coveredFor', 'text')
     .addColumn('clientName', 'text')
     .addColumn('isPublic', 'integer', required)
-    .addColumn('notes', 'text', required)
     .addColumn('cancellationFee', 'bigint')
     .addColumn('paidDirectlyOn', 'text')
     .addColumn('seriesId', 'text')
-    .addColumn('seriesIndex', 'integer')
-    .addColumn('moved', 'integer', required)
-    .addColumn('timeOffId', 'text')
-    .addColumn('bookingId', 'text')
     .addColumn('bookedAmount', 'bigint')
+    .addColumn('notes', 'text', required)
+    .addColumn('bookingId', 'text')
     .addColumn('searchText', 'text', required)
+    .addColumn('record', 'text', required)
     .addForeignKeyConstraint('sessions_studio', ['instructorId', 'studioId'], 'studios', [
       'instructorId',
       'id',
     ])
+    .execute();
+
+  await instructorsTable(db, 'sessionMonths')
+    .addColumn('month', 'text', required)
+    .addColumn('tag', 'text', required)
+    .addColumn('isOpen', 'integer', required)
+    .addPrimaryKeyConstraint('sessionMonths_key', ['instructorId', 'month'])
     .execute();
 
   const indexes = {

@@ -10,7 +10,7 @@ import { MAX_STUDIOS, type Studio } from '@classbook/core/studios/studio';
 import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { noteClassEdits } from '../invoices/editedClasses';
-import { deleteSessions, findSessions, saveSessions } from '../sessions/store';
+import { findSessions, saveSessions } from '../sessions/store';
 import { listStudios, saveStudio } from '../studios/store';
 import { deleteTimeOff, insertTimeOff, listTimeOff } from '../timeOff/store';
 
@@ -66,11 +66,8 @@ async function changeSessions(
     if (next) sessions.set(next.id, next);
     else sessions.delete(change.record.id);
   }
-  await deleteSessions(
-    scope,
-    ids.filter((id) => !sessions.has(id)),
-  );
-  await saveSessions(scope, [...sessions.values()]);
+  const deleting = ids.filter((id) => !sessions.has(id));
+  await saveSessions(scope, [...sessions.values()], { deleting });
   if (sessions.size > before.length) await checkQuota(scope, 'sessions');
   await noteClassEdits(scope, before, sessions);
   return [...before, ...sessions.values()].map(({ start }) => monthOf(start));

@@ -75,3 +75,24 @@ it('forgets an ordinary writeâ€™s receipt after 30 days, but not a queued editâ€
     .execute();
   expect(new Set(receipts.map(({ key }) => key))).toEqual(new Set([edit.id, 'new']));
 });
+
+it('sends both months of a class that is moved, and an old month only while it is open', async () => {
+  const instructor = await server.signUp();
+  const old = await instructor.addClass('2020-03-02 09:00', PRIVATE);
+  const moving = await instructor.addClass('2027-01-07 09:00', PRIVATE);
+  await instructor.addClass('2027-01-08 09:00', PRIVATE);
+  await instructor.addClass('2027-02-08 09:00', PRIVATE);
+  const first = await sync(instructor);
+  expect(Object.keys(tagsIn(first))).toEqual(['2020-03', '2027-01', '2027-02']);
+
+  const march = { start: '2027-03-04T09:00:00Z', end: '2027-03-04T10:00:00Z' };
+  await instructor.patch(`/sessions/${moving.id}`, march);
+  const second = await sync(instructor, { tags: tagsIn(first) });
+  expect(Object.keys(tagsIn(second))).toEqual(['2027-01', '2027-03']);
+
+  await instructor.patch(`/sessions/${old.id}`, { status: 'taught', paidDirectlyOn: '2020-03-02' });
+  await instructor.delete(`/sessions/${moving.id}`);
+  const fresh = await sync(instructor);
+  expect(Object.keys(tagsIn(fresh))).toEqual(['2027-01', '2027-02']);
+  expect(fresh.outline.months).toEqual(['2020-03', '2027-01', '2027-02']);
+});

@@ -18,15 +18,14 @@ import { Refusal } from '@classbook/core/refusal';
 import type { Session } from '@classbook/core/sessions/session';
 import { changeCountOf, inSnapshot, withLock, type Scope } from '../../database/scope';
 import { onlyOnce, usedKeys } from '../../http/receipts';
-import { digestOf } from '../../secrets';
-import { findSessions, listMonths } from '../sessions/store';
+import { listMonths, type MonthRow } from '../sessions/months';
+import { findSessions } from '../sessions/store';
 import { listStudios } from '../studios/store';
 import { listTimeOff } from '../timeOff/store';
 import { applyEdit } from './service';
 
 /** A device may come back long after a reply was lost, and these receipts are tiny. */
 const RECEIPT_DAYS = 3 * 365;
-const TAG_LENGTH = 12;
 const CROSSED = ['changed_elsewhere', 'deleted_elsewhere', 'id_taken'];
 
 interface Outcome extends Pick<SyncReply, 'accepted' | 'refusal'> {
@@ -96,10 +95,8 @@ async function sessionsIn(scope: Scope, all: Month[], wanted: Set<Month>): Promi
   return runs.flat();
 }
 
-function copyOf([month, sessions]: [Month, Session[]]): MonthCopy {
-  const packed = packSessions(sessions);
-  const tag = digestOf(packed).slice(0, TAG_LENGTH);
-  return { month, tag, outstandingFrom: outstandingFrom(sessions), packed };
+function copyOf({ month, tag }: MonthRow, sessions: Session[] = []): MonthCopy {
+  return { month, tag, outstandingFrom: outstandingFrom(sessions), packed: packSessions(sessions) };
 }
 
 async function readChanges(
@@ -109,13 +106,16 @@ async function readChanges(
 ): Promise<Omit<SyncReply, 'accepted' | 'refusal'>> {
   const changeCount = await changeCountOf(scope);
   const changedElsewhere = since === null || changeCount !== since + applied;
-  const months = await listMonths(scope);
+  const rows = await listMonths(scope);
   const isWanted = changedElsewhere
-    ? (month: Month) => month >= from || month in tags
-    : (month: Month) => tags[month] === null;
-  const open = changedElsewhere ? await listMonths(scope, { openBefore: from }) : [];
-  const wanted = new Set([...months.filter(isWanted), ...open, ...touched]);
-  const byMonth = groupBy(await sessionsIn(scope, months, wanted), ({ start }) => monthOf(start));
+    ? ({ month, isOpen }: MonthRow) => month >= from || month in tags || isOpen === 1
+    : ({ month }: MonthRow) => tags[month] === null;
+  const lacking = rows.filter(
+    (row) => tags[row.month] !== row.tag && (isWanted(row) || touched.has(row.month)),
+  );
+  const months = rows.map(({ month }) => month);
+  const sessions = await sessionsIn(scope, months, new Set(lacking.map(({ month }) => month)));
+  const byMonth = groupBy(sessions, ({ start }) => monthOf(start));
   return {
     changeCount,
     changedElsewhere,
@@ -123,7 +123,7 @@ async function readChanges(
       changeCount === since
         ? null
         : { studios: await listStudios(scope), timeOff: await listTimeOff(scope), months },
-    copies: [...byMonth].map(copyOf).filter(({ month, tag }) => tags[month] !== tag),
+    copies: lacking.map((row) => copyOf(row, byMonth.get(row.month))),
   };
 }
 

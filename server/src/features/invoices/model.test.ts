@@ -2,6 +2,8 @@ import { sumBy } from '@classbook/core/collections';
 import { totalOf } from '@classbook/core/invoices/lines';
 import { receivedIn } from '@classbook/core/invoices/settling';
 import { toHundredths } from '@classbook/core/money/amount';
+import { unpackSessions } from '@classbook/core/edits/months';
+import { isBillable } from '@classbook/core/sessions/session';
 import { expect, it } from 'vitest';
 import { diceFrom } from '../../stand-in/sample/dice';
 import { NOW, startServer } from '../../testing/server';
@@ -58,6 +60,16 @@ async function expectBooksToMatch(model, scope) {
   expect(sumOf(invoices, 'amountPaid') + sumOf(invoices, 'credit')).toBe(model.received);
 }
 
+/** A device that is sent only the months whose tags have changed must still hold every class. */
+async function expectDeviceToKeepUp(instructor, device) {
+  const tags = Object.fromEntries([...device].map(([month, { tag }]) => [month, tag]));
+  const reply = await instructor.post('/sync', { edits: [], since: null, from: '2000-01', tags });
+  for (const copy of reply.copies) device.set(copy.month, copy);
+  const held = reply.outline.months.flatMap((month) => unpackSessions(device.get(month).packed));
+  expect(held).toEqual((await instructor.get('/sessions')).items);
+  expect((await instructor.get('/invoices/billable')).items).toEqual(held.filter(isBillable));
+}
+
 it.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
   'keeps the books through random steps from seed %i',
   async (seed) => {
@@ -68,6 +80,7 @@ it.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
     const steps = stepsFor(model, studioIds, dice);
     const names = [...Object.keys(steps), 'teach', 'draft', 'send', 'pay', 'pay'];
     const done = new Set();
+    const device = new Map();
     for (let count = 0; count < STEPS; count++) {
       const name = names[dice(names.length)];
       const step = steps[name]();
@@ -82,6 +95,7 @@ it.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
         done.add(name);
       }
       await expectBooksToMatch(model, { db: server.db, instructorId: ann.id, now: at(NOW) });
+      await expectDeviceToKeepUp(ann, device);
     }
     expect(done.size).toBeGreaterThanOrEqual(7);
   },

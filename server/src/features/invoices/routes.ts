@@ -13,7 +13,7 @@ import { sessionSchema } from '@classbook/core/sessions/session';
 import type { FastifyRequest } from 'fastify';
 import { inSnapshot, type Scope } from '../../database/scope';
 import type { App, Feature } from '../../http/feature';
-import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
+import { idParams, pageOf, pageQuery, pageSchema, sendJsonPage } from '../../http/schemas';
 import type { Parts } from '../../parts';
 import { listSessions, sessionQuery } from '../sessions/listing';
 import { amendInvoice } from './amending';
@@ -53,7 +53,8 @@ function addListRoutes(app: App): void {
   app.get(
     '/invoices/billable',
     { schema: { querystring: billableQuery, response: { 200: pageSchema(sessionSchema) } } },
-    ({ scope, query }) => listSessions(scope, { ...query, only: 'billable' }),
+    async ({ scope, query }, reply) =>
+      sendJsonPage(reply, await listSessions(scope, { ...query, only: 'billable' })),
   );
   app.get(
     '/invoices/differences',

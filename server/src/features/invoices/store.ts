@@ -7,6 +7,7 @@ import { missing } from '@classbook/core/refusal';
 import type { Day } from '@classbook/core/time/days';
 import type { Scope } from '../../database/scope';
 import type { Tables } from '../../database/tables';
+import { noteBillingChanged } from '../sessions/months';
 
 const LISTED = [
   'id',
@@ -163,10 +164,11 @@ export async function saveInvoice(scope: Scope, invoice: StoredInvoice): Promise
 
   const isVoid = invoice.status === 'void';
   const covered = isVoid || !invoice.sentAt ? null : coverLines(lines, invoice.amountPaid);
-  await db
+  const before = await db
     .deleteFrom('invoiceLines')
     .where('instructorId', '=', instructorId)
     .where('invoiceId', '=', id)
+    .returning('heldSessionId')
     .execute();
   const rows = lines.map((line, position) => ({
     ...line,
@@ -179,6 +181,10 @@ export async function saveInvoice(scope: Scope, invoice: StoredInvoice): Promise
     paid: covered?.get(line.id) ?? null,
   }));
   await db.insertInto('invoiceLines').values(rows).execute();
+  await noteBillingChanged(
+    scope,
+    [...before, ...rows].flatMap(({ heldSessionId }) => heldSessionId ?? []),
+  );
 }
 
 /** Tells devices that what they hold of these invoices is out of date. */

@@ -1,7 +1,7 @@
 import { idSchema, line, type Page } from '@classbook/core/fields';
 import { invalid } from '@classbook/core/refusal';
 import { studiosNamed } from '@classbook/core/sessions/search';
-import { sessionTypeSchema, type Session } from '@classbook/core/sessions/session';
+import { sessionTypeSchema } from '@classbook/core/sessions/session';
 import { addDays, daySchema } from '@classbook/core/time/days';
 import { instantAt, zoneSchema } from '@classbook/core/time/zones';
 import { z } from 'zod';
@@ -9,7 +9,8 @@ import type { Scope } from '../../database/scope';
 import { pageQuery, readCursor, toPage } from '../../http/schemas';
 import { getAccount } from '../account/store';
 import { getStudio, listStudios } from '../studios/store';
-import { findSessions, type SessionFilter } from './store';
+import { toJson, toSession } from './rows';
+import { findSessionRows, type SessionFilter } from './store';
 
 export const sessionQuery = pageQuery.extend({
   from: daySchema.optional(),
@@ -41,11 +42,12 @@ async function searchFor(scope: Scope, text: string): Promise<SessionFilter['sea
   return { text, studioIds: studiosNamed(text, await listStudios(scope)) };
 }
 
-export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<Session>> {
+/** A page of classes, each as JSON. */
+export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<string>> {
   const { studioId, seriesId, type, only, search, cursor, limit } = query;
   if (studioId) await getStudio(scope, studioId);
   const [, start, id] = cursor ? readCursor(cursor, /^([\dT:.Z-]{24}) ([\da-f-]{36})$/) : [];
-  const sessions = await findSessions(scope, {
+  const rows = await findSessionRows(scope, {
     ...(await boundsOf(scope, query)),
     studioId,
     seriesId,
@@ -56,5 +58,9 @@ export async function listSessions(scope: Scope, query: SessionQuery): Promise<P
     after: start && id ? { start, id } : undefined,
     limit: limit + 1,
   });
-  return toPage(sessions, limit, (last) => `${last.start} ${last.id}`);
+  const { items, nextCursor } = toPage(rows, limit, (row) => {
+    const last = toSession(row);
+    return `${last.start} ${last.id}`;
+  });
+  return { items: items.map(toJson), nextCursor };
 }

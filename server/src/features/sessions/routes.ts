@@ -6,7 +6,7 @@ import {
 } from '@classbook/core/sessions/session';
 import { z } from 'zod';
 import type { Feature } from '../../http/feature';
-import { idParams, noContent, pageSchema } from '../../http/schemas';
+import { idParams, noContent, pageSchema, sendJsonPage } from '../../http/schemas';
 import { listSessions, sessionQuery } from './listing';
 import { addSessions, removeSessions, updateSessions } from './service';
 import { getSession } from './store';
@@ -27,7 +27,7 @@ export const sessions: Feature = {
     app.get(
       '/sessions',
       { schema: { querystring: sessionQuery, response: { 200: pageSchema(sessionSchema) } } },
-      ({ scope, query }) => listSessions(scope, query),
+      async ({ scope, query }, reply) => sendJsonPage(reply, await listSessions(scope, query)),
     );
     app.post(
       '/sessions',

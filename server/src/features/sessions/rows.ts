@@ -1,62 +1,68 @@
-import { toAmount, toHundredths } from '@classbook/core/money/amount';
+import { toHundredths } from '@classbook/core/money/amount';
 import { searchTextOf } from '@classbook/core/sessions/search';
-import type { Session } from '@classbook/core/sessions/session';
+import { sessionSchema, type Session } from '@classbook/core/sessions/session';
 import { amountOrNull, hundredthsOrNull } from '../../database/columns';
 import type { Tables } from '../../database/tables';
 
-type Row = Tables['sessions'];
-
-export interface JoinedRow extends Row {
+export interface JoinedRow {
+  record: string;
   invoiceId: string | null;
   invoiceLineId: string | null;
   invoicedAmount: number | null;
   invoicedPaid: number | null;
 }
 
-export function toRow(instructorId: string, session: Session): Row {
-  const { invoiceId, invoiceLineId, invoicedAmount, invoicedPaid, ...own } = session;
+type Invoiced = Pick<Session, Exclude<keyof JoinedRow, 'record'>>;
+
+const OWN_FIELDS = Object.keys(
+  sessionSchema.omit({
+    invoiceId: true,
+    invoiceLineId: true,
+    invoicedAmount: true,
+    invoicedPaid: true,
+  }).shape,
+);
+
+export function toRow(instructorId: string, session: Session): Tables['sessions'] {
   return {
-    ...own,
     instructorId,
+    id: session.id,
+    type: session.type,
+    studioId: session.studioId,
+    title: session.title,
+    discipline: session.discipline,
+    start: session.start,
+    end: session.end,
     rate: toHundredths(session.rate),
+    rateSource: session.rateSource,
+    status: session.status,
+    clientName: session.clientName,
     isPublic: Number(session.isPublic),
-    moved: Number(session.moved),
     cancellationFee: hundredthsOrNull(session.cancellationFee),
+    paidDirectlyOn: session.paidDirectlyOn,
+    seriesId: session.seriesId,
     bookedAmount: hundredthsOrNull(session.bookedAmount),
+    notes: session.notes,
+    bookingId: session.bookingId,
     searchText: searchTextOf(session),
+    record: JSON.stringify(session, OWN_FIELDS),
   };
 }
 
-// Spelled out: this runs for every class listed, and rest-and-spread is several times slower.
-export function toSession(row: JoinedRow): Session {
+function invoicedIn(row: JoinedRow): Invoiced {
   return {
-    id: row.id,
-    type: row.type,
-    studioId: row.studioId,
-    title: row.title,
-    discipline: row.discipline,
-    start: row.start,
-    end: row.end,
-    timeZone: row.timeZone,
-    rate: toAmount(row.rate),
-    rateSource: row.rateSource,
-    headcount: row.headcount,
-    status: row.status,
-    coveredFor: row.coveredFor,
-    clientName: row.clientName,
-    isPublic: row.isPublic === 1,
-    notes: row.notes,
-    cancellationFee: amountOrNull(row.cancellationFee),
-    paidDirectlyOn: row.paidDirectlyOn,
-    seriesId: row.seriesId,
-    seriesIndex: row.seriesIndex,
-    moved: row.moved === 1,
-    timeOffId: row.timeOffId,
     invoiceId: row.invoiceId,
     invoiceLineId: row.invoiceLineId,
     invoicedAmount: amountOrNull(row.invoicedAmount),
     invoicedPaid: amountOrNull(row.invoicedPaid),
-    bookingId: row.bookingId,
-    bookedAmount: amountOrNull(row.bookedAmount),
   };
+}
+
+/** A whole class as JSON. A list sends these as they are, which takes half as long as rebuilding them. */
+export function toJson(row: JoinedRow): string {
+  return `${row.record.slice(0, -1)},${JSON.stringify(invoicedIn(row)).slice(1)}`;
+}
+
+export function toSession(row: JoinedRow): Session {
+  return JSON.parse(toJson(row)) as Session;
 }

@@ -1,12 +1,12 @@
 import { inChunks } from '@classbook/core/collections';
-import { spanOfMonth, type Month } from '@classbook/core/edits/months';
 import { missing } from '@classbook/core/refusal';
 import { searchKey } from '@classbook/core/sessions/search';
 import type { Session, SessionType } from '@classbook/core/sessions/session';
 import type { Instant } from '@classbook/core/time/days';
 import { sql, type SqlBool } from 'kysely';
 import type { Scope } from '../../database/scope';
-import { toRow, toSession } from './rows';
+import { IS_BILLABLE, isInOpenMonth, noteMonthsChanged } from './months';
+import { toRow, toSession, type JoinedRow } from './rows';
 
 export interface SessionFilter {
   ids?: readonly string[];
@@ -30,17 +30,8 @@ export interface SessionFilter {
 // Keeps a statement under both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 1000;
 
-const IS_BILLABLE = sql<SqlBool>`(
-  (s.status = 'taught' or s.status = 'cancelled' and s."cancellationFee" is not null)
-  and s."paidDirectlyOn" is null and s."bookedAmount" is null
-  and not exists (
-    select 1 from "invoiceLines" held
-    where held."instructorId" = s."instructorId" and held."heldSessionId" = s.id
-  )
-)`;
-
 /** Classes in order of start, each with its place on a live invoice. */
-export async function findSessions(scope: Scope, filter: SessionFilter): Promise<Session[]> {
+export async function findSessionRows(scope: Scope, filter: SessionFilter): Promise<JoinedRow[]> {
   const { ids, start, end, studioId, seriesId, type, only, search, after, limit } = filter;
   if (ids?.length === 0) return [];
   const direction = filter.newestFirst ? 'desc' : 'asc';
@@ -51,8 +42,8 @@ export async function findSessions(scope: Scope, filter: SessionFilter): Promise
         .onRef('line.instructorId', '=', 's.instructorId')
         .onRef('line.heldSessionId', '=', 's.id'),
     )
-    .selectAll('s')
     .select([
+      's.record',
       'line.invoiceId',
       'line.id as invoiceLineId',
       'line.amount as invoicedAmount',
@@ -69,6 +60,7 @@ export async function findSessions(scope: Scope, filter: SessionFilter): Promise
   if (studioId !== undefined) query = query.where('s.studioId', studioId ? '=' : 'is', studioId);
   if (seriesId) query = query.where('s.seriesId', '=', seriesId);
   if (type) query = query.where('s.type', '=', type);
+  if (only) query = query.where(isInOpenMonth(scope));
   if (only === 'billable') query = query.where(IS_BILLABLE);
   if (only === 'outstanding') {
     const isUnconfirmed = sql`s.status = 'scheduled' and s.start <= ${scope.now}`;
@@ -89,25 +81,11 @@ export async function findSessions(scope: Scope, filter: SessionFilter): Promise
     );
   }
   if (limit) query = query.limit(limit);
-  return (await query.execute()).map(toSession);
+  return query.execute();
 }
 
-/** The months that hold a class or, given `openBefore`, one still to confirm or invoice. */
-export async function listMonths(
-  { db, instructorId }: Scope,
-  { openBefore }: { openBefore?: Month } = {},
-): Promise<Month[]> {
-  let query = db
-    .selectFrom('sessions as s')
-    .select(sql<Month>`substr(s.start, 1, 7)`.as('month'))
-    .distinct()
-    .where('s.instructorId', '=', instructorId);
-  if (openBefore) {
-    query = query
-      .where('s.start', '<', spanOfMonth(openBefore).start)
-      .where(sql<SqlBool>`(s.status = 'scheduled' or ${IS_BILLABLE})`);
-  }
-  return (await query.execute()).map(({ month }) => month).sort();
+export async function findSessions(scope: Scope, filter: SessionFilter): Promise<Session[]> {
+  return (await findSessionRows(scope, filter)).map(toSession);
 }
 
 export async function getSession(scope: Scope, id: string): Promise<Session> {
@@ -116,24 +94,28 @@ export async function getSession(scope: Scope, id: string): Promise<Session> {
   return session;
 }
 
-export async function deleteSessions(scope: Scope, ids: readonly string[]): Promise<void> {
-  for (const chunk of inChunks(ids, ROWS_PER_STATEMENT)) {
-    await scope.db
+/**
+ * The only writer of classes. Adds or replaces some and deletes others, unchecked. Nothing has a
+ * foreign key to a class, so that it can.
+ */
+export async function saveSessions(
+  scope: Scope,
+  sessions: readonly Session[],
+  { deleting = [] }: { deleting?: readonly string[] } = {},
+): Promise<void> {
+  const starts = sessions.map(({ start }) => start);
+  for (const ids of inChunks([...deleting, ...sessions.map(({ id }) => id)], ROWS_PER_STATEMENT)) {
+    const gone = await scope.db
       .deleteFrom('sessions')
       .where('instructorId', '=', scope.instructorId)
-      .where('id', 'in', chunk)
+      .where('id', 'in', ids)
+      .returning('start')
       .execute();
+    starts.push(...gone.map(({ start }) => start));
   }
-}
-
-/** Adds or replaces classes, unchecked. Nothing has a foreign key to a class, so that it can. */
-export async function saveSessions(scope: Scope, sessions: readonly Session[]): Promise<void> {
-  await deleteSessions(
-    scope,
-    sessions.map(({ id }) => id),
-  );
   for (const chunk of inChunks(sessions, ROWS_PER_STATEMENT)) {
     const rows = chunk.map((session) => toRow(scope.instructorId, session));
     await scope.db.insertInto('sessions').values(rows).execute();
   }
+  await noteMonthsChanged(scope, starts);
 }

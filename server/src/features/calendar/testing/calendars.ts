@@ -1,12 +1,12 @@
 export const AS_CALENDAR = { 'content-type': 'text/calendar' };
 
-export const calendarOf = (...blocks) =>
+export const calendarOf = (...blocks: (string | string[])[]) =>
   ['BEGIN:VCALENDAR', 'VERSION:2.0', ...blocks.flat(), 'END:VCALENDAR', ''].join('\r\n');
 
 let serial = 0;
 
 /** An hour's event in London from "20270202T180000". A field's key may carry parameters. */
-export function eventAt(start, { zone = ';TZID=Europe/London', ...fields } = {}) {
+export function eventAt(start: string, { zone = ';TZID=Europe/London', ...fields } = {}) {
   const all = {
     UID: `event-${serial++}@calendar.example.test`,
     SUMMARY: 'Flow',
