@@ -14,6 +14,9 @@ export interface PriceList {
   history: readonly Session[];
 }
 
+/** Enough for a change that never alters a rate. */
+export const NO_PRICES: PriceList = { studios: [], defaultRate: null, history: [] };
+
 export type Price = Pick<Session, 'rate' | 'rateSource'>;
 export type Priceable = Pick<
   Session,

@@ -3,13 +3,18 @@ import type { InvoiceFilter } from '@classbook/core/invoices/invoice';
 import type { Day } from '@classbook/core/time/days';
 import type { DayRange } from '@classbook/core/time/periods';
 import type { PeriodKind } from '@classbook/core/time/periods';
-import type { PayerParams } from '../screens/Invoices/payerLook';
 import {
   useNavigation,
   type NavigatorScreenParams,
   type RouteProp,
 } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
+
+/** Names a studio or a private client. */
+export interface PayerParams {
+  studioId?: string;
+  clientName?: string;
+}
 
 export type TabRoutes = {
   Home: undefined;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Bounded } from '../common/Bounded';
 import { SectionLabel } from '../common/SectionLabel';
-import { Bounded } from './Bounded';
 import { RuledList } from './RuledList';
 
 const FIRST_ENTRIES = 25;
@@ -16,7 +16,13 @@ interface Props<Item> {
 }
 
 /** A headed card of ruled entries: an invoice's lines, payments or history. */
-export function Ledger<Item>({ title, detail, items, first = FIRST_ENTRIES, children }: Props<Item>): ReactElement | null {
+export function Ledger<Item>({
+  title,
+  detail,
+  items,
+  first = FIRST_ENTRIES,
+  children,
+}: Props<Item>): ReactElement | null {
   if (items.length === 0) return null;
   return (
     <>

@@ -6,13 +6,13 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
+import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
 import { signIn, signUp } from '../../data/auth';
 import { askForSignInLink } from '../../data/credentials';
 import { useAction } from '../../hooks/useAction';
 import { LinkSender } from './LinkSender';
 import { Logo } from './Logo';
-import { PasswordField } from './PasswordField';
 import { WelcomePage } from './WelcomePage';
 
 const newAccountSchema = signUpSchema.omit({ timeZone: true });

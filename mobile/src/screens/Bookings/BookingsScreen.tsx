@@ -2,14 +2,16 @@ import type { Booking } from '@classbook/core/bookings/booking';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Loaded } from '../../components/common/Loaded';
+import { RowSection } from '../../components/common/RowSection';
 import { Screen } from '../../components/common/Screen';
 import { useBookings } from '../../data/bookings';
 import { useNow } from '../../device/clock';
 import type { ScreenProps } from '../../navigation/routes';
 import { BookingCard, isWorthListing } from './BookingCard';
-import { RowSection } from './RowSection';
 
-const rowOf = (booking: Booking): ReactElement => <BookingCard key={booking.id} booking={booking} />;
+const rowOf = (booking: Booking): ReactElement => (
+  <BookingCard key={booking.id} booking={booking} />
+);
 
 export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactElement {
   const state = useBookings({ kind: 'session' });
@@ -30,12 +32,19 @@ export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactEl
               icon="booking"
               title="No bookings yet"
               hint="Set your hours and share your profile, and clients can book you."
-              action={{ label: 'Open your profile', onPress: () => navigation.navigate('ProfileEditor') }}
+              action={{
+                label: 'Open your profile',
+                onPress: () => navigation.navigate('ProfileEditor'),
+              }}
             />
           ) : (
             <>
               <RowSection title="Upcoming" items={bookings.filter(isAhead)} rowOf={rowOf} />
-              <RowSection title="Past and cancelled" items={bookings.filter((booking) => !isAhead(booking)).reverse()} rowOf={rowOf} />
+              <RowSection
+                title="Past and cancelled"
+                items={bookings.filter((booking) => !isAhead(booking)).reverse()}
+                rowOf={rowOf}
+              />
             </>
           );
         }}

@@ -1,6 +1,7 @@
 import { indexById } from '@classbook/core/collections';
 import { applyChange } from '@classbook/core/edits/change';
 import { planConfirmation } from '@classbook/core/sessions/confirm';
+import { NO_PRICES } from '@classbook/core/sessions/pricing';
 import { revised } from '@classbook/core/sessions/revise';
 import { describeWorth } from '@classbook/core/sessions/seriesWords';
 import { needsConfirming, type Session } from '@classbook/core/sessions/session';
@@ -25,7 +26,6 @@ import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { CancelDialog } from './actions/CancelDialog';
-import { NO_PRICES } from './actions/saveStatus';
 import { subjectOf } from './classWords';
 import { ConfirmRow } from './confirm/ConfirmRow';
 import { useTally } from './confirm/useTally';

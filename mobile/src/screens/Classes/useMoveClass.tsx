@@ -1,3 +1,4 @@
+import { NO_PRICES } from '@classbook/core/sessions/pricing';
 import { planUpdate } from '@classbook/core/sessions/revise';
 import type { Session } from '@classbook/core/sessions/session';
 import { addMinutes, minutesBetween, type Instant } from '@classbook/core/time/days';
@@ -7,7 +8,6 @@ import { usePriceList } from '../../data/sessions';
 import { saveUndoable } from '../../data/undo';
 import { announce } from '../../hooks/announcements';
 import { ChangeDialog } from './actions/ChangeDialog';
-import { NO_PRICES } from './actions/saveStatus';
 import { whenOf } from './classWords';
 
 interface Move {

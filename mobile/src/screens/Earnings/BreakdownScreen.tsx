@@ -28,7 +28,7 @@ import { useNow, useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
 import { useNavigate, type ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
-import { useClassRows } from '../Home/useClassRows';
+import { useClassRows } from '../Classes/useClassRows';
 import { rangeIn } from './rangeIn';
 import { NO_STUDIO, Splits } from './Splits';
 import { useMoney } from './useMoney';

@@ -6,13 +6,13 @@ import { Screen } from '../../components/common/Screen';
 import { useExtras } from '../../data/earnings';
 import { useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';
-import { AwayBanner } from './AwayBanner';
+import { AwayBanner } from '../Schedule/AwayBanner';
 import { DeeperViews } from './DeeperViews';
 import { PeriodEarnings } from './PeriodEarnings';
 import { PeriodPicker } from './PeriodPicker';
-import { useAfterFirstPaint } from './useAfterFirstPaint';
 import { usePeriod } from './usePeriod';
 
 const HELP =
@@ -26,7 +26,7 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>): 
   const { period } = picking;
   const state = allOf({ sessions: useSessions(period.range), studios: useStudios() });
   const extras = useExtras(period.range);
-  const isSettled = useAfterFirstPaint();
+  const isPainted = useAfterFirstPaint();
 
   const showThisWeek = useEffectEvent(() => {
     picking.choose('week');
@@ -52,7 +52,7 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>): 
       <Loaded state={state}>
         {(data) => <PeriodEarnings period={period} extras={extras} {...data} />}
       </Loaded>
-      {isSettled && <DeeperViews />}
+      {isPainted && <DeeperViews />}
     </Screen>
   );
 }

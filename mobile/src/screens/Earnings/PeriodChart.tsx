@@ -12,7 +12,7 @@ import { Card } from '../../components/common/Card';
 import { Segments } from '../../components/common/Segments';
 import { Text } from '../../components/common/Text';
 import { BarChart, LIGHTER, type Bar } from '../../components/earnings/BarChart';
-import { Legend } from '../../components/earnings/Legend';
+import { ChartKey } from '../../components/earnings/ChartKey';
 import { KINDS, sourceOf, type Source } from '../../components/earnings/measures';
 import { useAccount } from '../../data/account';
 import { deviceZone, useNow, useToday } from '../../device/clock';
@@ -109,7 +109,7 @@ export function PeriodChart({ period, sessions, studios, earnings }: Props): Rea
         </View>
       </View>
       <BarChart label={`Earnings by ${step}`} bars={steps.map(barOf)} currency={currency} />
-      <Legend
+      <ChartKey
         keys={[
           { name: 'Taught', colour: colours.secondary },
           { name: 'Not yet taught', colour: tint(colours.secondary, LIGHTER) },

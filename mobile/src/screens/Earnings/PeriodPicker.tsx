@@ -11,7 +11,7 @@ const OPTIONS: { value: PeriodName; label: string }[] = [
   { value: 'year', label: 'Year' },
 ];
 
-export function Pager({ period, goTo }: PeriodPicking): ReactElement {
+export function PeriodArrows({ period, goTo }: PeriodPicking): ReactElement {
   return (
     <PeriodPager
       title={period.title}
@@ -39,7 +39,7 @@ export function PeriodPicker(picking: PeriodPicking): ReactElement {
           />
         </ChipRow>
       )}
-      <Pager {...picking} />
+      <PeriodArrows {...picking} />
     </>
   );
 }

@@ -4,13 +4,13 @@ import { searchKey } from '@classbook/core/sessions/search';
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ProblemText } from '../../components/common/ProblemText';
+import { RowSection } from '../../components/common/RowSection';
 import { SearchBox } from '../../components/common/SearchBox';
 import { Text } from '../../components/common/Text';
 import { TickRow } from '../../components/form/TickRow';
 import { setCheckedIn } from '../../data/bookings';
 import { useAction } from '../../hooks/useAction';
 import { BookingCard, isWorthListing } from '../Bookings/BookingCard';
-import { RowSection } from '../Bookings/RowSection';
 
 const SEARCH_FROM = 10;
 
@@ -24,7 +24,11 @@ function CheckIn({ booking: { id, clientName, checkedIn } }: { booking: Booking 
     });
   return (
     <>
-      <TickRow label={`Check in ${clientName}`} checked={busy ? wanted : checkedIn} onChange={toggle}>
+      <TickRow
+        label={`Check in ${clientName}`}
+        checked={busy ? wanted : checkedIn}
+        onChange={toggle}
+      >
         <Text>Checked in</Text>
       </TickRow>
       <ProblemText problem={problem} />
@@ -53,7 +57,9 @@ export function Attendees({ bookings }: { bookings: Booking[] }): ReactElement {
     .map(({ booking }) => booking);
   return (
     <>
-      {listed.length >= SEARCH_FROM && <SearchBox label="Find an attendee" value={search} onChange={setSearch} />}
+      {listed.length >= SEARCH_FROM && (
+        <SearchBox label="Find an attendee" value={search} onChange={setSearch} />
+      )}
       {found.length === 0 && <Text tone="secondary">Nobody matches that.</Text>}
       <RowSection
         title="Attendees"
@@ -61,7 +67,12 @@ export function Attendees({ bookings }: { bookings: Booking[] }): ReactElement {
         items={found.filter(({ ending }) => ending === null)}
         rowOf={rowOf}
       />
-      <RowSection title="Cancelled" items={found.filter(({ ending }) => ending !== null)} rowOf={rowOf} atFirst={5} />
+      <RowSection
+        title="Cancelled"
+        items={found.filter(({ ending }) => ending !== null)}
+        rowOf={rowOf}
+        atFirst={5}
+      />
     </>
   );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { AddButton } from '../../components/common/AddButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Loaded } from '../../components/common/Loaded';
+import { RowSection } from '../../components/common/RowSection';
 import { Screen } from '../../components/common/Screen';
 import { useEvents } from '../../data/events';
 import { useNow } from '../../device/clock';
 import type { ScreenProps } from '../../navigation/routes';
-import { RowSection } from '../Bookings/RowSection';
 import { EventRow } from './EventRow';
 
 export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElement {

@@ -14,11 +14,11 @@ import { useInvoices } from '../../data/invoices';
 import { useOutstanding, useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
 import { deviceZone, useToday } from '../../device/clock';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { allOf } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
-import { AwayBanner } from '../Earnings/AwayBanner';
-import { useAfterFirstPaint } from '../Earnings/useAfterFirstPaint';
 import { NextEvent } from '../Events/NextEvent';
+import { AwayBanner } from '../Schedule/AwayBanner';
 import { ConfirmNotice } from './ConfirmNotice';
 import { EndingNotice } from './EndingNotice';
 import { FirstSteps } from './FirstSteps';
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
     studios: useStudios(),
   });
   const hasSessions = useHasSessions();
-  const isSettled = useAfterFirstPaint();
+  const isPainted = useAfterFirstPaint();
   // Loaded apart, so that the week shows even when these cannot be had.
   const outstanding = useOutstanding();
   const overdue = useInvoices({ status: 'overdue' });
@@ -72,8 +72,8 @@ export function HomeScreen(): ReactElement {
             <Glance sessions={sessions} nextWeek={nextWeek} />
             <WeekAgenda sessions={startingIn(sessions, listed, deviceZone())} studios={studios}>
               <OverdueInvoices invoices={overdue.data ?? []} studios={studios} />
-              {isSettled && <EndingNotice />}
-              {isSettled && <NextEvent />}
+              {isPainted && <EndingNotice />}
+              {isPainted && <NextEvent />}
             </WeekAgenda>
           </>
         )}

@@ -10,9 +10,9 @@ import { StyleSheet } from 'react-native';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { deviceZone, useToday } from '../../device/clock';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { space } from '../../theme/metrics';
-import { useAfterFirstPaint } from '../Earnings/useAfterFirstPaint';
-import { useClassRows } from './useClassRows';
+import { useClassRows } from '../Classes/useClassRows';
 
 interface Props {
   /** This week's classes, and on a Sunday, tomorrow's too. */
@@ -26,9 +26,9 @@ interface Props {
 export function WeekAgenda({ sessions, studios, children }: Props): ReactElement {
   const [today, zone] = [useToday(), deviceZone()];
   const { rowOf, sheet } = useClassRows(studios, { showDate: false });
-  const isSettled = useAfterFirstPaint();
+  const isPainted = useAfterFirstPaint();
   const byDay = useMemo(() => groupByDay(sessions, zone), [sessions, zone]);
-  const days = isSettled ? [...byDay.keys()] : [];
+  const days = isPainted ? [...byDay.keys()] : [];
   const earlier = days.filter((day) => day < today);
   const names = { [today]: 'Today, ', [addDays(today, 1)]: 'Tomorrow, ' };
 

@@ -1,11 +1,11 @@
 import type { Invoice } from '@classbook/core/invoices/invoice';
 import { canAmend } from '@classbook/core/invoices/status';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { reloadInvoice } from '../../data/invoices';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { AmendForm } from './amending/AmendForm';
-import { WhenLoaded } from './WhenLoaded';
 
 /** Never starts from a saved copy: she would type into a form that could not be saved. */
 export function AmendInvoiceScreen({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { useInvoice } from '../../data/invoices';
 import type { ScreenProps } from '../../navigation/routes';
 import { InvoiceDetail } from './detail/InvoiceDetail';
-import { WhenLoaded } from './WhenLoaded';
 
 export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): ReactElement {
   const state = useInvoice(route.params.id);

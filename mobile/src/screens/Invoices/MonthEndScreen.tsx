@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { useInvoices } from '../../data/invoices';
 import { useUnbilled } from '../../data/readyToInvoice';
 import { allOf } from '../../loadable';
 import { MonthEnd } from './monthEnd/MonthEnd';
-import { WhenLoaded } from './WhenLoaded';
 
 export function MonthEndScreen(): ReactElement {
   return (

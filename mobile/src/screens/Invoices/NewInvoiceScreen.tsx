@@ -1,10 +1,10 @@
 import { payerKeyOf } from '@classbook/core/invoices/payers';
 import type { ReactElement } from 'react';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { useUnbilled } from '../../data/readyToInvoice';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewInvoiceForm } from './drafting/NewInvoiceForm';
 import { payerIn } from './payerLook';
-import { WhenLoaded } from './WhenLoaded';
 
 export function NewInvoiceScreen({ navigation, route }: ScreenProps<'NewInvoice'>): ReactElement {
   const { studioId, clientName } = route.params ?? {};

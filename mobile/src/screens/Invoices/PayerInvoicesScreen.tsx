@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/common/Screen';
 import { useStudios } from '../../data/studios';
 import type { ScreenProps } from '../../navigation/routes';
-import { PayerInvoices } from './list/PayerInvoices';
+import { PayerInvoices } from './PayerInvoices';
 import { payerIn } from './payerLook';
 
 export function PayerInvoicesScreen({

@@ -1,16 +1,11 @@
 import type { PayerRef } from '@classbook/core/invoices/payers';
 import { useMemo } from 'react';
 import { useStudios } from '../../data/studios';
+import type { PayerParams } from '../../navigation/routes';
 import { PRIVATE_COLOUR } from '../../theme/contrast';
 
 export function nameOf({ payerName }: PayerRef): string {
   return payerName || 'Unnamed client';
-}
-
-/** Names a payer in a route. */
-export interface PayerParams {
-  studioId?: string;
-  clientName?: string;
 }
 
 export function paramsFor({ studioId, payerName }: PayerRef): PayerParams {

@@ -7,13 +7,13 @@ import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Loaded } from '../../components/common/Loaded';
 import { Notice } from '../../components/common/Notice';
+import { RowSection } from '../../components/common/RowSection';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { useAccount } from '../../data/account';
 import { useFollowers } from '../../data/profile';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConfirmAddress } from '../Account/ConfirmAddress';
-import { RowSection } from '../Bookings/RowSection';
 
 export function FollowersScreen({ navigation }: ScreenProps<'Followers'>): ReactElement {
   const state = useFollowers();
@@ -28,7 +28,9 @@ export function FollowersScreen({ navigation }: ScreenProps<'Followers'>): React
         </Text>
       </Card>
     );
-    return <RowSection title={title} detail={String(followers.length)} items={followers} rowOf={rowOf} />;
+    return (
+      <RowSection title={title} detail={String(followers.length)} items={followers} rowOf={rowOf} />
+    );
   }
 
   return (
@@ -38,7 +40,11 @@ export function FollowersScreen({ navigation }: ScreenProps<'Followers'>): React
       onBack={navigation.goBack}
       onRefresh={state.retry}
     >
-      {canMail ? <ConfirmAddress /> : <Notice message="This server sends no e-mail, so followers get no news from it." />}
+      {canMail ? (
+        <ConfirmAddress />
+      ) : (
+        <Notice message="This server sends no e-mail, so followers get no news from it." />
+      )}
       <Loaded state={state}>
         {(followers) => (
           <>
@@ -47,11 +53,20 @@ export function FollowersScreen({ navigation }: ScreenProps<'Followers'>): React
                 icon="people"
                 title="No followers yet"
                 hint="Share your profile, and clients can follow you from it."
-                action={{ label: 'Open your profile', onPress: () => navigation.navigate('ProfileEditor') }}
+                action={{
+                  label: 'Open your profile',
+                  onPress: () => navigation.navigate('ProfileEditor'),
+                }}
               />
             )}
-            {sectionOf('Following', followers.filter(({ confirmed }) => confirmed))}
-            {sectionOf('Yet to confirm', followers.filter(({ confirmed }) => !confirmed))}
+            {sectionOf(
+              'Following',
+              followers.filter(({ confirmed }) => confirmed),
+            )}
+            {sectionOf(
+              'Yet to confirm',
+              followers.filter(({ confirmed }) => !confirmed),
+            )}
           </>
         )}
       </Loaded>

@@ -1,5 +1,11 @@
 import type { PublicClass, PublicEvent, PublicProfile } from '@classbook/core/bookings/profile';
-import { CARDS_OFF, formatPrice, formatWhen, formatZoneTime, PRIVATE_SESSION } from '@classbook/core/bookings/wording';
+import {
+  CARDS_OFF,
+  formatPrice,
+  formatWhen,
+  formatZoneTime,
+  PRIVATE_SESSION,
+} from '@classbook/core/bookings/wording';
 import { SEATS_HELD } from '@classbook/core/events/event';
 import { formatDuration } from '@classbook/core/time/format';
 import type { ReactElement } from 'react';
@@ -8,12 +14,12 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EdgeRow } from '../../components/common/EdgeRow';
 import { HeadlineCard } from '../../components/common/HeadlineCard';
+import { RowSection } from '../../components/common/RowSection';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { uses24Hours } from '../../device/locale';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { RowSection } from '../Bookings/RowSection';
 import { Avatar } from './Avatar';
 import { PublicEventCard } from './PublicEventCard';
 
@@ -76,13 +82,26 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
       <HeadlineCard>
         <View style={styles.who}>
           <Avatar name={displayName} photoUrl={profile.photoUrl} />
-          <Text variant="title" style={styles.name}>{displayName}</Text></View>
-{disciplines.length > 0 && <Text variant="label" tone="secondary">{disciplines.join(' · ')}</Text>}
+          <Text variant="title" style={styles.name}>
+            {displayName}
+          </Text>
+        </View>
+        {disciplines.length > 0 && (
+          <Text variant="label" tone="secondary">
+            {disciplines.join(' · ')}
+          </Text>
+        )}
         {bio ? <Text>{bio}</Text> : null}
       </HeadlineCard>
       {profile.slots.length > 0 && <SessionCard profile={profile} />}
       <RowSection title="Events" detail={zone} items={events} rowOf={eventCard} atFirst={5} />
-      <RowSection title="Upcoming classes" detail={zone} items={classes} rowOf={classRow} atFirst={10} />
+      <RowSection
+        title="Upcoming classes"
+        detail={zone}
+        items={classes}
+        rowOf={classRow}
+        atFirst={10}
+      />
       {classes.length === 0 && (
         <>
           <SectionLabel title="Upcoming classes" />
@@ -95,7 +114,7 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   who: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
- name: { flexShrink: 1 },
+  name: { flexShrink: 1 },
   words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 2 },
   lines: { gap: 2 },
 });

@@ -11,7 +11,7 @@ import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { useSessionsFrom } from '../../data/sessions';
 import { space } from '../../theme/metrics';
-import { ExtendDialog } from '../Classes/actions/ExtendDialog';
+import { ExtendDialog } from '../Classes/ExtendDialog';
 import { useCalendar } from './calendarContext';
 
 /** Weekly classes that are about to run out, each a tap from being extended. */

@@ -10,8 +10,8 @@ import { Text } from '../../components/common/Text';
 import { PRESSED_OPACITY, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useCalendar } from './calendarContext';
 import { JumpDialog } from './JumpDialog';
-import { useShownSessions } from './usePeriod';
 import type { Moves } from './usePlace';
+import { useShownSessions } from './useShownSessions';
 
 const CARET = <Icon name="down" size={14} weight="bold" />;
 

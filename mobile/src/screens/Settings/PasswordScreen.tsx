@@ -6,11 +6,11 @@ import { z } from 'zod';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { FormActions } from '../../components/form/FormActions';
+import { PasswordField } from '../../components/form/PasswordField';
 import { changePassword } from '../../data/credentials';
 import { announce } from '../../hooks/announcements';
 import { useFormSave } from '../../hooks/useFormSave';
 import type { ScreenProps } from '../../navigation/routes';
-import { PasswordField } from '../Account/PasswordField';
 import { ProofFields } from './ProofFields';
 import { useProof } from './useProof';
 

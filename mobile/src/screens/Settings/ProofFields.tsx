@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Text } from '../../components/common/Text';
 import type { FieldProps } from '../../components/form/fieldProps';
+import { PasswordField } from '../../components/form/PasswordField';
 import { useAccount } from '../../data/account';
 import { askForSignInLink } from '../../data/credentials';
 import { LinkSender } from '../Account/LinkSender';
-import { PasswordField } from '../Account/PasswordField';
 
 /** The two ways to show that it is really her: her password, or a link that brings her back here. */
 export function ProofFields<Values extends FieldValues, Parsed>({

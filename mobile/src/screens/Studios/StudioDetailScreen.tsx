@@ -14,7 +14,7 @@ import { usePendingIds } from '../../data/edits';
 import { useStudios } from '../../data/studios';
 import { useToday } from '../../device/clock';
 import type { ScreenProps } from '../../navigation/routes';
-import { StudioInvoices } from '../Invoices/StudioInvoices';
+import { PayerInvoices } from '../Invoices/PayerInvoices';
 import { ArchiveButton } from './detail/ArchiveButton';
 import { PayHistory } from './detail/PayHistory';
 import { StudioHistory } from './detail/StudioHistory';
@@ -69,7 +69,9 @@ export function StudioDetailScreen({
               <StudioTotals studio={studio} />
               <Segments label="Show" value={records} options={RECORDS} onChange={setRecords} />
               {records === 'history' && <StudioHistory studio={studio} />}
-              {records === 'invoices' && <StudioInvoices studioId={id} />}
+              {records === 'invoices' && (
+                <PayerInvoices payer={{ studioId: id, payerName: studio.name }} />
+              )}
               {records === 'terms' && (
                 <>
                   <SectionLabel title="Pay" />

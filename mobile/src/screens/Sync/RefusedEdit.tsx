@@ -10,7 +10,7 @@ import { discardEdit, resendEdit, type QueuedEdit } from '../../data/edits';
 import { useAction } from '../../hooks/useAction';
 import { space } from '../../theme/metrics';
 import { ClashTable } from './ClashTable';
-import { comparisonsOf, subjectOf, type Wording } from './wording';
+import { comparisonsOf, recordsIn, type Wording } from './wording';
 
 const MAX_SHOWN = 4;
 
@@ -28,7 +28,7 @@ export function RefusedEdit({ command, wording }: Props): ReactElement {
     () => (refusal?.stored ? comparisonsOf(clashesIn(edit, refusal.stored), wording) : []),
     [edit, refusal, wording],
   );
-  const subject = subjectOf(edit, wording);
+  const subject = recordsIn(edit, wording);
   const isClash = comparisons.length > 0;
   const choose = (choice: () => Promise<void>) => () => void run(choice);
 

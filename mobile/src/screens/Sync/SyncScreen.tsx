@@ -16,7 +16,7 @@ import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { RefusedEdit } from './RefusedEdit';
 import { useIsReviewing, useSyncSummary, type SyncSummary } from './useSyncSummary';
-import { subjectOf, useWording } from './wording';
+import { recordsIn, useWording } from './wording';
 
 const HELP =
   'Changes to classes, studios and time off are saved on this device first, and sent when there ' +
@@ -87,7 +87,7 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
               <View key={id}>
                 <Text>{label}</Text>
                 <Text variant="caption" tone="secondary">
-                  {subjectOf(edit, wording)}
+                  {recordsIn(edit, wording)}
                 </Text>
               </View>
             ))}

@@ -117,7 +117,7 @@ export function useWording(): Wording {
 }
 
 /** The first record that an edit changes, and how many follow it. */
-export function subjectOf(
+export function recordsIn(
   { studios = [], timeOff = [], sessions = [] }: Edit,
   wording: Wording,
 ): string {

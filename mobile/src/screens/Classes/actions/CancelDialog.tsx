@@ -12,7 +12,7 @@ import { useAccount } from '../../../data/account';
 import { decimalMark } from '../../../device/locale';
 import { subjectOf } from '../classWords';
 import { ChangeDialog } from './ChangeDialog';
-import { savePatch } from './saveStatus';
+import { savePatch } from './savePatch';
 import { submitted } from './submitted';
 
 interface Props {

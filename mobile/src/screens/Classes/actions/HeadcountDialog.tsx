@@ -12,7 +12,7 @@ import { optionalTypedCount } from '../../../components/form/typedCount';
 import { useAccount } from '../../../data/account';
 import { usePriceList } from '../../../data/sessions';
 import { ChangeDialog } from './ChangeDialog';
-import { savePatch } from './saveStatus';
+import { savePatch } from './savePatch';
 import { submitted } from './submitted';
 
 interface Props {

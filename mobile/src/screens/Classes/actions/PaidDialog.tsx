@@ -10,7 +10,7 @@ import { DateField } from '../../../components/form/DateField';
 import { useAccount } from '../../../data/account';
 import { useToday } from '../../../device/clock';
 import { ChangeDialog } from './ChangeDialog';
-import { savePatch } from './saveStatus';
+import { savePatch } from './savePatch';
 import { submitted } from './submitted';
 
 interface Props {
@@ -37,8 +37,9 @@ export function PaidDialog({ session, ...closing }: Props): ReactElement {
       {...closing}
     >
       <Text tone="secondary">
-        For cash, payroll or another system. {formatMoney(session.cancellationFee ?? session.rate, currency)} counts
-        as paid and will not be invoiced.
+        For cash, payroll or another system.{' '}
+        {formatMoney(session.cancellationFee ?? session.rate, currency)} counts as paid and will not
+        be invoiced.
       </Text>
       <DateField control={form.control} name="paidDirectlyOn" label="Paid on" />
     </ChangeDialog>

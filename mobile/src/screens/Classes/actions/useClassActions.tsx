@@ -2,13 +2,13 @@ import type { Session } from '@classbook/core/sessions/session';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useNavigate } from '../../../navigation/routes';
+import { ExtendDialog } from '../ExtendDialog';
 import { CancelDialog } from './CancelDialog';
 import type { ClassAction, Question } from './classActions';
 import { DeleteDialog } from './DeleteDialog';
-import { ExtendDialog } from './ExtendDialog';
 import { HeadcountDialog } from './HeadcountDialog';
 import { PaidDialog } from './PaidDialog';
-import { savePatch } from './saveStatus';
+import { savePatch } from './savePatch';
 import { UnbookDialog } from './UnbookDialog';
 
 interface ClassActions {
@@ -51,5 +51,10 @@ export function useClassActions(
     paid: <PaidDialog session={session} {...closing} />,
     extend: <ExtendDialog session={session} {...closing} />,
   };
-  return { take: (action) => void take(action), dialog: question && dialogs[question], busy, problem };
+  return {
+    take: (action) => void take(action),
+    dialog: question && dialogs[question],
+    busy,
+    problem,
+  };
 }

@@ -6,7 +6,7 @@ import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { dayOf } from '@classbook/core/time/zones';
 import { countClasses } from '@classbook/core/words';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { DiscardGuard } from '../../../components/common/DiscardGuard';
 import { Screen } from '../../../components/common/Screen';
@@ -18,6 +18,7 @@ import { saveUndoable } from '../../../data/undo';
 import { deviceZone } from '../../../device/clock';
 import { decimalMark } from '../../../device/locale';
 import { newId } from '../../../device/newId';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useNavigate } from '../../../navigation/routes';
 import { useBillingWarning } from '../actions/useBillingWarning';
@@ -43,9 +44,18 @@ interface Props {
   prices: PriceList;
 }
 
-async function planEdit(session: Session, entry: ClassEntry, prices: PriceList): Promise<Change<Session>[]> {
+async function planEdit(
+  session: Session,
+  entry: ClassEntry,
+  prices: PriceList,
+): Promise<Change<Session>[]> {
   const isOnward = entry.scope === 'later';
-  const changes = planEditedClass(session, entry, isOnward ? await loadSeries(session) : [], prices);
+  const changes = planEditedClass(
+    session,
+    entry,
+    isOnward ? await loadSeries(session) : [],
+    prices,
+  );
   if (changes.length === 0 && isOnward && !entry.includeSettled && isSettled(session)) {
     throw invalid('includeSettled', 'Nothing would change. Switch this on to include this class.');
   }
@@ -65,7 +75,7 @@ export function ClassEditor({ title, session: latest, opensWith, prices }: Props
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { errors, isDirty, isSubmitting } = form.formState;
   // The lower sections follow a frame later, so that the editor starts to open at once.
-  const isPastFirstFrame = useDeferredValue(true, false);
+  const isPainted = useAfterFirstPaint();
   const firstStart = useRef<string>(undefined);
 
   async function save(entry: ClassEntry): Promise<void> {
@@ -108,8 +118,8 @@ export function ClassEditor({ title, session: latest, opensWith, prices }: Props
         {warning}
         {session?.seriesId ? <SeriesSection form={form} session={session} series={series} /> : null}
         <WhatSection form={form} studios={prices.studios} isBlank={defaultValues.title === ''} />
-        {isPastFirstFrame && <WhenSection form={form} isNew={session === null} />}
-        {isPastFirstFrame && <DetailsSection form={form} session={session} prices={prices} />}
+        {isPainted && <WhenSection form={form} isNew={session === null} />}
+        {isPainted && <DetailsSection form={form} session={session} prices={prices} />}
         <DiscardGuard isDirty={isDirty && !isSaved} />
       </Screen>
     </PlanProvider>

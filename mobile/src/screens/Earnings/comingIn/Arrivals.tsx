@@ -15,8 +15,8 @@ import { SectionLabel } from '../../../components/common/SectionLabel';
 import { Segments } from '../../../components/common/Segments';
 import { Text } from '../../../components/common/Text';
 import { BarChart, LIGHTER, type Bar } from '../../../components/earnings/BarChart';
+import { ChartKey } from '../../../components/earnings/ChartKey';
 import { Figure, FigureRow, LeadFigure } from '../../../components/earnings/Figure';
-import { Legend } from '../../../components/earnings/Legend';
 import { sourceOf } from '../../../components/earnings/measures';
 import { MoneyRow, MoneyRows } from '../../../components/earnings/MoneyRow';
 import { useAccount } from '../../../data/account';
@@ -99,7 +99,7 @@ export function Arrivals({ range, overdue, expected, studios }: Props): ReactEle
       <Card>
         <Segments label="Group" value={step} options={STEPS} onChange={setStep} />
         <BarChart label={`Money coming in by ${step}`} bars={bars} currency={currency} />
-        <Legend keys={keys} />
+        <ChartKey keys={keys} />
       </Card>
       {chosen && (
         <SectionLabel title={formatRange(chosen.days)} detail={money(totalOf(chosen.dues))} />

@@ -11,18 +11,18 @@ import { Screen } from '../../../components/common/Screen';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { Text } from '../../../components/common/Text';
 import { BarChart, LIGHTER, type Bar } from '../../../components/earnings/BarChart';
+import { ChartKey } from '../../../components/earnings/ChartKey';
 import { Figure, FigureRow, LeadFigure } from '../../../components/earnings/Figure';
-import { Legend } from '../../../components/earnings/Legend';
 import { MoneyRow, MoneyRows } from '../../../components/earnings/MoneyRow';
 import { useAccount } from '../../../data/account';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { useNavigate, type ScreenProps } from '../../../navigation/routes';
 import { tint } from '../../../theme/contrast';
 import { useTheme } from '../../../theme/useTheme';
-import { useAfterFirstPaint } from '../useAfterFirstPaint';
 import { useBooks } from '../useBooks';
 import { useMoney } from '../useMoney';
-import { EndingSeries } from './EndingSeries';
 import { SelfCheck } from './SelfCheck';
+import { WeeklyClasses } from './WeeklyClasses';
 import { assumptionsOf, describeRange, PART_NAMES } from './words';
 
 const HELP =
@@ -40,7 +40,7 @@ function OutlookView({ books }: { books: Books }): ReactElement {
   const { currency } = useAccount();
   const { colours } = useTheme();
   const money = useMoney();
-  const isSettled = useAfterFirstPaint();
+  const isPainted = useAfterFirstPaint();
   const prospects = useMemo(() => prospectsOf(books), [books]);
   const { thisMonth, months, year } = useMemo(() => outlookOf(prospects), [prospects]);
   // Null is the twelve months together.
@@ -96,7 +96,7 @@ function OutlookView({ books }: { books: Books }): ReactElement {
       </HeadlineCard>
       <Card>
         <BarChart label={`${verb} by month`} bars={months.map(barOf)} currency={currency} />
-        {habits && <Legend keys={keys} />}
+        {habits && <ChartKey keys={keys} />}
       </Card>
       <SectionLabel
         title={chosen === null ? 'Next 12 months' : formatPeriod('month', detailed.range.from)}
@@ -124,8 +124,8 @@ function OutlookView({ books }: { books: Books }): ReactElement {
           />
         )}
       </MoneyRows>
-      {isSettled && <EndingSeries books={books} prospects={prospects} />}
-      {isSettled && habits && (
+      {isPainted && <WeeklyClasses books={books} prospects={prospects} />}
+      {isPainted && habits && (
         <>
           <SectionLabel title="What it assumes" />
           <Card>

@@ -15,7 +15,7 @@ import { shareTaxYear, useReceipts } from '../../../data/earnings';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { EntryList } from '../EntryList';
-import { Pager } from '../PeriodPicker';
+import { PeriodArrows } from '../PeriodPicker';
 import { useMoney } from '../useMoney';
 import { usePeriod } from '../usePeriod';
 import { YearStart } from './YearStart';
@@ -98,7 +98,7 @@ export function TaxYearScreen({ navigation }: ScreenProps<'TaxYear'>): ReactElem
         />
       }
     >
-      <Pager {...picking} />
+      <PeriodArrows {...picking} />
       <ProblemText problem={problem} />
       <Loaded state={state}>{(receipts) => <Received year={year} receipts={receipts} />}</Loaded>
       <YearStart first={year.from} />

@@ -21,7 +21,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useBooks } from '../useBooks';
 import { useMoney } from '../useMoney';
 import { Effect } from './Effect';
-import { describePay, readScenario, targetsIn, type ScenarioValues } from './scenarioForm';
+import { describePresentPay, readScenario, targetsIn, type ScenarioValues } from './scenarioForm';
 
 const HELP =
   'Try dropping a class or a studio, a new rate, or time off, and see what it does to your ' +
@@ -83,7 +83,7 @@ function WhatIf({ books }: { books: Books }): ReactElement {
                 name="amount"
                 label="Rate"
                 currency={currency}
-                hint={describePay(values, prospects, money)}
+                hint={describePresentPay(values, prospects, money)}
               />
             )}
             <DateField control={control} name="from" label="From" />

@@ -43,7 +43,7 @@ export function targetsIn({ prices: { studios }, regulars, zone }: Prospects): C
 
 const PER = { flat: 'a class', hourly: 'an hour', perHead: 'before heads are counted' };
 
-export function describePay(
+export function describePresentPay(
   { target, from }: ScenarioValues,
   { prices, regulars }: Prospects,
   money: Money,

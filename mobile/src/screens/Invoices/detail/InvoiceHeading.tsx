@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Capsule } from '../../../components/common/Capsule';
 import { EdgeRow } from '../../../components/common/EdgeRow';
+import { MoneyStrip } from '../../../components/common/MoneyStrip';
 import { Text } from '../../../components/common/Text';
 import { InvoiceCapsule } from '../../../components/invoices/InvoiceCapsule';
-import { MoneyStrip } from '../../../components/invoices/MoneyStrip';
 import { space } from '../../../theme/metrics';
 import { usePayerColour } from '../payerLook';
 

@@ -1,19 +1,19 @@
 import { lineFor } from '@classbook/core/invoices/lines';
 import { planConfirmation } from '@classbook/core/sessions/confirm';
+import { NO_PRICES } from '@classbook/core/sessions/pricing';
 import type { Session } from '@classbook/core/sessions/session';
 import { countClasses } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Bounded } from '../../../components/common/Bounded';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { ProblemText } from '../../../components/common/ProblemText';
-import { Bounded } from '../../../components/invoices/Bounded';
 import { Callout } from '../../../components/invoices/Callout';
 import { PressableLine } from '../../../components/invoices/PressableLine';
 import { useAccount } from '../../../data/account';
 import { saveUndoable } from '../../../data/undo';
 import { useAction } from '../../../hooks/useAction';
-import { NO_PRICES } from '../../Classes/actions/saveStatus';
 import { QuickActions } from '../../Classes/QuickActions';
 import { wordsFor } from '../lineWords';
 

@@ -1,6 +1,6 @@
 import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
 import type { ReactElement } from 'react';
-import { Bounded } from '../../../components/invoices/Bounded';
+import { Bounded } from '../../../components/common/Bounded';
 import { InvoiceRow } from '../../../components/invoices/InvoiceRow';
 import { useAccount } from '../../../data/account';
 import { useNavigate } from '../../../navigation/routes';

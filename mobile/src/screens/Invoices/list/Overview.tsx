@@ -4,9 +4,9 @@ import type { Unbilled } from '@classbook/core/invoices/ready';
 import { formatMoney } from '@classbook/core/money/currency';
 import { countOf } from '@classbook/core/words';
 import { memo, useMemo, useState, type ReactElement } from 'react';
+import { Bounded } from '../../../components/common/Bounded';
 import { Button } from '../../../components/common/Button';
-import { Bounded } from '../../../components/invoices/Bounded';
-import { MoneyStrip } from '../../../components/invoices/MoneyStrip';
+import { MoneyStrip } from '../../../components/common/MoneyStrip';
 import { RuledList } from '../../../components/invoices/RuledList';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { useAccount } from '../../../data/account';
@@ -32,7 +32,8 @@ function OverviewOf({ invoices, unbilled }: Props): ReactElement {
   const standings = useMemo(() => standingsOf(invoices, unbilled), [invoices, unbilled]);
   const ready = standings.filter(isReady);
   const draftCount = invoices.filter(({ status }) => status === 'draft').length;
-  const sum = (field: 'owed' | 'overdue' | 'ready'): number => sumBy(standings, (each) => each[field]);
+  const sum = (field: 'owed' | 'overdue' | 'ready'): number =>
+    sumBy(standings, (each) => each[field]);
 
   return (
     <>

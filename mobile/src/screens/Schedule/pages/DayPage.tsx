@@ -9,7 +9,7 @@ import { space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import { TimeOffNote } from '../TimeOffNote';
-import { usePieces } from '../usePeriod';
+import { usePieces } from '../useShownSessions';
 
 /** Tall enough for two lines of text in half an hour. */
 const HOUR_HEIGHT = 76;

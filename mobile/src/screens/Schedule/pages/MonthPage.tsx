@@ -10,7 +10,7 @@ import { DayAgenda } from '../DayAgenda';
 import { EndingSeries } from '../EndingSeries';
 import { FirstClass } from '../FirstClass';
 import { TimeOffNote } from '../TimeOffNote';
-import { useSessionsByDay } from '../usePeriod';
+import { useSessionsByDay } from '../useShownSessions';
 import { PageScroll } from './PageScroll';
 
 export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactElement {

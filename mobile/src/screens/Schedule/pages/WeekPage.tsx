@@ -11,7 +11,7 @@ import { Loaded } from '../../../components/common/Loaded';
 import { space, tabBarReach } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
-import { usePieces, useSessionsByDay } from '../usePeriod';
+import { usePieces, useSessionsByDay } from '../useShownSessions';
 
 /** The header, controls, legend and dates. Reckoned, since measuring would mean drawing twice. */
 const ABOVE_HOURS = 276;

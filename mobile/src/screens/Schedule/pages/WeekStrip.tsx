@@ -7,7 +7,7 @@ import { WeekDays } from '../../../components/calendar/WeekDays';
 import { space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
-import { useSessionsByDay } from '../usePeriod';
+import { useSessionsByDay } from '../useShownSessions';
 
 const StripPage = memo(function StripPage({ day }: { day: Day }): ReactElement {
   const { lens, actions } = useCalendar();

@@ -3,7 +3,7 @@ import { periodOf } from '@classbook/core/time/periods';
 import { memo, useCallback, type ReactElement } from 'react';
 import { YearGrid } from '../../../components/calendar/YearGrid';
 import { useCalendar } from '../calendarContext';
-import { useSessionsByDay } from '../usePeriod';
+import { useSessionsByDay } from '../useShownSessions';
 import { PageScroll } from './PageScroll';
 
 export const YearPage = memo(function YearPage({ day }: { day: Day }): ReactElement {

@@ -18,7 +18,8 @@ import { useNavigate } from '../../../navigation/routes';
 
 const PAGE_SIZE = 20;
 
-const monthOf = ({ start }: Session): string => formatPeriod('month', dayOf(start, deviceZone()));
+const monthNameOf = ({ start }: Session): string =>
+  formatPeriod('month', dayOf(start, deviceZone()));
 
 export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
   const navigation = useNavigate();
@@ -53,7 +54,7 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
                 hint="Add them in Schedule, and this studio’s history builds up here."
               />
             )}
-            {[...groupBy(sessions.slice(0, shown), monthOf)].map(([month, classes]) => (
+            {[...groupBy(sessions.slice(0, shown), monthNameOf)].map(([month, classes]) => (
               <Fragment key={month}>
                 <SectionLabel title={month} />
                 {classes.map((session) => (

@@ -85,7 +85,7 @@ function EndingRow({ last, books, prospects }: Props & { last: Session }): React
 }
 
 /** The weekly classes that need a decision soon, and on request, all the others. */
-export function EndingSeries(props: Props): ReactNode {
+export function WeeklyClasses(props: Props): ReactNode {
   const { sessions, now } = props.books;
   const [showsAll, setShowsAll] = useState(false);
   const soon = useMemo(() => endingSeries(sessions, now), [sessions, now]);

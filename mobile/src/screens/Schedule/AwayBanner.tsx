@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../data/account';
 import { deviceZone, useNow } from '../../device/clock';
 import { radius } from '../../theme/metrics';
-import { ZoneBanner } from '../Schedule/ZoneBanner';
+import { ZoneBanner } from './ZoneBanner';
 
 /** The calendar's banner about time zones, shaped for a page of cards. */
 export function AwayBanner(): ReactNode {

@@ -5,7 +5,7 @@ import { Text } from '../common/Text';
 import { ColourDot } from '../form/ColourDot';
 import type { Source } from './measures';
 
-export function Legend({ keys }: { keys: readonly Source[] }): ReactElement {
+export function ChartKey({ keys }: { keys: readonly Source[] }): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
       {keys.map(({ name, colour }) => (

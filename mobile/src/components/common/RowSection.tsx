@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/common/Button';
-import { SectionLabel } from '../../components/common/SectionLabel';
+import { Button } from './Button';
+import { SectionLabel } from './SectionLabel';
 
 const ROWS_A_PRESS = 50;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput } from 'react-native-paper';
-import { TextField, type TextFieldProps } from '../../components/form/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField<Values extends FieldValues, Parsed>(
   props: TextFieldProps<Values, Parsed>,

@@ -4,17 +4,17 @@ import { describeSeries } from '@classbook/core/sessions/seriesWords';
 import type { Session } from '@classbook/core/sessions/session';
 import { countClasses, countOf } from '@classbook/core/words';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Chip, ChipRow } from '../../../components/common/Chip';
-import { ProblemText } from '../../../components/common/ProblemText';
-import { Text } from '../../../components/common/Text';
-import { useAccount } from '../../../data/account';
-import { usePriceList, useSessionsFrom } from '../../../data/sessions';
-import { useTimeOff } from '../../../data/timeOff';
-import { saveUndoable } from '../../../data/undo';
-import { useToday } from '../../../device/clock';
-import { whenOf } from '../classWords';
-import { ChangeDialog } from './ChangeDialog';
-import { useSeries } from './useSeries';
+import { Chip, ChipRow } from '../../components/common/Chip';
+import { ProblemText } from '../../components/common/ProblemText';
+import { Text } from '../../components/common/Text';
+import { useAccount } from '../../data/account';
+import { usePriceList, useSessionsFrom } from '../../data/sessions';
+import { useTimeOff } from '../../data/timeOff';
+import { saveUndoable } from '../../data/undo';
+import { useToday } from '../../device/clock';
+import { whenOf } from './classWords';
+import { ChangeDialog } from './actions/ChangeDialog';
+import { useSeries } from './actions/useSeries';
 
 const LENGTHS = [1, 4, 6, 12, 26, 52];
 
@@ -35,7 +35,8 @@ export function ExtendDialog({ session, ...closing }: Props): ReactElement {
   const later = useSessionsFrom(session.start.slice(0, 10)).data;
   const last = useMemo(() => series && lastOf(series), [series]);
   const added = useMemo(
-    () => (last && prices && later ? extensionOf(last, weeks, prices, { series, timeOff, later }) : []),
+    () =>
+      last && prices && later ? extensionOf(last, weeks, prices, { series, timeOff, later }) : [],
     [last, weeks, prices, series, timeOff, later],
   );
 
@@ -66,8 +67,12 @@ export function ExtendDialog({ session, ...closing }: Props): ReactElement {
           />
         ))}
       </ChipRow>
-      {added.length > 0 && <Text variant="label">Adds {describeSeries(added, currency, today)}</Text>}
-      {last && prices && later && added.length === 0 && <Text>You already have classes at those times.</Text>}
+      {added.length > 0 && (
+        <Text variant="label">Adds {describeSeries(added, currency, today)}</Text>
+      )}
+      {last && prices && later && added.length === 0 && (
+        <Text>You already have classes at those times.</Text>
+      )}
       <ProblemText problem={problem} />
     </ChangeDialog>
   );

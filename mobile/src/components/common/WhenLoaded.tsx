@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Loaded } from '../../components/common/Loaded';
-import { Screen } from '../../components/common/Screen';
+import { Loaded } from './Loaded';
+import { Screen } from './Screen';
 import type { Loadable } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { Text } from '../common/Text';
+import { Text } from './Text';
 
 const LARGEST_OF_TWO = 24;
 const LARGEST_OF_THREE = 20;

@@ -1,11 +1,8 @@
-import type { PriceList } from '@classbook/core/sessions/pricing';
+import { NO_PRICES, type PriceList } from '@classbook/core/sessions/pricing';
 import { planUpdate } from '@classbook/core/sessions/revise';
 import type { Session, SessionPatch } from '@classbook/core/sessions/session';
 import { saveUndoable } from '../../../data/undo';
 import { subjectOf } from '../classWords';
-
-/** Enough for a change that never alters a rate, so it works before any price list is cached. */
-export const NO_PRICES: PriceList = { studios: [], defaultRate: null, history: [] };
 
 /** Gives each of some classes the same patch, as one edit that can be undone. */
 export function savePatch(

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../common/Button';
+import { Button } from './Button';
 
 const STEP = 100;
 const SCREENFUL = 8;
