@@ -24,6 +24,12 @@ it.each([
   ],
   ['timeOff', '/edits', { timeOff: another(timeOff) }],
   ['invoices', '/invoices', { studioId: unbilled.studioId, sessionIds: [unbilled.id] }],
+  [
+    'bookings',
+    '/bookings',
+    { handle, kind: 'event', eventId: event.id, clientName: 'Cleo', clientEmail: newAddress() },
+  ],
+  ['followers', `/public/${handle}/follow`, { email: newAddress() }],
 ])('refuses %s past the quota, and takes the last that fits', async (table, ...request) => {
   const before = await rowsOf(server.db, ann.id);
   const { max } = QUOTAS[table];
@@ -39,6 +45,17 @@ it.each([
   expect(await rowsOf(server.db, ann.id)).toEqual(before);
   QUOTAS[table].max += 1;
   expect((await ann.send('POST', ...request)).status).toBeLessThan(300);
+});
+
+it.each([
+  ['an event of years', { end: '2030-01-01T00:00:00Z' }, 'at most 366 days'],
+  [
+    'a time that its offset takes out of range',
+    { end: '2999-12-31T23:00:00-05:00' },
+    'between 1900 and 2999',
+  ],
+])('refuses %s', async (_name, patch, message) => {
+  await expect(ann.patch(`/events/${event.id}`, patch)).rejects.toThrow(message);
 });
 
 it('takes no payment on an invoice with 1,000 changes, but voids it', async () => {

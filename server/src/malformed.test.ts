@@ -48,18 +48,20 @@ function requestsFor(route) {
     body,
     headers,
   }));
+  // An example that works, with one generated field laid over it.
   const mixed = fc
-    .tuple(generated, fc.constantFrom({}, ...examples))
-    .map(([made, { body, ...example }]) => ({
-      ...made,
-      ...example,
-      body:
-        Buffer.isBuffer(body) || typeof body === 'string'
-          ? String(body)
-          : (made.body ?? body) && { ...made.body, ...body },
-    }));
+    .tuple(generated, fc.constantFrom(...examples, {}), fc.nat())
+    .map(([made, example, pick]) => {
+      const fields = Object.entries(made.body ?? {});
+      const isJson = example.body?.constructor === Object;
+      const field = Object.fromEntries(fields.slice(pick % fields.length).slice(0, 1));
+      const body = isJson
+        ? { ...example.body, id: undefined, ...field }
+        : (example.body?.toString() ?? made.body);
+      return { ...made, ...example, body };
+    });
   return fc
-    .oneof(generated, mixed)
+    .oneof(generated, mixed, mixed)
     .chain(({ path, headers, ...parts }) =>
       fc.tuple(fc.constant({ path, headers }), damaged(parts)),
     )
@@ -90,6 +92,8 @@ describe.each(routes.map((route) => [nameOf(route), route]))('%s', (_name, route
   });
 
   it('answers malformed input with a clear refusal, and never a fault', async () => {
+    // Fresh records, since an earlier route may have voided or cancelled them.
+    if (route.schema?.body) instructor = await newInstructor();
     const takesInput = route.schema?.params || route.schema?.querystring || route.method !== 'GET';
     for (const { path, body, headers } of fc.sample(requestsFor(route), {
       seed,
@@ -105,12 +109,18 @@ describe.each(routes.map((route) => [nameOf(route), route]))('%s', (_name, route
       });
       expect(reply.body.message, sent).not.toMatch(/\n\s+at |node_modules|\.[jt]s:\d|SQLITE/);
     }
-    if ((await instructor.client.send('GET', '/account')).status === 401)
+    if ((await instructor.client.send('GET', '/account')).status === 401) {
       instructor = await newInstructor();
-    // Whatever was accepted must not have spoiled the account for reading.
-    if (route.method !== 'GET' && route.schema?.body) {
-      await instructor.client.get('/earnings?from=2026-01-01&to=2027-12-31');
-      await instructor.client.get('/invoices');
+    } else if (route.schema?.body) {
+      // Whatever was accepted must not have spoiled the account for reading.
+      const { client, known } = instructor;
+      for (const path of [
+        '/earnings?from=1900-01-01&to=2999-12-31',
+        '/invoices.csv',
+        known.invoice.pdfPath,
+      ])
+        await client.get(path);
+      await client.post('/profile/preview', {});
     }
   });
 });

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { idSchema, line, paragraph } from '../fields';
 import { amountSchema, totalSchema } from '../money/amount';
 import { conflict, invalid } from '../refusal';
-import { instantSchema, type Instant } from '../time/days';
+import { DAY_MS, instantSchema, type Instant } from '../time/days';
 import { countOf } from '../words';
 
 export const MAX_EVENTS = 2000;
+const MAX_EVENT_DAYS = 366;
 
 export const eventFieldsSchema = z.object({
   title: line(120).min(1, 'Enter a title.'),
@@ -68,6 +69,9 @@ export function checkSeatFree(seats: Seats): void {
 export function checkEvent(event: EventFields & Seats): void {
   const { capacity, confirmed, held } = event;
   if (event.end <= event.start) throw invalid('end', 'The end must be after the start.');
+  if (Date.parse(event.end) - Date.parse(event.start) > MAX_EVENT_DAYS * DAY_MS) {
+    throw invalid('end', `An event can last at most ${MAX_EVENT_DAYS} days.`);
+  }
   if (capacity >= confirmed + held) return;
   const taken = `${countOf(confirmed, 'seat')} booked${held > 0 ? ` and ${held} being held` : ''}`;
   const message = `With ${taken}, the capacity cannot be below ${confirmed + held}.`;

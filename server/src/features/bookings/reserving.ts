@@ -13,6 +13,7 @@ import { toHundredths } from '@classbook/core/money/amount';
 import { conflict, invalid, missing, Refusal } from '@classbook/core/refusal';
 import { addMinutes } from '@classbook/core/time/days';
 import type { Span } from '@classbook/core/time/periods';
+import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import type { Parts } from '../../parts';
 import { digestOf, newSecret } from '../../secrets';
@@ -85,6 +86,7 @@ async function reserve(
     visitorHash,
   });
   if (!isNew) throw conflict('id_taken', 'A different booking already has this id.', 'id');
+  await checkQuota(scope, 'bookings');
   if (price > 0) await lockCurrency(scope);
   if (!isByCard) await confirmBooking(parts, scope, await getBooking(scope, id));
 }
@@ -97,7 +99,7 @@ export async function book(
 ): Promise<ClientBooking & { secret: string }> {
   const { id = randomUUID(), secret = newSecret() } = input;
   return withProfileLock(parts, input.handle, async (scope) => {
-const visitorHash = digestOf(`${scope.instructorId} ${visitorAddress}`);
+    const visitorHash = digestOf(`${scope.instructorId} ${visitorAddress}`);
     const isRepeat = (await ownerOfBooking(scope.db, id, secret)) === scope.instructorId;
     if (!isRepeat) await reserve(parts, scope, { ...input, id, secret, visitorHash });
     return { ...(await getClientBooking(scope, id)), secret };

@@ -5,6 +5,7 @@ import { formatPrice, formatWhen, formatZoneTime } from '@classbook/core/booking
 import type { TicketedEvent } from '@classbook/core/events/event';
 import { missing } from '@classbook/core/refusal';
 import { addMinutes } from '@classbook/core/time/days';
+import { checkQuota } from '../../database/quotas';
 import { withLock, type Scope } from '../../database/scope';
 import { scopeOf, type Parts } from '../../parts';
 import { newSecret } from '../../secrets';
@@ -15,9 +16,14 @@ import { withProfileLock } from './reading';
 
 const ASK_AGAIN_MINUTES = 60;
 
-const linkOf = (parts: Parts, { token }: FollowerRow): string => `${parts.publicUrl()}/app/following/${token}`;
+const linkOf = (parts: Parts, { token }: FollowerRow): string =>
+  `${parts.publicUrl()}/app/following/${token}`;
 
-function letterTo(parts: Parts, follower: FollowerRow, mail: Pick<Letter, 'senderName' | 'subject' | 'text'>): Letter {
+function letterTo(
+  parts: Parts,
+  follower: FollowerRow,
+  mail: Pick<Letter, 'senderName' | 'subject' | 'text'>,
+): Letter {
   const link = linkOf(parts, follower);
   return {
     ...mail,
@@ -34,9 +40,17 @@ export async function follow(parts: Parts, handle: string, email: string): Promi
     const { db, instructorId, now } = scope;
     const [known] = await findFollowerRows(db, { instructorId, email });
     if (known && (known.confirmed || now < addMinutes(known.askedAt, ASK_AGAIN_MINUTES))) return;
-    const fresh = { instructorId, id: randomUUID(), email, confirmed: 0, token: newSecret(), createdAt: now };
+    const fresh = {
+      instructorId,
+      id: randomUUID(),
+      email,
+      confirmed: 0,
+      token: newSecret(),
+      createdAt: now,
+    };
     const follower = { ...(known ?? fresh), askedAt: now };
     await saveFollower(scope, follower);
+    if (!known) await checkQuota(scope, 'followers');
     await dropLettersTo(scope, follower.id);
     const name = publicNameOf(await getAccount(scope));
     const letter = letterTo(parts, follower, {
@@ -72,7 +86,12 @@ export async function actOnFollow(
   return { displayName, confirmed: action === 'confirm' };
 }
 
-export async function announceEvent(parts: Parts, scope: Scope, account: Account, event: TicketedEvent): Promise<void> {
+export async function announceEvent(
+  parts: Parts,
+  scope: Scope,
+  account: Account,
+  event: TicketedEvent,
+): Promise<void> {
   const name = publicNameOf(account);
   const when = `${formatWhen(event, account.timeZone)} (${formatZoneTime(account.timeZone)})`;
   const facts = [event.title, when, event.venue, formatPrice(event, account.currency, name)];
@@ -81,7 +100,18 @@ export async function announceEvent(parts: Parts, scope: Scope, account: Account
     event.description,
     `Book a seat: ${shareLinkOf(parts.publicUrl(), account.handle ?? '')}`,
   ];
-  const mail = { senderName: name, subject: `New from ${name}: ${event.title}`, text: text.filter(Boolean).join('\n\n') };
-  const followers = await findFollowerRows(scope.db, { instructorId: scope.instructorId, confirmed: 1 });
-  await queueLetters(parts, scope, followers.map((follower) => letterTo(parts, follower, mail)));
+  const mail = {
+    senderName: name,
+    subject: `New from ${name}: ${event.title}`,
+    text: text.filter(Boolean).join('\n\n'),
+  };
+  const followers = await findFollowerRows(scope.db, {
+    instructorId: scope.instructorId,
+    confirmed: 1,
+  });
+  await queueLetters(
+    parts,
+    scope,
+    followers.map((follower) => letterTo(parts, follower, mail)),
+  );
 }
