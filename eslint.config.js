@@ -8,8 +8,10 @@ const OTHER_SIDE = ban(
   ['**/server/src/**', '**/mobile/src/**'],
   'The app and the server share code only through @classbook/core.',
 );
+const TEMPORAL = ban(['temporal-polyfill*'], 'It fails on iPhones. Use core’s time/zones.');
 const APP_WIDE = [
   OTHER_SIDE,
+  TEMPORAL,
   {
     regex: '^(phosphor-react-native|@expo-google-fonts/[a-z]+)$',
     allowTypeImports: true,
@@ -26,6 +28,26 @@ const forbid = (files, patterns, ignores = []) => ({
   ignores: [...TESTS, ...ignores],
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
+
+// Node and Chromium have all of these, so only a phone would show the fault.
+const NOT_IN_HERMES = [
+  { object: 'Intl', allowProperties: ['DateTimeFormat'] },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  { object: 'crypto' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['toSorted', 'formatToParts', 'formatRange'].map((property) => ({ property })),
+  ...['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map((property) => ({
+    property,
+  })),
+  ...['symmetricDifference', 'isDisjointFrom', 'isSubsetOf', 'isSupersetOf'].map((property) => ({
+    property,
+  })),
+].map((use) => ({ ...use, message: 'Hermes lacks this, or gives another result on phones.' }));
+const SYNTAX_NOT_IN_HERMES = [
+  'Literal[regex.flags=/v/]',
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]:not([property.name="next"])',
+].map((selector) => ({ selector, message: 'Hermes has neither the v flag nor iterator helpers.' }));
 
 export default defineConfig(
   globalIgnores(['dist', 'test-results', '**/.expo']),
@@ -64,7 +86,11 @@ export default defineConfig(
   },
   forbid(
     ['core/**/*.ts'],
-    [OTHER_SIDE, ban(['node:*', 'react*', 'expo*'], 'core is pure: take this as an argument.')],
+    [
+      OTHER_SIDE,
+      TEMPORAL,
+      ban(['node:*', 'react*', 'expo*'], 'core is pure: take this as an argument.'),
+    ],
   ),
   forbid(['server/**/*.ts'], [OTHER_SIDE]),
   forbid(
@@ -105,6 +131,7 @@ export default defineConfig(
             'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
           message: 'core is pure: take the time as an argument.',
         },
+        ...SYNTAX_NOT_IN_HERMES,
       ],
     },
   },
@@ -112,6 +139,7 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: ['**/*.web.{ts,tsx}', ...TESTS],
     rules: {
+      'no-restricted-syntax': ['error', ...SYNTAX_NOT_IN_HERMES],
       'no-restricted-globals': [
         'error',
         ...['window', 'document', 'localStorage', 'navigator', 'location'].map((name) => ({
@@ -120,5 +148,10 @@ export default defineConfig(
         })),
       ],
     },
+  },
+  {
+    files: ['core/**/*.ts', 'mobile/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', ...TESTS],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
 );

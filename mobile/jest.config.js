@@ -4,10 +4,10 @@ const NEEDS_BABEL = [
   '@react-native',
   'expo',
   '@expo',
+  '@gorhom',
   '@react-navigation',
   'standard-navigation',
   'phosphor-react-native',
-  'temporal-',
   'uuid',
 ];
 
@@ -24,6 +24,7 @@ function projectFor(platform) {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       // Jest has no XMLHttpRequest, and only axios's build for Node has the HTTP adapter.
       '^axios$': require.resolve('axios'),
     },
@@ -32,7 +33,7 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
-  globalSetup: '<rootDir>/src/testing/startStandIn.js',
-  globalTeardown: '<rootDir>/src/testing/stopStandIn.js',
+  globalSetup: '<rootDir>/src/testing/startServers.js',
+  maxWorkers: 4,
   testTimeout: 180_000,
 };

@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { serverAddress } = require('./serverAddress');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,5 +13,14 @@ config.resolver.resolveRequest = (context, name, platform) =>
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Every phone release passes through here, whichever tool builds it.
+const { resolveRequest } = config.resolver;
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name.endsWith('/device/addresses') && platform !== 'web' && !context.dev) serverAddress();
+  return resolveRequest(context, name, platform);
+};
+// The address is written into compiled modules, so another address must not reuse them.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
 module.exports = config;

@@ -1,4 +1,3 @@
-import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import {
   DAY_MS,
@@ -9,6 +8,7 @@ import {
   type Day,
   type Instant,
 } from './days';
+import { exactOffsetMs } from './zoneOffset';
 
 export interface WallClock {
   day: Day;
@@ -18,11 +18,6 @@ export interface WallClock {
 const WEEK_MS = 7 * DAY_MS;
 const MAX_CACHED_OFFSETS = 50_000;
 const weeklyOffsets = new Map<string, number>();
-
-function exactOffsetMs(epochMs: number, zone: string): number {
-  const zoned = Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(zone);
-  return zoned.offsetNanoseconds / 1e6;
-}
 
 function offsetAtWeek(week: number, zone: string): number {
   const key = zone + week;
@@ -59,8 +54,10 @@ export function instantAt(day: Day, minutes: ClockMinutes, zone: string): Instan
   const localMs = Date.parse(day) + minutes * MINUTE_MS;
   const offset = steadyOffsetMs(localMs, zone);
   if (offset !== null) return toInstant(localMs - offset);
-  const local = Temporal.PlainDateTime.from(toInstant(localMs).slice(0, -1));
-  return toInstant(local.toZonedDateTime(zone, { disambiguation: 'compatible' }).epochMilliseconds);
+  const before = exactOffsetMs(localMs - DAY_MS, zone);
+  const after = exactOffsetMs(localMs + DAY_MS, zone);
+  const fits = (each: number): boolean => exactOffsetMs(localMs - each, zone) === each;
+  return toInstant(localMs - ([before, after].find(fits) ?? before));
 }
 
 function isZone(name: string): boolean {

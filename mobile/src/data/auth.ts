@@ -37,6 +37,10 @@ export function useSignInKey(): string | null | undefined {
   return useGrantStore(({ grant }) => grant && grant.token);
 }
 
+export function isSignedIn(): boolean {
+  return Boolean(useGrantStore.getState().grant);
+}
+
 export async function signIn(credentials: SignIn): Promise<void> {
   await accept(await api.post('/auth/sign-in', credentials));
 }

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { APP_SCHEME, LINK_ROOT, SERVER_URL } from '../device/addresses';
+import { isLaunchLinkSpent } from './landing';
 import { OPEN_PATHS, PATHS, TAB_PATHS } from './paths';
 import type { StackRoutes, UpperRoutes } from './routes';
 
@@ -15,6 +16,7 @@ export function linkingFrom(first: FirstScreen): LinkingOptions<StackRoutes> {
   const firstPaths = first === 'Tabs' ? { screens: TAB_PATHS } : { path: '', alias: ['*'] };
   return {
     prefixes: [APP_SCHEME, SERVER_URL],
+    ...(isLaunchLinkSpent() && { getInitialURL: () => null }),
     config: {
       path: LINK_ROOT,
       initialRouteName: first,

@@ -3,6 +3,7 @@ import { planReminders, type ReminderChoices } from '@classbook/core/reminders/r
 import { addDays } from '@classbook/core/time/days';
 import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '../data/account';
+import { isSignedIn } from '../data/auth';
 import { useInvoices } from '../data/invoices';
 import { useOutstanding, useSessions } from '../data/sessions';
 import { useStudios } from '../data/studios';
@@ -37,7 +38,11 @@ function KeptInStep({ choices }: { choices: ReminderChoices }): null {
   useEffect(() => {
     // Reminders do not depend on it, and the next start tries again.
     registerThisDevice().catch(() => undefined);
-    return () => void setReminders([]);
+    return () => {
+      // Android also unmounts the app when it is closed, which is when reminders matter most.
+      const areWanted = isSignedIn() && wantsAny(usePreferences.getState().reminders);
+      if (!areWanted) void setReminders([]);
+    };
   }, []);
 
   useEffect(

@@ -1,9 +1,9 @@
-import axios from 'axios';
+export const NOW = '2027-01-06T12:00:00.000Z';
 
-/** Sets the date on both the phone and the stand-in. Timers stay real, since the requests are. */
-export async function setClock(now: string): Promise<void> {
+/** Gives the phone the stand-in's date. Timers stay real, since the requests are. */
+export function setClock(): void {
   jest.useFakeTimers({
-    now: new Date(now),
+    now: new Date(NOW),
     advanceTimers: true,
     doNotFake: [
       'cancelAnimationFrame',
@@ -20,5 +20,4 @@ export async function setClock(now: string): Promise<void> {
       'setTimeout',
     ],
   });
-  await axios.put(`${process.env.EXPO_PUBLIC_API_URL}/stand-in/clock`, { now });
 }

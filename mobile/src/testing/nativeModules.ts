@@ -1,5 +1,22 @@
 // Under jest-expo a native call silently returns undefined, so each that the app leans on is faked.
+import { Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+process.env.EXPO_PUBLIC_API_URL = process.env[`STAND_IN_${Platform.OS}`];
+
+// React Navigation's stack uses it, and React Native warns of that at each start.
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
+  value: undefined,
+});
+
+// What Hermes lacks on one phone or both, so that a library which needs it fails here too.
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(name))
+    delete Intl[name];
+}
+delete Intl.DateTimeFormat.prototype.formatToParts;
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Array.prototype.toSorted;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -54,6 +71,14 @@ jest.mock('expo-file-system', () => {
   return { File, Paths: { cache: 'file:///cache' } };
 });
 
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-notifications', () => {
@@ -68,7 +93,7 @@ jest.mock('expo-notifications', () => {
     getAllScheduledNotificationsAsync: async () => [...pending.values()],
     scheduleNotificationAsync: async (request) => void pending.set(request.identifier, request),
     cancelScheduledNotificationAsync: async (identifier) => void pending.delete(identifier),
-    getLastNotificationResponse: () => null,
+    getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse() {},
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   };

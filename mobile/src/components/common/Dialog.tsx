@@ -1,10 +1,11 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '../../device/keyboard';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 interface Props {
@@ -20,13 +21,7 @@ export function Dialog({ visible, title, onClose, actions, children }: Props): R
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <BlurView intensity={16} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -54,7 +49,7 @@ export function Dialog({ visible, title, onClose, actions, children }: Props): R
           {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

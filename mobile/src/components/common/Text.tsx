@@ -4,6 +4,9 @@ import { fonts } from '../../theme/fonts';
 import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
 
+/** Android's largest. iOS goes on to 3.6, at which an amount no longer fits across a phone. */
+const MAX_SCALE = 2;
+
 interface Props extends TextProps {
   variant?: keyof typeof styles;
   tone?: Tone;
@@ -11,7 +14,13 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const { colours } = useTheme();
-  return <NativeText style={[styles[variant], { color: colours[tone] }, style]} {...rest} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE}
+      style={[styles[variant], { color: colours[tone] }, style]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { Layer } from '../common/Layer';
 import { Text } from '../common/Text';
 import { ColourDot } from './ColourDot';
 
@@ -34,7 +35,7 @@ export function ChoiceSheet({
   const { colours } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -77,7 +78,7 @@ export function ChoiceSheet({
           ))}
         </ScrollView>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

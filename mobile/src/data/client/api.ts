@@ -6,6 +6,8 @@ import { Unreachable } from '../problems';
 import { dropGrant, useGrantStore } from './grant';
 
 const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
+/** The limit is on the whole transfer, and a photo takes minutes on a weak signal. */
+const FILE_TIMEOUT_MS = 180_000;
 
 export const useConnection = createStore(() => ({ isOffline: false }));
 
@@ -58,6 +60,7 @@ export const api = {
       params,
       data: bytes.slice().buffer,
       headers: { 'Content-Type': type },
+      timeout: FILE_TIMEOUT_MS,
     }),
 
   /** Follows a list's pages to its end, or until it has `atLeast` items. */
@@ -73,5 +76,12 @@ export const api = {
   },
 
   getBytes: async (url: string, params?: object): Promise<Uint8Array<ArrayBuffer>> =>
-    new Uint8Array(await send<ArrayBuffer>({ url, params, responseType: 'arraybuffer' })),
+    new Uint8Array(
+      await send<ArrayBuffer>({
+        url,
+        params,
+        responseType: 'arraybuffer',
+        timeout: FILE_TIMEOUT_MS,
+      }),
+    ),
 };

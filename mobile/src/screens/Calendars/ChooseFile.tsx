@@ -72,7 +72,7 @@ export function ChooseFile({ earlier, onRead }: Props): ReactElement {
             label={earlier ? 'Choose another file' : 'Choose an .ics file'}
             kind={earlier ? 'outlined' : 'main'}
             busy={busy && !earlier}
-            onPress={() => void pickFile().then(read)}
+            onPress={() => void pickFile().then(read, (error) => run(() => Promise.reject(error)))}
           />
         </View>
       }

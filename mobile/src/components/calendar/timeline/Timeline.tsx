@@ -31,9 +31,9 @@ interface Props {
 export function Timeline({ grid, pieces, lens, opensAt, actions }: Props): ReactElement {
   const { colours } = useTheme();
   const floor = tabBarReach(useSafeAreaInsets().bottom);
-  const scroll = useEdgeScroll(floor);
-  const { scroller, scrollProps } = scroll;
   const [opening] = useState(() => ({ x: 0, y: offsetOf(grid.scale, opensAt) }));
+  const scroll = useEdgeScroll(floor, opening.y);
+  const { scroller, scrollProps } = scroll;
   useOpeningOffset(scroller, opening.y);
   const { gesture, groundProps, landing } = useTimelineTouch(
     { grid, pieces, zone: lens.zone },

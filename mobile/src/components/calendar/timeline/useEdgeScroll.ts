@@ -15,9 +15,10 @@ export interface EdgeScroll {
 }
 
 /** Lets a drag reach times that are off the screen. `floor` is the height hidden by the tab bar. */
-export function useEdgeScroll(floor: number): EdgeScroll {
+export function useEdgeScroll(floor: number, opensAt: number): EdgeScroll {
   const scroller = useRef<ScrollView>(null);
-  const view = useRef({ scrolled: 0, height: 0 });
+  // A phone does not report the offset that a scroll view starts with.
+  const view = useRef({ scrolled: opensAt, height: 0 });
   const timer = useRef<ReturnType<typeof setInterval>>(undefined);
   const direction = useRef(0);
 

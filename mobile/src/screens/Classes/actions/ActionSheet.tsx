@@ -1,10 +1,11 @@
 import type { Session } from '@classbook/core/sessions/session';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/common/IconButton';
+import { Layer } from '../../../components/common/Layer';
 import { ProblemText } from '../../../components/common/ProblemText';
 import { Text } from '../../../components/common/Text';
 import { ColourDot } from '../../../components/form/ColourDot';
@@ -33,16 +34,8 @@ export function ActionSheet({ session, onClose }: Props): ReactElement {
   const { status, cancel, fee, payment, edit, duplicate, remove } = actionsOn(session, useNow());
   const actions = [status, cancel, fee, payment, edit, duplicate, remove];
 
-  // The modal lifts the sheet over the tab bar. Its questions open inside it, because iOS cannot
-  // show one modal while another is closing.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Quick actions"
-      onRequestClose={onClose}
-    >
+    <Layer label="Quick actions" onClose={onClose} over={dialog}>
       <GestureHandlerRootView style={[styles.stage, { backgroundColor: colours.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
@@ -74,14 +67,14 @@ export function ActionSheet({ session, onClose }: Props): ReactElement {
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </View>
               {actions.map(
-                (action) => action && <ActionRow key={action.label} action={action} onTake={take} />,
+                (action) =>
+                  action && <ActionRow key={action.label} action={action} onTake={take} />,
               )}
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-      {dialog}
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,3 +1,0 @@
-module.exports = function stopStandIn() {
-  globalThis.standIn.kill('SIGKILL');
-};
