@@ -22,6 +22,14 @@
         display: flex;
         flex: 1;
       }
+      /* As on a phone, a tap or a hold on a control selects no text. */
+      button,
+      [role='tab'],
+      [role='radio'],
+      [role='checkbox'] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111018;

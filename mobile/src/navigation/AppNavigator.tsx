@@ -6,6 +6,7 @@ import { useTheme } from '../theme/useTheme';
 import { hasLanded, landingOn } from './landing';
 import { linkingFrom, pathsAbove, type FirstScreen } from './linking';
 import type { StackRoutes } from './routes';
+import { sceneOf } from './sceneOf';
 import { screenNamed } from './screens';
 import { Tabs } from './Tabs';
 
@@ -41,7 +42,7 @@ export function AppNavigator({ first, children, footer }: Props): ReactNode {
     >
       {/* Its own provider, so that screens do not pad for a home bar that the footer covers. */}
       <SafeAreaProvider>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={sceneOf}>
           {names.map((name) => (
             <Stack.Screen
               key={name}

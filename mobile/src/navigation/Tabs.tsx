@@ -1,19 +1,45 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar } from '../components/navigation/TabBar';
 import { fetchLaterParts } from './later';
 import { TAB_PATHS } from './paths';
 import type { TabRoutes } from './routes';
+import { sceneOf } from './sceneOf';
 import { screenNamed } from './screens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+const NAMES = Object.keys(TAB_PATHS) as (keyof TabRoutes)[];
+/** Leaves the screen before to finish drawing. */
+const PAUSE_MS = 100;
+
+/** How many tabs to draw ahead of their first tap. It grows one at a time, and gives way to a touch. */
+function useTabsAhead(): number {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (count === NAMES.length) return;
+    const fetched = fetchLaterParts();
+    const addOne = (): void => startTransition(() => setCount(count + 1));
+    const timer = setTimeout(() => void fetched.then(addOne), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return count;
+}
 
 export function Tabs(): ReactNode {
-  useEffect(() => void fetchLaterParts(), []);
+  const ahead = useTabsAhead();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {(Object.keys(TAB_PATHS) as (keyof TabRoutes)[]).map((name) => (
-        <Tab.Screen key={name} name={name} getComponent={() => screenNamed(name)} />
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={sceneOf}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {NAMES.map((name, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{ lazy: index >= ahead }}
+          getComponent={() => screenNamed(name)}
+        />
       ))}
     </Tab.Navigator>
   );

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import { Offstage } from '../common/Offstage.web';
 import type { PagerProps } from './pagerProps';
 
 /** Three pages in a snapping row, which is put back in the middle after each swipe. */
@@ -26,9 +27,9 @@ export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
   return (
     <div ref={row} style={ROW} onScroll={({ currentTarget }) => followScroll(currentTarget)}>
       {[page - 1, page, page + 1].map((each) => (
-        <div key={each} style={each === page || isSwiping ? PAGE : HIDDEN_PAGE}>
+        <Offstage key={each} isHidden={each !== page && !isSwiping} style={PAGE}>
           {renderPage(each)}
-        </div>
+        </Offstage>
       ))}
     </div>
   );
@@ -45,10 +46,6 @@ const ROW: CSSProperties = {
 };
 const PAGE: CSSProperties = {
   flex: '0 0 100%',
-  display: 'flex',
-  flexDirection: 'column',
-  contain: 'strict',
   scrollSnapAlign: 'start',
   scrollSnapStop: 'always',
 };
-const HIDDEN_PAGE: CSSProperties = { ...PAGE, visibility: 'hidden' };

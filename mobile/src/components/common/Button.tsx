@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
@@ -60,7 +59,7 @@ export function Button({
       ]}
     >
       {kind === 'main' && !disabled && <GradientFill />}
-      {busy && <ActivityIndicator size={16} color={colours[ink]} aria-hidden />}
+      {busy && <ActivityIndicator color={colours[ink]} aria-hidden />}
       <Text variant="heading" tone={ink} style={styles.label}>
         {label}
       </Text>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { NOT_ON_DEVICE, type Loadable } from '../../loadable';
 import { space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
@@ -13,10 +13,14 @@ interface Props<Data> {
 
 /** Shows its children only once there is data, so that a failed load never looks like zero. */
 export function Loaded<Data>({ state, children }: Props<Data>): ReactElement {
+  const { colours } = useTheme();
   const { data, problem } = state;
   const retry = { label: 'Retry', onPress: () => void state.retry() };
   if (data === undefined) {
-    if (problem === null) return <ActivityIndicator aria-label="Loading" style={styles.spinner} />;
+    if (problem === null)
+      return (
+        <ActivityIndicator color={colours.accentText} aria-label="Loading" style={styles.spinner} />
+      );
     return problem === NOT_ON_DEVICE ? (
       <EmptyState
         icon="offline"

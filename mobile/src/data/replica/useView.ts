@@ -1,7 +1,15 @@
 import type { Month } from '@classbook/core/edits/months';
 import type { Session } from '@classbook/core/sessions/session';
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useReducer,
+  useSyncExternalStore,
+} from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Loadable } from '../../loadable';
 import { loadProblemOf } from '../problems';
@@ -56,10 +64,17 @@ export function useMonths(monthsOf: (view: View) => readonly Month[]): Loadable<
   );
   const isComplete = sessions !== undefined;
 
+  // A screen drawn ahead is out of sight, and would otherwise wait for its months until it is opened.
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+
   useEffect(() => replica().watch(months), [months]);
   useEffect(() => {
     if (isComplete) return;
-    void (isLacking ? catchUp() : replica().read(months));
+    void (isLacking
+      ? catchUp()
+      : replica()
+          .read(months)
+          .then(() => startTransition(redraw)));
   }, [months, isComplete, isLacking]);
   return useSynced(sessions, isLacking);
 }

@@ -1,0 +1,4 @@
+import type { ReactElement } from 'react';
+
+/** A phone takes covered screens out of sight by itself. */
+export const sceneOf = ({ children }: { children: ReactElement }): ReactElement => children;
