@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { describeProblem } from '../data/problems';
+import { useReport } from './useReport';
 
 export interface Action {
   /** Resolves to whether it worked. A second press while it runs is ignored. */
@@ -12,6 +12,7 @@ export function useAction(): Action {
   const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
+  const report = useReport(({ message }) => setProblem(message));
 
   async function run(work: () => Promise<unknown>): Promise<boolean> {
     if (isRunning.current) return false;
@@ -22,7 +23,7 @@ export function useAction(): Action {
       await work();
       return true;
     } catch (error) {
-      setProblem(describeProblem(error).message);
+      report(error);
       return false;
     } finally {
       isRunning.current = false;

@@ -1,10 +1,18 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { describeProblem } from '../data/problems';
+import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useReport } from './useReport';
 
 interface FormSave {
   submit: () => Promise<void>;
   isSaved: boolean;
+}
+
+/** A form also holds the values of fields that are hidden, where an error would go unseen. */
+function isOnShow<Values extends FieldValues, Parsed>(
+  { control }: UseFormReturn<Values, unknown, Parsed>,
+  field: string,
+): field is FieldPath<Values> {
+  return get(control._fields, `${field}._f.mount`) === true;
 }
 
 /**
@@ -25,23 +33,26 @@ export function useFormSave<Values extends FieldValues, Parsed extends object>(
     if (saved) onSaved(saved);
   }, [saved]);
 
+  const report = useReport(({ message, field }) => {
+    if (field && isOnShow(form, field)) form.setError(field, { message }, { shouldFocus: true });
+    else form.setError('root', { message });
+  });
+
   async function attempt(parsed: Parsed): Promise<void> {
     try {
       await save(parsed);
       setSaved(parsed);
     } catch (error) {
-      const { message, field } = describeProblem(error);
-      const isOurs = field !== undefined && field in form.getValues();
-      if (isOurs) form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
-      else form.setError('root', { message });
+      report(error);
     }
   }
 
   async function submit(): Promise<void> {
     if (isSaving.current || saved) return;
     isSaving.current = true;
-    await form.handleSubmit(attempt)();
-    isSaving.current = false;
+    await form
+      .handleSubmit(attempt)()
+      .finally(() => (isSaving.current = false));
   }
 
   return { submit, isSaved: saved !== null };

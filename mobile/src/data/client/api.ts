@@ -3,7 +3,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { create as createStore } from 'zustand';
 import { SERVER_URL } from '../../device/addresses';
 import { Unreachable } from '../problems';
-import { dropGrant, useGrantStore } from './grant';
+import { currentAccountId, dropGrant, useGrantStore } from './grant';
 
 const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 /** The limit is on the whole transfer, and a photo takes minutes on a weak signal. */
@@ -32,6 +32,10 @@ async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   if (response.status === 401 && grant && grant === useGrantStore.getState().grant)
     await dropGrant();
   if (failure) throw failure;
+  // Its caller would keep a late reply under whichever account is signed in by now.
+  const reader = currentAccountId();
+  if (grant && reader && reader !== grant.accountId)
+    throw new Error('Another account has signed in since.');
   return response.data as Reply;
 }
 

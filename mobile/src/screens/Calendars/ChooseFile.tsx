@@ -49,8 +49,14 @@ export function ChooseFile({ earlier, onRead }: Props): ReactElement {
 
   async function read(file: PickedFile | null): Promise<void> {
     const range = getValues();
-    if (file)
-      await run(async () => onRead({ file, range, preview: await previewCalendar(file, range) }));
+    if (file) onRead({ file, range, preview: await previewCalendar(file, range) });
+  }
+
+  async function choose(): Promise<void> {
+    const picking = pickFile();
+    // Not yet busy, since some browsers never say that the picker was closed.
+    await Promise.allSettled([picking]);
+    await run(() => picking.then(read));
   }
 
   return (
@@ -65,14 +71,14 @@ export function ChooseFile({ earlier, onRead }: Props): ReactElement {
             <Button
               label="Read the same file again"
               busy={busy}
-              onPress={() => void read(earlier.file)}
+              onPress={() => void run(() => read(earlier.file))}
             />
           )}
           <Button
             label={earlier ? 'Choose another file' : 'Choose an .ics file'}
             kind={earlier ? 'outlined' : 'main'}
             busy={busy && !earlier}
-            onPress={() => void pickFile().then(read, (error) => run(() => Promise.reject(error)))}
+            onPress={() => void choose()}
           />
         </View>
       }

@@ -1,17 +1,15 @@
 import type { ImportResult } from '@classbook/core/imports/calendarImport';
 import { useState, type ReactElement } from 'react';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
-import { Loaded } from '../../components/common/Loaded';
-import { Screen } from '../../components/common/Screen';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { usePriceList } from '../../data/sessions';
-import type { ScreenProps } from '../../navigation/routes';
 import { ChooseFile, type ReadFile } from './ChooseFile';
 import type { Choices } from './groupChoices';
 import { ImportDone } from './ImportDone';
 import { MapGroups } from './MapGroups';
 
-export function ImportCalendarScreen({ navigation }: ScreenProps<'ImportCalendar'>): ReactElement {
-  const prices = usePriceList();
+export function ImportCalendarScreen(): ReactElement {
+  const priceList = usePriceList();
   const [read, setRead] = useState<ReadFile | null>(null);
   // Kept here, so that her choices outlast a change of dates or an undo.
   const [choices, setChoices] = useState<Choices>(new Map());
@@ -27,22 +25,19 @@ export function ImportCalendarScreen({ navigation }: ScreenProps<'ImportCalendar
       };
       return <ChooseFile earlier={read} onRead={review} />;
     }
-    if (!prices.data) {
-      return (
-        <Screen title="Import a calendar" onBack={navigation.goBack}>
-          <Loaded state={prices}>{() => null}</Loaded>
-        </Screen>
-      );
-    }
     return (
-      <MapGroups
-        read={read}
-        prices={prices.data}
-        choices={choices}
-        onChoose={setChoices}
-        onBack={() => setMapping(false)}
-        onAdded={setResult}
-      />
+      <WhenLoaded title="Import a calendar" state={priceList}>
+        {(prices) => (
+          <MapGroups
+            read={read}
+            prices={prices}
+            choices={choices}
+            onChoose={setChoices}
+            onBack={() => setMapping(false)}
+            onAdded={setResult}
+          />
+        )}
+      </WhenLoaded>
     );
   }
 

@@ -5,6 +5,7 @@ import { searchKey } from '@classbook/core/sessions/search';
 import { formatRange } from '@classbook/core/time/format';
 import { countOf } from '@classbook/core/words';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Bounded } from '../../components/common/Bounded';
 import { Button } from '../../components/common/Button';
 import { HeadlineCard } from '../../components/common/HeadlineCard';
 import { Screen } from '../../components/common/Screen';
@@ -38,7 +39,7 @@ interface Props {
   onAdded: (result: ImportResult) => void;
 }
 
-const PAGE_SIZE = 15;
+const FIRST_GROUPS = 15;
 
 export function MapGroups({
   read,
@@ -52,7 +53,7 @@ export function MapGroups({
   const now = useNow();
   const { run, busy, problem } = useAction();
   const [search, setSearch] = useState('');
-  const [shown, setShown] = useState(PAGE_SIZE);
+
   const [picking, setPicking] = useState<MappedGroup | 'all' | null>(null);
   const [pastPaid, setPastPaid] = useState(true);
   const [hasTried, setTried] = useState(false);
@@ -117,7 +118,7 @@ export function MapGroups({
           {`${read.file.name}\n${formatRange(read.range)}`}
         </Text>
       </HeadlineCard>
-      {groups.length > PAGE_SIZE && (
+      {groups.length > FIRST_GROUPS && (
         <SearchBox label="Search titles and places" value={search} onChange={setSearch} />
       )}
       {found.length > 1 && (
@@ -127,23 +128,20 @@ export function MapGroups({
           onPress={() => setPicking('all')}
         />
       )}
-      {found.slice(0, shown).map((mapped) => (
-        <GroupCard
-          key={mapped.key}
-          mapped={mapped}
-          currency={currency}
-          showsProblem={hasTried}
-          onPickTarget={() => setPicking(mapped)}
-          onChange={(choice) => onChoose(withChoice(choices, [mapped], choice))}
-        />
-      ))}
-      {found.length > shown && (
-        <Button
-          label={`Show more (${found.length - shown} left)`}
-          kind="outlined"
-          onPress={() => setShown(shown + PAGE_SIZE)}
-        />
-      )}
+      <Bounded items={found} first={FIRST_GROUPS}>
+        {(shown) =>
+          shown.map((mapped) => (
+            <GroupCard
+              key={mapped.key}
+              mapped={mapped}
+              currency={currency}
+              showsProblem={hasTried}
+              onPickTarget={() => setPicking(mapped)}
+              onChange={(choice) => onChoose(withChoice(choices, [mapped], choice))}
+            />
+          ))
+        }
+      </Bounded>
       <SkippedList reasons={reasons} />
       {picking && (
         <TargetSheet

@@ -1,25 +1,28 @@
 import type { ReactElement } from 'react';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { useAccount } from '../../data/account';
 import { usePriceList, useSession } from '../../data/sessions';
 import { useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';
+import { CLASS_GONE } from './classWords';
 import { ClassEditor } from './editor/ClassEditor';
 import { copiedValues, slotValues, valuesOf, type Slot } from './editor/classValues';
-import { NoClass } from './NoClass';
 
 function NewClass(slot: Slot): ReactElement {
   const { timeZone } = useAccount();
   const today = useToday();
-  const prices = usePriceList();
-  if (!prices.data) return <NoClass title="New class" state={prices} />;
   return (
-    <ClassEditor
-      title="New class"
-      session={null}
-      opensWith={slotValues(slot, today, timeZone)}
-      prices={prices.data}
-    />
+    <WhenLoaded title="New class" state={usePriceList()}>
+      {(prices) => (
+        <ClassEditor
+          title="New class"
+          session={null}
+          opensWith={slotValues(slot, today, timeZone)}
+          prices={prices}
+        />
+      )}
+    </WhenLoaded>
   );
 }
 
@@ -27,15 +30,19 @@ function FromClass({ id, isCopy }: { id: string; isCopy: boolean }): ReactElemen
   const today = useToday();
   const state = allOf({ session: useSession(id), prices: usePriceList() });
   const title = isCopy ? 'Duplicate class' : 'Edit class';
-  if (!state.data?.session) return <NoClass title={title} state={state} />;
-  const { session, prices } = state.data;
   return (
-    <ClassEditor
-      title={title}
-      session={isCopy ? null : session}
-      opensWith={isCopy ? copiedValues(session, today) : valuesOf(session)}
-      prices={prices}
-    />
+    <WhenLoaded title={title} state={state} missing={CLASS_GONE}>
+      {({ session, prices }) =>
+        session && (
+          <ClassEditor
+            title={title}
+            session={isCopy ? null : session}
+            opensWith={isCopy ? copiedValues(session, today) : valuesOf(session)}
+            prices={prices}
+          />
+        )
+      }
+    </WhenLoaded>
   );
 }
 

@@ -13,6 +13,12 @@ export const TYPE_NAMES: Record<SessionType, string> = {
   private: 'Private session',
 };
 
+export const CLASS_GONE = {
+  icon: 'schedule',
+  title: 'This class was deleted',
+  hint: 'Go back to see the rest of your schedule.',
+} as const;
+
 const HALF_A_YEAR_MS = 183 * DAY_MS;
 
 /** "Tue 30 Mar, 18:30", with the year when it is far enough away to be in doubt. */
@@ -27,7 +33,6 @@ export function subjectOf(sessions: readonly Session[]): string {
   const [first] = sessions;
   return first && sessions.length === 1 ? first.title : countClasses(sessions.length);
 }
-
 
 export function whereOf({ clientName }: Session, studio: Studio | undefined): string {
   return studio?.name ?? clientName ?? TYPE_NAMES.private;

@@ -5,10 +5,7 @@ import { ClassRow } from '../../components/classes/ClassRow';
 import { useAccount } from '../../data/account';
 import { usePendingIds } from '../../data/edits';
 import { deviceZone, useNow } from '../../device/clock';
-import { later } from '../../navigation/later';
 import { useNavigate } from '../../navigation/routes';
-
-const QuickActions = later('QuickActions');
 
 interface RowProps extends Omit<ComponentProps<typeof ClassRow>, 'onPress' | 'onLongPress'> {
   onOpen: (session: Session) => void;
@@ -27,8 +24,8 @@ const Row = memo(function Row({ onOpen, onHold, ...props }: RowProps): ReactElem
 
 interface ClassRows {
   rowOf: (session: Session) => ReactElement;
-  /** The quick actions that a long press raises. Render it once. */
-  sheet: ReactElement | null;
+  /** The props of QuickActions, once a class has been held. */
+  held: { session: Session; onClose: () => void } | null;
 }
 
 export function useClassRows(
@@ -59,6 +56,6 @@ export function useClassRows(
         onHold={setHeld}
       />
     ),
-    sheet: held && <QuickActions session={held} onClose={() => setHeld(null)} />,
+    held: held && { session: held, onClose: () => setHeld(null) },
   };
 }

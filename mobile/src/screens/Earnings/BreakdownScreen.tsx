@@ -28,6 +28,7 @@ import { useNow, useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
 import { useNavigate, type ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
+import { QuickActions } from '../Classes/QuickActions';
 import { useClassRows } from '../Classes/useClassRows';
 import { rangeIn } from './rangeIn';
 import { NO_STUDIO, Splits } from './Splits';
@@ -44,7 +45,7 @@ function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
   const { push } = useNavigate();
   const money = useMoney();
   const now = useNow();
-  const { rowOf, sheet } = useClassRows(studios, { showDate: true });
+  const { rowOf, held } = useClassRows(studios, { showDate: true });
   const [wanted, setMeasure] = useState(asked.measure);
   const { studio, kind } = asked;
   const within = sessions.filter(
@@ -108,7 +109,7 @@ function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
           </>
         )}
       />
-      {sheet}
+      {held && <QuickActions {...held} />}
     </>
   );
 }

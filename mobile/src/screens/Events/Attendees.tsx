@@ -71,7 +71,7 @@ export function Attendees({ bookings }: { bookings: Booking[] }): ReactElement {
         title="Cancelled"
         items={found.filter(({ ending }) => ending !== null)}
         rowOf={rowOf}
-        atFirst={5}
+        first={5}
       />
     </>
   );

@@ -11,8 +11,11 @@ import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { deviceZone, useToday } from '../../device/clock';
 import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
+import { later } from '../../navigation/later';
 import { space } from '../../theme/metrics';
 import { useClassRows } from '../Classes/useClassRows';
+
+const QuickActions = later('QuickActions');
 
 interface Props {
   /** This week's classes, and on a Sunday, tomorrow's too. */
@@ -25,7 +28,7 @@ interface Props {
 /** Today first, then the days ahead, then those already gone. */
 export function WeekAgenda({ sessions, studios, children }: Props): ReactElement {
   const [today, zone] = [useToday(), deviceZone()];
-  const { rowOf, sheet } = useClassRows(studios, { showDate: false });
+  const { rowOf, held } = useClassRows(studios, { showDate: false });
   const isPainted = useAfterFirstPaint();
   const byDay = useMemo(() => groupByDay(sessions, zone), [sessions, zone]);
   const days = isPainted ? [...byDay.keys()] : [];
@@ -57,7 +60,7 @@ export function WeekAgenda({ sessions, studios, children }: Props): ReactElement
         </Text>
       )}
       {earlier.map(agendaOf)}
-      {sheet}
+      {held && <QuickActions {...held} />}
     </>
   );
 }

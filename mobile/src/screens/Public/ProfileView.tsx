@@ -94,13 +94,13 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
         {bio ? <Text>{bio}</Text> : null}
       </HeadlineCard>
       {profile.slots.length > 0 && <SessionCard profile={profile} />}
-      <RowSection title="Events" detail={zone} items={events} rowOf={eventCard} atFirst={5} />
+      <RowSection title="Events" detail={zone} items={events} rowOf={eventCard} first={5} />
       <RowSection
         title="Upcoming classes"
         detail={zone}
         items={classes}
         rowOf={classRow}
-        atFirst={10}
+        first={10}
       />
       {classes.length === 0 && (
         <>

@@ -1,34 +1,39 @@
 import { newStudio } from '@classbook/core/studios/studio';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Loaded } from '../../components/common/Loaded';
-import { Screen } from '../../components/common/Screen';
+import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { useStudios } from '../../data/studios';
 import { newId } from '../../device/newId';
 import type { ScreenProps } from '../../navigation/routes';
 import { StudioEditor } from './editor/StudioEditor';
 
-export function StudioEditorScreen({
-  route,
-  navigation,
-}: ScreenProps<'StudioEditor'>): ReactElement {
+export function StudioEditorScreen({ route }: ScreenProps<'StudioEditor'>): ReactElement {
   const { id, only, newStudioId, name = '' } = route.params ?? {};
-  const studios = useStudios();
-  const existing = studios.data?.find((studio) => studio.id === id);
+
   const isPayOnly = id !== undefined && only === 'pay';
   const title = isPayOnly ? 'Change pay' : id ? 'Edit studio' : 'New studio';
 
-  if (studios.data && (existing || !id)) {
-    const opened = existing ?? newStudio({ id: newStudioId ?? newId(), name }, studios.data);
-    return (
-      <StudioEditor key={id} title={title} opened={opened} isNew={!id} isPayOnly={isPayOnly} />
-    );
-  }
   return (
-    <Screen title={title} onBack={navigation.goBack}>
-      <Loaded state={studios}>
-        {() => <EmptyState icon="studio" title="This studio was not found" />}
-      </Loaded>
-    </Screen>
+    <WhenLoaded
+      title={title}
+      state={useStudios()}
+      missing={{ icon: 'studio', title: 'This studio was not found' }}
+    >
+      {(studios) => {
+        const opened = id
+          ? studios.find((studio) => studio.id === id)
+          : newStudio({ id: newStudioId ?? newId(), name }, studios);
+        return (
+          opened && (
+            <StudioEditor
+              key={id}
+              title={title}
+              opened={opened}
+              isNew={!id}
+              isPayOnly={isPayOnly}
+            />
+          )
+        );
+      }}
+    </WhenLoaded>
   );
 }

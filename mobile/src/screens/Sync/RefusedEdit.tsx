@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { Dialog } from '../../components/common/Dialog';
+import { ConsequenceDialog } from '../../components/common/ConsequenceDialog';
 import { ProblemText } from '../../components/common/ProblemText';
 import { Text } from '../../components/common/Text';
 import { discardEdit, resendEdit, type QueuedEdit } from '../../data/edits';
@@ -80,25 +80,15 @@ export function RefusedEdit({ command, wording }: Props): ReactElement {
           </>
         )}
       </View>
-      <Dialog
-        visible={isAsking}
-        title="Discard this change?"
-        onClose={() => setAsking(false)}
-        actions={
-          <>
-            <Button kind="text" label="Keep it" onPress={() => setAsking(false)} />
-            <Button
-              kind="danger"
-              label="Discard change"
-              onPress={choose(() => discardEdit(command))}
-            />
-          </>
-        }
-      >
-        <Text tone="secondary">
-          “{label}” is only on this device, so it cannot be brought back.
-        </Text>
-      </Dialog>
+      {isAsking && (
+        <ConsequenceDialog
+          title="Discard this change?"
+          consequence={`“${label}” is only on this device, so it cannot be brought back.`}
+          confirmLabel="Discard change"
+          onConfirm={() => discardEdit(command)}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -3,8 +3,8 @@ import { describeWorth } from '@classbook/core/sessions/seriesWords';
 import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { countClasses, countOf } from '@classbook/core/words';
-import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/common/Button';
+import type { ReactElement } from 'react';
+import { Bounded } from '../../components/common/Bounded';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { SectionLabel } from '../../components/common/SectionLabel';
@@ -14,7 +14,6 @@ import { ClassLine } from '../Classes/ClassLine';
 import { whenOf } from '../Classes/classWords';
 
 const FIRST_SHOWN = 8;
-const MORE_SHOWN = 50;
 
 interface Props {
   lost: readonly Session[];
@@ -24,7 +23,7 @@ interface Props {
 
 export function LostClasses({ lost, booked, studios }: Props): ReactElement {
   const { currency } = useAccount();
-  const [limit, setLimit] = useState(FIRST_SHOWN);
+
   const byId = indexById(studios);
   return (
     <>
@@ -39,22 +38,19 @@ export function LostClasses({ lost, booked, studios }: Props): ReactElement {
       )}
       <Card>
         {lost.length === 0 && <Text tone="secondary">No classes to cancel on these days.</Text>}
-        {lost.slice(0, limit).map((session) => (
-          <ClassLine
-            key={session.id}
-            session={session}
-            studio={byId.get(session.studioId ?? '')}
-            when={whenOf(session.start)}
-            currency={currency}
-          />
-        ))}
-        {lost.length > limit && (
-          <Button
-            kind="text"
-            label={`Show ${Math.min(MORE_SHOWN, lost.length - limit)} more`}
-            onPress={() => setLimit(limit + MORE_SHOWN)}
-          />
-        )}
+        <Bounded items={lost} first={FIRST_SHOWN}>
+          {(shown) =>
+            shown.map((session) => (
+              <ClassLine
+                key={session.id}
+                session={session}
+                studio={byId.get(session.studioId ?? '')}
+                when={whenOf(session.start)}
+                currency={currency}
+              />
+            ))
+          }
+        </Bounded>
       </Card>
     </>
   );

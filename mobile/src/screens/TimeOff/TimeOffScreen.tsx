@@ -1,6 +1,6 @@
 import { classesDuring, planTimeOff } from '@classbook/core/sessions/planTimeOff';
 import { describeWorth } from '@classbook/core/sessions/seriesWords';
-import type { Day } from '@classbook/core/time/days';
+import { daySchema, type Day } from '@classbook/core/time/days';
 import { formatRange } from '@classbook/core/time/format';
 import type { DayRange } from '@classbook/core/time/periods';
 import { countClasses } from '@classbook/core/words';
@@ -45,14 +45,16 @@ export function TimeOffScreen({ route, navigation }: ScreenProps<'TimeOff'>): Re
   const studios = useStudios();
   const state = allOf({ sessions: useSessions(range ?? { from: today, to: today }), studios });
   const sessions = state.data?.sessions;
-  const during = range && sessions && classesDuring({ ...range, studioIds }, sessions, deviceZone());
+  const during =
+    range && sessions && classesDuring({ ...range, studioIds }, sessions, deviceZone());
   const lost = during?.lost ?? [];
 
   async function save(): Promise<void> {
     if (!range || !sessions) return;
     const edit = planTimeOff({ id: newId(), ...range, studioIds }, sessions, deviceZone());
     const message = `Time off saved${lost.length ? `, ${countClasses(lost.length)} cancelled` : ''}`;
-    if (await run(() => saveUndoable(message, edit))) navigation.goBack();
+    await saveUndoable(message, edit);
+    navigation.goBack();
   }
 
   const footer = (
@@ -66,7 +68,7 @@ export function TimeOffScreen({ route, navigation }: ScreenProps<'TimeOff'>): Re
         label={lost.length > 0 ? `Cancel ${countClasses(lost.length)}` : 'Save time off'}
         disabled={!during}
         busy={busy}
-        onPress={() => void save()}
+        onPress={() => void run(save)}
       />
     </View>
   );
@@ -77,7 +79,7 @@ export function TimeOffScreen({ route, navigation }: ScreenProps<'TimeOff'>): Re
         <DayCalendar
           selected={range?.from}
           selectedTo={range?.to}
-          opensAt={route.params?.day ?? today}
+          opensAt={daySchema.safeParse(route.params?.day).data ?? today}
           onPick={(day) => setRange(withDay(range, day))}
         />
       </Card>

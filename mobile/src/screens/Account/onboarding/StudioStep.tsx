@@ -6,32 +6,31 @@ import {
   type Studio,
 } from '@classbook/core/studios/studio';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ColourField } from '../../../components/form/ColourField';
 import { TextField } from '../../../components/form/TextField';
 import { saveEdit } from '../../../data/edits';
+import { useStudios } from '../../../data/studios';
 import { newId } from '../../../device/newId';
 import { StepPage, type StepProps } from './StepPage';
 
 const schema = studioFieldsSchema.pick({ name: true, colour: true });
 
 export function StudioStep({ progress }: StepProps): ReactElement {
+  // Finishing can fail offline after the studio is queued. Trying again must not add a second.
+  const [saved] = useStudios().data ?? [];
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: '', colour: freeColour([]) },
+    defaultValues: { name: saved?.name ?? '', colour: saved?.colour ?? freeColour([]) },
   });
-  // Finishing can fail offline after the studio is queued; trying again must not add a second.
-  const [saved, setSaved] = useState<Studio | null>(null);
 
   const next = handleSubmit((fields) =>
-    progress.advance(async () => {
-      const studio = newStudio({ ...fields, id: saved?.id ?? newId() }, []);
-      await saveEdit(`Add ${studio.name}`, {
-        studios: saved ? update(saved, fields) : [add(studio)],
-      });
-      setSaved(studio);
-    }),
+    progress.advance(() =>
+      saveEdit(`Add ${fields.name}`, {
+        studios: saved ? update(saved, fields) : [add(newStudio({ ...fields, id: newId() }, []))],
+      }),
+    ),
   );
 
   return (

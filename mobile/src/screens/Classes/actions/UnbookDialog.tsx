@@ -22,7 +22,8 @@ export function UnbookDialog({ session, onClose, onDone }: Props): ReactElement 
       title="Cancel this booking?"
       consequence={`${clientName ?? 'Your client'} loses this session.${refund} It needs a connection and cannot be undone.`}
       confirmLabel="Cancel booking"
-      onConfirm={() => cancelBooking(bookingId).then(onDone)}
+      onConfirm={() => cancelBooking(bookingId)}
+      onDone={onDone}
       onClose={onClose}
     />
   );

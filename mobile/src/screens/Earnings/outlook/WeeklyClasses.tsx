@@ -40,7 +40,12 @@ function EndingRow({ last, books, prospects }: Props & { last: Session }): React
 
   function extend(): Promise<void> {
     const series = sessions.filter(({ seriesId }) => seriesId === last.seriesId);
-    const edit = planExtension(last, WEEKS_ADDED, prospects.prices, { series, timeOff });
+    const edit = planExtension(last, WEEKS_ADDED, prospects.prices, {
+      series,
+      timeOff,
+      later: sessions,
+    });
+    if (edit.sessions?.length === 0) throw new Error('You already have classes at those times.');
     return saveUndoable(`${last.title} extended by ${WEEKS_ADDED} weeks`, edit);
   }
 

@@ -74,6 +74,7 @@ export function DraftStep(props: Props): ReactElement {
   const ticked = plans.filter(({ payer }) => ticks.has(payerKeyOf(payer)));
 
   async function draftAll(): Promise<void> {
+    setProblem(undefined);
     setFrozen(props.payers);
     const jobs = ticked.map((plan) => ({ id: newId(), plan }));
     const failures = await runEach(jobs, ({ id, plan }) => draftInvoice(id, plan));

@@ -1,4 +1,5 @@
 import { accountFieldsSchema } from '@classbook/core/account/account';
+import { changedFields } from '@classbook/core/edits/change';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +12,12 @@ import { useFormSave } from '../../../hooks/useFormSave';
 export const SENDER_DETAILS = [
   { name: 'displayName', label: 'Your name', multiline: false },
   { name: 'businessDetails', label: 'Your address and phone', multiline: true },
-  { name: 'bankDetails', label: 'Bank details', multiline: true, placeholder: 'Account name, sort code and account number' },
+  {
+    name: 'bankDetails',
+    label: 'Bank details',
+    multiline: true,
+    placeholder: 'Account name, sort code and account number',
+  },
 ] as const;
 
 const schema = accountFieldsSchema.pick({
@@ -26,10 +32,14 @@ interface Props {
 }
 
 export function MissingDetailsDialog({ onDone, onClose }: Props): ReactElement {
-  const account = useAccount();
-  const [missing] = useState(() => SENDER_DETAILS.filter(({ name }) => account[name] === ''));
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: schema.parse(account) });
-  const { submit } = useFormSave(form, updateAccount, onDone);
+  const [opened] = useState(schema.parse(useAccount()));
+  const missing = SENDER_DETAILS.filter(({ name }) => opened[name] === '');
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: opened });
+  const { submit } = useFormSave(
+    form,
+    (typed) => updateAccount(changedFields(opened, typed)),
+    onDone,
+  );
   const { isDirty } = form.formState;
   return (
     <FormDialog

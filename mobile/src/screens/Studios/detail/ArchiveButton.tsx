@@ -6,7 +6,7 @@ import type { Studio } from '@classbook/core/studios/studio';
 import { countClasses } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/common/Button';
-import { Dialog } from '../../../components/common/Dialog';
+import { ConsequenceDialog } from '../../../components/common/ConsequenceDialog';
 import { Loaded } from '../../../components/common/Loaded';
 import { ProblemText } from '../../../components/common/ProblemText';
 import { Text } from '../../../components/common/Text';
@@ -25,39 +25,22 @@ const CHOICES: { value: FutureChoice; label: string }[] = [
 
 function ArchiveDialog({ studio, onClose }: { studio: Studio; onClose: () => void }): ReactElement {
   const { currency } = useAccount();
-  const { run, busy, problem } = useAction();
   const [choice, setChoice] = useState<FutureChoice>('keep');
   const now = useNow();
   const sessions = useSessionsFrom(useToday());
   const ahead = classesAhead(studio, sessions.data ?? [], now);
 
-  async function archive(): Promise<void> {
-    const edit = planArchive(studio, ahead, choice);
-    if (await run(() => saveUndoable(`Archived ${studio.name}`, edit))) onClose();
-  }
-
   return (
-    <Dialog
-      visible
+    <ConsequenceDialog
       title={`Archive ${studio.name}?`}
+      consequence="It will not be offered for new classes. Its history, its invoices and anything it owes you stay, and you can restore it at any time."
+      confirmLabel="Archive"
+      closeLabel="Not now"
+      isDestructive={false}
+      isBlocked={!sessions.data}
+      onConfirm={() => saveUndoable(`Archived ${studio.name}`, planArchive(studio, ahead, choice))}
       onClose={onClose}
-      actions={
-        <>
-          <Button label="Not now" kind="text" onPress={onClose} />
-          <Button
-            label="Archive"
-            kind="solid"
-            busy={busy}
-            disabled={!sessions.data}
-            onPress={() => void archive()}
-          />
-        </>
-      }
     >
-      <Text tone="secondary">
-        It will not be offered for new classes. Its history, its invoices and anything it owes you
-        stay, and you can restore it at any time.
-      </Text>
       <Loaded state={sessions}>
         {() =>
           ahead.length > 0 && (
@@ -80,8 +63,7 @@ function ArchiveDialog({ studio, onClose }: { studio: Studio; onClose: () => voi
           )
         }
       </Loaded>
-      <ProblemText problem={problem} />
-    </Dialog>
+    </ConsequenceDialog>
   );
 }
 

@@ -2,14 +2,10 @@ import type { Studio } from '@classbook/core/studios/studio';
 import type { Day } from '@classbook/core/time/days';
 import { formatDate } from '@classbook/core/time/format';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/common/Button';
-import { Dialog } from '../../../components/common/Dialog';
+import { ConsequenceDialog } from '../../../components/common/ConsequenceDialog';
 import { Loaded } from '../../../components/common/Loaded';
-import { ProblemText } from '../../../components/common/ProblemText';
-import { Text } from '../../../components/common/Text';
 import { useAccount } from '../../../data/account';
 import { saveUndoable } from '../../../data/undo';
-import { useAction } from '../../../hooks/useAction';
 import { PayEffect } from '../PayEffect';
 import { usePayPlanner } from '../usePayPlanner';
 
@@ -21,38 +17,23 @@ interface Props {
 
 export function RemovePayDialog({ studio, from, onClose }: Props): ReactElement {
   const { currency } = useAccount();
-  const { run, busy, problem } = useAction();
   const planner = usePayPlanner(studio, from);
   const change = planner.data?.({ payRules: studio.payRules.filter((rule) => rule.from !== from) });
 
-  async function remove(): Promise<void> {
-    const message = `Pay from ${formatDate(from)} removed`;
-    if (change && (await run(() => saveUndoable(message, change.edit)))) onClose();
-  }
-
   return (
-    <Dialog
-      visible
+    <ConsequenceDialog
       title={`Remove the pay from ${formatDate(from)}?`}
-      onClose={onClose}
-      actions={
-        <>
-          <Button label="Keep it" kind="text" onPress={onClose} />
-          <Button
-            label="Remove"
-            kind="danger"
-            busy={busy}
-            disabled={!change}
-            onPress={() => void remove()}
-          />
-        </>
+      consequence="The pay before it carries on instead."
+      confirmLabel="Remove"
+      isBlocked={!change}
+      onConfirm={async () =>
+        change && saveUndoable(`Pay from ${formatDate(from)} removed`, change.edit)
       }
+      onClose={onClose}
     >
-      <Text tone="secondary">The pay before it carries on instead.</Text>
       <Loaded state={{ ...planner, data: change }}>
         {(planned) => <PayEffect change={planned} currency={currency} />}
       </Loaded>
-      <ProblemText problem={problem} />
-    </Dialog>
+    </ConsequenceDialog>
   );
 }
