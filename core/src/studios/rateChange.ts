@@ -29,6 +29,19 @@ function paysDifferently(before: Studio, after: Studio, day: Day, defaultFrom: D
   return (hasRule || day >= defaultFrom) && !isSamePay(payOn(before, day), payOn(after, day));
 }
 
+/** The first date whose pay a change alters: '' for all along, and nothing if it alters none. */
+export function firstDayRepriced(
+  studio: Studio,
+  patch: Partial<StudioFields>,
+  defaultFrom: Day,
+): Day | undefined {
+  const after = { ...studio, ...patch };
+  const ruleDays = [...studio.payRules, ...after.payRules].map(({ from }) => from ?? '');
+  return ['', defaultFrom, ...ruleDays]
+    .sort()
+    .find((day) => paysDifferently(studio, after, day, defaultFrom));
+}
+
 /**
  * Changes a studio, and with it the rate of its classes on the dates whose pay is now different.
  * The default rate has no date of its own, so a new one reaches the classes from `defaultFrom` on.

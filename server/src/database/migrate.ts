@@ -4,6 +4,7 @@ import { createBookingTables } from './initial/bookings';
 import { createCalendarTables } from './initial/calendar';
 import { createInvoiceTables } from './initial/invoices';
 import { createScheduleTables } from './initial/schedule';
+import { guideSqlitePlanner } from './statistics';
 import type { Db } from './tables';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+  await guideSqlitePlanner(db);
 }

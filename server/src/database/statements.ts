@@ -36,7 +36,7 @@ export function reusingStatements(database: SQLite.Database): SqliteDatabase {
       const prepared = database.prepare(text);
       const statement = prepared.reader ? readingQuickly(prepared) : prepared;
       // A change of schema changes the columns of "select *", and a pragma acts when prepared.
-      const isData = /^(select|insert|update|delete|with|begin|commit|rollback)\b/.test(text);
+      const isData = /^\s*(select|insert|update|delete|with|begin|commit|rollback)\b/.test(text);
       if (!isData || statements.size >= MAX_STATEMENTS) statements.clear();
       if (isData && text.length <= MAX_LENGTH) statements.set(text, statement);
       return statement;

@@ -33,14 +33,13 @@ export function toPage<Item>(
   return { items, nextCursor: last ? Buffer.from(positionOf(last)).toString('base64url') : null };
 }
 
-/** Answers with a page whose items are JSON already. */
+/** Answers with a page whose items are JSON already, in ASCII. */
 export function sendJsonPage(
   reply: FastifyReply,
   { items, nextCursor }: Page<string>,
 ): FastifyReply {
   const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-  // As text it would be encoded twice, once to measure it and once to send it.
-  return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(json, 'ascii'));
 }
 
 /** The position that toPage put into a cursor, checked against its expected form. */

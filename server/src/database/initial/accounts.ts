@@ -103,6 +103,7 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('expiresAt', 'text', required)
     .execute();
   await db.schema.createIndex('links_by_expiry').on('links').column('expiresAt').execute();
+  await db.schema.createIndex('links_by_email').on('links').column('email').execute();
 
   await recordsTable(db, 'pushTokens')
     .addColumn('token', 'text', required)

@@ -36,6 +36,8 @@ export interface BookingTables {
     amount: number;
     payable: number;
     checkedIn: Flag;
+    /** Its session has been moved, and the booking has yet to follow. */
+    isMoved: Flag;
     holdUntil: string;
     createdAt: string;
     paidAt: string | null;
@@ -97,6 +99,7 @@ async function createEventsAndBookings(db: Kysely<unknown>): Promise<void> {
     .addColumn('amount', 'bigint', required)
     .addColumn('payable', 'bigint', required)
     .addColumn('checkedIn', 'integer', required)
+    .addColumn('isMoved', 'integer', (column) => column.notNull().defaultTo(0))
     .addColumn('holdUntil', 'text', required)
     .addColumn('createdAt', 'text', required)
     .addColumn('paidAt', 'text')
@@ -119,7 +122,8 @@ async function createEventsAndBookings(db: Kysely<unknown>): Promise<void> {
 
 const INDEXES = {
   bookings_by_event: ['bookings', 'instructorId', 'eventId'],
-  bookings_by_end: ['bookings', 'kind', 'end'],
+  bookings_by_end: ['bookings', 'instructorId', 'end'],
+  bookings_moved: ['bookings', 'isMoved'],
   charges_by_due: ['charges', 'dueAt'],
   charges_by_ref: ['charges', 'ref'],
   letters_by_due: ['letters', 'dueAt'],

@@ -38,8 +38,6 @@ export interface ScheduleTables {
     paidDirectlyOn: string | null;
     seriesId: string | null;
     bookedAmount: number | null;
-    notes: string;
-    bookingId: string | null;
     searchText: string;
     /** In JSON, without what its invoice line adds. */
     record: string;
@@ -92,8 +90,6 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('paidDirectlyOn', 'text')
     .addColumn('seriesId', 'text')
     .addColumn('bookedAmount', 'bigint')
-    .addColumn('notes', 'text', required)
-    .addColumn('bookingId', 'text')
     .addColumn('searchText', 'text', required)
     .addColumn('record', 'text', required)
     .addForeignKeyConstraint('sessions_studio', ['instructorId', 'studioId'], 'studios', [
@@ -110,7 +106,8 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
     .execute();
 
   const indexes = {
-    sessions_by_start: ['start', 'id'],
+    // With the last two, a search reads the index alone.
+    sessions_by_start: ['start', 'id', 'studioId', 'searchText'],
     sessions_by_studio: ['studioId', 'start', 'id'],
     sessions_by_series: ['seriesId', 'start', 'id'],
     sessions_by_direct_payment: ['paidDirectlyOn'],

@@ -1,3 +1,5 @@
+import type { SyncRequest } from '@classbook/core/edits/sync';
+import type { FastifyRequest } from 'fastify';
 import { withLock } from '../../database/scope';
 import type { App } from '../../http/feature';
 import { scopeOf, type Parts } from '../../parts';
@@ -42,7 +44,7 @@ function createErrands(parts: Parts): Errands {
       }
     }),
     sendMail: inTurn(async () => {
-      for (const { instructorId, id } of await findMovedBookings(parts.db, parts.now())) {
+      for (const { instructorId, id } of await findMovedBookings(parts.db)) {
         await withLock(scopeOf(parts, instructorId), (scope) => followSession(parts, scope, id));
       }
       while (parts.mailer && !errands.isStopped) {
@@ -70,9 +72,15 @@ export async function runErrands(parts: Parts): Promise<void> {
   await Promise.all([sendMail(), settleCharges().then(sendMail)]);
 }
 
+/** The commonest request of all is a POST that only asks what is new. */
+function mayHaveWritten({ method, routeOptions, body }: FastifyRequest): boolean {
+  return routeOptions.url === '/sync' ? (body as SyncRequest).edits.length > 0 : method !== 'GET';
+}
+
 export function runErrandsAfterWrites(app: App, parts: Parts): void {
-  app.addHook('onResponse', async ({ method }, { statusCode }) => {
-    if (method !== 'GET' && statusCode < 400 && !errandsOf(parts).isStopped) void runErrands(parts);
+  app.addHook('onResponse', async (request, { statusCode }) => {
+    if (statusCode < 400 && mayHaveWritten(request) && !errandsOf(parts).isStopped)
+      void runErrands(parts);
   });
 }
 

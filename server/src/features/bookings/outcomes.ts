@@ -25,8 +25,14 @@ async function addToCalendar(scope: Scope, booking: Booking): Promise<string> {
     { id, type: 'private', title: PRIVATE_SESSION, start, end, timeZone, clientName, rate },
     { studios: [], defaultRate: null, history: [] },
   );
-  const link = { bookingId: booking.id, bookedAmount: isPaidByCard(booking) ? booking.amount : null };
-  await saveSessions(scope, sessions.map((session) => ({ ...session, ...link })));
+  const link = {
+    bookingId: booking.id,
+    bookedAmount: isPaidByCard(booking) ? booking.amount : null,
+  };
+  await saveSessions(
+    scope,
+    sessions.map((session) => ({ ...session, ...link })),
+  );
   return id;
 }
 
@@ -93,11 +99,15 @@ export async function setCheckedIn(scope: Scope, id: string, checkedIn: boolean)
 
 /** Brings a booking to its session's time, and tells the client if that is still ahead. */
 export async function followSession(parts: Parts, scope: Scope, id: string): Promise<void> {
+  await updateBooking(scope, id, { isMoved: 0 });
   const booking = await getBooking(scope, id);
-  const [session] = await findSessions(scope, { ids: booking.sessionId ? [booking.sessionId] : [] });
+  const [session] = await findSessions(scope, {
+    ids: booking.sessionId ? [booking.sessionId] : [],
+  });
   if (!session || booking.status !== 'confirmed') return;
   const { start, end } = session;
   if (start === booking.start && end === booking.end) return;
   await updateBooking(scope, id, { start, end });
-  if (start > scope.now) await tellClients(parts, scope, [{ ...booking, start, end }], { is: 'changed' });
+  if (start > scope.now)
+    await tellClients(parts, scope, [{ ...booking, start, end }], { is: 'changed' });
 }

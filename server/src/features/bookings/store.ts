@@ -1,15 +1,13 @@
 import type { Booking } from '@classbook/core/bookings/booking';
 import { toAmount } from '@classbook/core/money/amount';
 import { missing } from '@classbook/core/refusal';
-import { addMinutes, MINUTES_PER_DAY, type Instant } from '@classbook/core/time/days';
+import type { Session } from '@classbook/core/sessions/session';
+import type { Instant } from '@classbook/core/time/days';
 import type { Scope } from '../../database/scope';
 import type { Db, Tables } from '../../database/tables';
 import { digestOf } from '../../secrets';
 
 type Row = Tables['bookings'];
-
-// A session that was missed may be moved some weeks later.
-const MOVED_WITHIN_MINUTES = 31 * MINUTES_PER_DAY;
 
 interface BookingFilter {
   id?: string;
@@ -63,10 +61,13 @@ export async function getBooking(scope: Scope, id: string): Promise<Booking> {
 }
 
 /** False when the id is taken. */
-export async function insertBooking(scope: Scope, row: Omit<Row, 'instructorId'>): Promise<boolean> {
+export async function insertBooking(
+  scope: Scope,
+  row: Omit<Row, 'instructorId' | 'isMoved'>,
+): Promise<boolean> {
   const inserted = await scope.db
     .insertInto('bookings')
-    .values({ ...row, instructorId: scope.instructorId })
+    .values({ ...row, instructorId: scope.instructorId, isMoved: 0 })
     .onConflict((clash) => clash.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -82,7 +83,11 @@ export async function updateBooking(scope: Scope, id: string, set: Partial<Row>)
     .execute();
 }
 
-export async function moveTickets(scope: Scope, eventId: string, set: Pick<Row, 'start' | 'end'>): Promise<void> {
+export async function moveTickets(
+  scope: Scope,
+  eventId: string,
+  set: Pick<Row, 'start' | 'end'>,
+): Promise<void> {
   await scope.db
     .updateTable('bookings')
     .set({ start: set.start, end: set.end })
@@ -92,7 +97,11 @@ export async function moveTickets(scope: Scope, eventId: string, set: Pick<Row, 
 }
 
 /** Whose booking a client's secret opens. */
-export async function ownerOfBooking(db: Db, id: string, secret: string): Promise<string | undefined> {
+export async function ownerOfBooking(
+  db: Db,
+  id: string,
+  secret: string,
+): Promise<string | undefined> {
   const hash = digestOf(secret);
   const row = await db
     .selectFrom('bookings')
@@ -120,17 +129,24 @@ export async function countHolds(
   return holds.length;
 }
 
-/** Everyone's booked sessions that are no longer at the time which the client was told. */
-export function findMovedBookings(db: Db, now: Instant): Promise<Pick<Row, 'instructorId' | 'id'>[]> {
+/** Flags the bookings whose sessions an edit has moved, for the background work to follow up. */
+export async function noteMovedSessions(
+  scope: Scope,
+  before: readonly Session[],
+  after: ReadonlyMap<string, Session>,
+): Promise<void> {
+  for (const { id, bookingId, start, end } of before) {
+    const now = after.get(id);
+    if (bookingId && now && (now.start !== start || now.end !== end)) {
+      await updateBooking(scope, bookingId, { isMoved: 1 });
+    }
+  }
+}
+
+export function findMovedBookings(db: Db): Promise<Pick<Row, 'instructorId' | 'id'>[]> {
   return db
-    .selectFrom('bookings as b')
-    .innerJoin('sessions as s', (join) =>
-      join.onRef('s.instructorId', '=', 'b.instructorId').onRef('s.id', '=', 'b.sessionId'),
-    )
-    .select(['b.instructorId', 'b.id'])
-    .where('b.kind', '=', 'session')
-    .where('b.end', '>', addMinutes(now, -MOVED_WITHIN_MINUTES))
-    .where('b.status', '=', 'confirmed')
-    .where((row) => row('s.start', '!=', row.ref('b.start')).or('s.end', '!=', row.ref('b.end')))
+    .selectFrom('bookings')
+    .select(['instructorId', 'id'])
+    .where('isMoved', '=', 1)
     .execute();
 }

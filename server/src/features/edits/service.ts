@@ -9,6 +9,7 @@ import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { MAX_STUDIOS, type Studio } from '@classbook/core/studios/studio';
 import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
+import { noteMovedSessions } from '../bookings/store';
 import { noteClassEdits } from '../invoices/editedClasses';
 import { findSessions, saveSessions } from '../sessions/store';
 import { listStudios, saveStudio } from '../studios/store';
@@ -70,6 +71,7 @@ async function changeSessions(
   await saveSessions(scope, [...sessions.values()], { deleting });
   if (sessions.size > before.length) await checkQuota(scope, 'sessions');
   await noteClassEdits(scope, before, sessions);
+  await noteMovedSessions(scope, before, sessions);
   return [...before, ...sessions.values()].map(({ start }) => monthOf(start));
 }
 

@@ -96,3 +96,12 @@ it('sends both months of a class that is moved, and an old month only while it i
   expect(Object.keys(tagsIn(fresh))).toEqual(['2027-01', '2027-02']);
   expect(fresh.outline.months).toEqual(['2020-03', '2027-01', '2027-02']);
 });
+
+it('lists a class in any script just as it reads it alone', async () => {
+  const instructor = await server.signUp();
+  const text = { title: 'Inês’ 瑜伽 🧘', notes: 'A "quote", a \\u0041 and\na {brace}' };
+  const { id } = await instructor.addClass('2027-01-07 09:00', { ...PRIVATE, ...text });
+  const alone = await instructor.get(`/sessions/${id}`);
+  expect(alone).toMatchObject(text);
+  expect(await classesOf(instructor)).toEqual([alone]);
+});

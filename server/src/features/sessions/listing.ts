@@ -42,7 +42,7 @@ async function searchFor(scope: Scope, text: string): Promise<SessionFilter['sea
   return { text, studioIds: studiosNamed(text, await listStudios(scope)) };
 }
 
-/** A page of classes, each as JSON. */
+/** A page of classes, each as JSON in ASCII. */
 export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<string>> {
   const { studioId, seriesId, type, only, search, cursor, limit } = query;
   if (studioId) await getStudio(scope, studioId);

@@ -23,6 +23,9 @@ const OWN_FIELDS = Object.keys(
   }).shape,
 );
 
+// One accent in a list would make the whole of it several times slower to send.
+const toEscape = (unit: string): string => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
 export function toRow(instructorId: string, session: Session): Tables['sessions'] {
   return {
     instructorId,
@@ -42,10 +45,8 @@ export function toRow(instructorId: string, session: Session): Tables['sessions'
     paidDirectlyOn: session.paidDirectlyOn,
     seriesId: session.seriesId,
     bookedAmount: hundredthsOrNull(session.bookedAmount),
-    notes: session.notes,
-    bookingId: session.bookingId,
     searchText: searchTextOf(session),
-    record: JSON.stringify(session, OWN_FIELDS),
+    record: JSON.stringify(session, OWN_FIELDS).replace(/[^\0-\x7f]/g, toEscape),
   };
 }
 
@@ -58,7 +59,7 @@ function invoicedIn(row: JoinedRow): Invoiced {
   };
 }
 
-/** A whole class as JSON. A list sends these as they are, which takes half as long as rebuilding them. */
+/** A whole class as JSON, in ASCII. A list sends these as they are, which takes half as long as rebuilding them. */
 export function toJson(row: JoinedRow): string {
   return `${row.record.slice(0, -1)},${JSON.stringify(invoicedIn(row)).slice(1)}`;
 }

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { add, changedFields } from '@classbook/core/edits/change';
+import { add } from '@classbook/core/edits/change';
 import { toAmount } from '@classbook/core/money/amount';
-import { planStudioChange, type RateChange } from '@classbook/core/studios/rateChange';
+import {
+  firstDayRepriced,
+  planStudioChange,
+  type RateChange,
+} from '@classbook/core/studios/rateChange';
 import {
   newStudio,
   type Studio,
@@ -9,7 +13,8 @@ import {
   type StudioInput,
 } from '@classbook/core/studios/studio';
 import type { PayChangePreview } from '@classbook/core/studios/totals';
-import { dayOf } from '@classbook/core/time/zones';
+import { addDays } from '@classbook/core/time/days';
+import { dayOf, instantAt } from '@classbook/core/time/zones';
 import type { Scope } from '../../database/scope';
 import { getAccount } from '../account/store';
 import { applyEdit } from '../edits/service';
@@ -30,10 +35,12 @@ async function planChange(
   studio: Studio,
   patch: Partial<StudioFields>,
 ): Promise<RateChange> {
-  const changed = changedFields<StudioFields>(studio, patch);
-  const changesPay = 'payRules' in changed || 'defaultRate' in changed;
-  const sessions = changesPay ? await findSessions(scope, { studioId: studio.id }) : [];
   const today = dayOf(scope.now, (await getAccount(scope)).timeZone);
+  const first = firstDayRepriced(studio, patch, today);
+  // A day early, since each class is dated in its own zone.
+  const start = first && instantAt(addDays(first, -1), 0, 'UTC');
+  const sessions =
+    first === undefined ? [] : await findSessions(scope, { studioId: studio.id, start });
   return planStudioChange(studio, patch, sessions, await loadPriceList(scope), today);
 }
 
