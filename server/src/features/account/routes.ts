@@ -25,7 +25,7 @@ export const account: Feature = {
     const asOwn = (stored: Account): OwnAccount => ({ ...stored, canMail: parts.mailer !== null });
     app.get('/account', { schema: { response } }, ({ scope }) => getAccount(scope).then(asOwn));
     app.patch('/account', { schema: { body: accountPatchSchema, response } }, (request) =>
-      request.write((scope) => updateAccount(scope, request.body)).then(asOwn),
+      request.write((scope) => updateAccount(parts, scope, request.body)).then(asOwn),
     );
     app.delete(
       '/account',

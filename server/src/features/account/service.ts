@@ -5,9 +5,15 @@ import {
 } from '@classbook/core/account/account';
 import { conflict, invalid } from '@classbook/core/refusal';
 import type { Scope } from '../../database/scope';
+import type { Parts } from '../../parts';
+import { announceNewEvents } from '../events/service';
 import { getAccount, saveAccount } from './store';
 
-export async function updateAccount(scope: Scope, patch: AccountPatch): Promise<Account> {
+export async function updateAccount(
+  parts: Parts,
+  scope: Scope,
+  patch: AccountPatch,
+): Promise<Account> {
   const before = await getAccount(scope);
   const after = { ...before, ...patch };
   if (before.currencyLocked && after.currency !== before.currency) {
@@ -22,5 +28,6 @@ export async function updateAccount(scope: Scope, patch: AccountPatch): Promise<
     throw invalid('handle', 'Choose a handle before publishing.');
   }
   await saveAccount(scope, accountFieldsSchema.parse(after));
+  if (after.published && !before.published) await announceNewEvents(parts, scope);
   return after;
 }

@@ -119,11 +119,6 @@ export function findCredentials(
     .executeTakeFirst();
 }
 
-export async function ownerOfHandle(db: Db, handle: string): Promise<string | undefined> {
-  const query = db.selectFrom('instructors').select('id').where('handle', '=', handle);
-  return (await query.executeTakeFirst())?.id;
-}
-
 /** Every other table's rows go with hers. */
 export async function eraseAccount({ db, instructorId }: Scope): Promise<void> {
   await db.deleteFrom('instructors').where('id', '=', instructorId).execute();

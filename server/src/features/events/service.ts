@@ -16,28 +16,32 @@ import { tellClients } from '../bookings/clientMail';
 import { callOff } from '../bookings/outcomes';
 import { findBookings, moveTickets } from '../bookings/store';
 import { announceEvent } from '../profile/following';
-import { getEvent, listEventIds, raiseFlag, saveEvent } from './store';
+import { getEvent, listEventIds, markAnnounced, markCancelled, saveEvent } from './store';
 
-/** Followers hear of an event once, the first time that it is saved where they can book it. */
-async function announceOnce(parts: Parts, scope: Scope, id: string): Promise<TicketedEvent> {
-  const event = await getEvent(scope, id);
+/** Followers hear of each event once, as soon as both it and the profile are published. */
+export async function announceNewEvents(parts: Parts, scope: Scope): Promise<void> {
   const account = await getAccount(scope);
-  const isOnSale = account.published && event.published && event.start > scope.now;
-  if (isOnSale && (await raiseFlag(scope, id, 'announced'))) {
-    await announceEvent(parts, scope, account, event);
+  if (!account.published) return;
+  for (const id of await markAnnounced(scope)) {
+    await announceEvent(parts, scope, account, await getEvent(scope, id));
   }
-  return event;
 }
 
-export async function addEvent(parts: Parts, scope: Scope, input: EventInput): Promise<TicketedEvent> {
+export async function addEvent(
+  parts: Parts,
+  scope: Scope,
+  input: EventInput,
+): Promise<TicketedEvent> {
   const { id = randomUUID(), ...given } = input;
   const fields = { ...NEW_EVENT, ...given };
   checkEvent({ ...fields, confirmed: 0, held: 0 });
   const ids = await listEventIds(scope);
   if (ids.includes(id)) throw conflict('id_taken', 'An event already has this id.', 'id');
-  if (ids.length >= MAX_EVENTS) throw conflict('too_many', `An account has at most ${MAX_EVENTS} events.`);
+  if (ids.length >= MAX_EVENTS)
+    throw conflict('too_many', `An account has at most ${MAX_EVENTS} events.`);
   await saveEvent(scope, id, fields);
-  return announceOnce(parts, scope, id);
+  await announceNewEvents(parts, scope);
+  return getEvent(scope, id);
 }
 
 export async function updateEvent(
@@ -57,11 +61,12 @@ export async function updateEvent(
     const confirmed = live.filter(({ status }) => status === 'confirmed');
     await tellClients(parts, scope, confirmed, { is: 'changed' });
   }
-  return announceOnce(parts, scope, id);
+  await announceNewEvents(parts, scope);
+  return getEvent(scope, id);
 }
 
 export async function cancelEvent(parts: Parts, scope: Scope, id: string): Promise<TicketedEvent> {
-  await raiseFlag(scope, id, 'cancelled');
+  await markCancelled(scope, id);
   await callOff(parts, scope, await findBookings(scope, { eventId: id, isLive: true }));
   return getEvent(scope, id);
 }

@@ -5,7 +5,6 @@ import type { Instant } from '@classbook/core/time/days';
 import type { Span } from '@classbook/core/time/periods';
 import { sql } from 'kysely';
 import type { Scope } from '../../database/scope';
-import type { Tables } from '../../database/tables';
 
 interface EventFilter {
   id?: string;
@@ -77,18 +76,22 @@ export async function saveEvent(scope: Scope, id: string, fields: EventFields): 
     .execute();
 }
 
-/** False when the flag was already up. */
-export async function raiseFlag(
-  { db, instructorId }: Scope,
-  id: string,
-  flag: keyof Pick<Tables['events'], 'cancelled' | 'announced'>,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
+export async function markCancelled({ db, instructorId }: Scope, id: string): Promise<void> {
+  await db
     .updateTable('events')
-    .set(flag, 1)
-    .where('instructorId', '=', instructorId)
-    .where('id', '=', id)
-    .where(flag, '=', 0)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+    .set({ cancelled: 1 })
+    .where((row) => row.and({ instructorId, id }))
+    .execute();
+}
+
+/** Marks the events on sale that followers have not heard of, and gives their ids. */
+export async function markAnnounced({ db, instructorId, now }: Scope): Promise<string[]> {
+  const marked = await db
+    .updateTable('events')
+    .set({ announced: 1 })
+    .where((row) => row.and({ instructorId, announced: 0, published: 1, cancelled: 0 }))
+    .where('start', '>', now)
+    .returning('id')
+    .execute();
+  return marked.map(({ id }) => id);
 }

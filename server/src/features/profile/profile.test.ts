@@ -171,6 +171,22 @@ describe('followers', () => {
     );
   });
 
+  it('hear of an event that was published while the profile was private', async () => {
+    const ann = await publishedAt(url);
+    await ann.confirmAddress();
+    const email = await followerOf(ann);
+    await visitor.post(await pathFor(email));
+    await ann.patch('/account', { published: false });
+    await ann.addEvent();
+    await ann.addEvent({ title: 'Draft', published: false });
+    await ann.addEvent({ title: 'Over', when: '2027-01-05 10:00' });
+    await ann.post(`/events/${(await ann.addEvent({ title: 'Off' })).id}/cancel`);
+    expect(await mailTo(email)).toHaveLength(1);
+
+    for (const published of [true, false, true]) await ann.patch('/account', { published });
+    expect((await mailTo(email)).slice(1)).toMatchObject([{ subject: 'New from Ann: Workshop' }]);
+  });
+
   it('are stored at once, but not mailed until she has confirmed her own address', async () => {
     const ann = await publishedAt(url);
     const email = await followerOf(ann);

@@ -97,6 +97,9 @@ it('prints names in any common script, and they copy unchanged', async () => {
     'ಯೋಗ ಶಿಕ್ಷಣ',
     'യോഗ ക്ലാസ്',
     'โยคะ',
+    'ශ්‍රී යෝග පන්තිය',
+    'ຫ້ອງຮຽນໂຍຄະ',
+    'ថ្នាក់យោគៈ ស្រីពៅ',
     'Hot 🔥',
   ];
   const revision = sampleRevision(
