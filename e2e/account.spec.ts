@@ -1,11 +1,9 @@
 import { clientOf, lastLinkTo, PASSWORD } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
+import { field, press } from './controls';
 import { expect, test } from './fixtures';
 
 const EMAIL = 'maya@example.test';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const field = (page, label) => page.getByLabel(label, { exact: true });
 
 async function enter(page, button, password = PASSWORD) {
   await field(page, 'E-mail').fill(EMAIL);

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { publish, publishedAt } from '../server/src/testing/bookings';
 import { at, clientOf, lastLinkTo } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
+import { field, press, shown } from './controls';
 import { expect, test as base } from './fixtures';
 
 /** A client on another device, signed out. */
@@ -14,10 +15,6 @@ const test = base.extend({
     await context.close();
   },
 });
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 
 async function fillInClient(page) {
   await field(page, 'Your name').fill('Cleo <i>Lee</i>');
@@ -54,9 +51,9 @@ test('she publishes a profile, and a client follows its QR code, books and follo
   await chooser.setFiles({ name: 'me.png', mimeType: 'image/png', buffer: photo });
   await expect(page.getByRole('img', { name: 'Profile photo' })).toBeVisible();
   await page.getByRole('radio', { name: 'Preview' }).click();
-  await expect(text(page, '<b>Strong</b> & calm')).toBeVisible();
+  await expect(shown(page, '<b>Strong</b> & calm')).toBeVisible();
   await press(page, 'Save profile');
-  await expect(text(page, 'That handle is taken')).toBeVisible();
+  await expect(shown(page, 'That handle is taken')).toBeVisible();
   await expectAccessible(page, 'Profile editor');
   await field(page, 'Handle').fill(' @Ann-Moves');
   await press(page, 'Save profile');
@@ -71,13 +68,13 @@ test('she publishes a profile, and a client follows its QR code, books and follo
   await expectAccessible(page, 'Share');
 
   await client.goto(link);
-  await expect(text(client, 'Open flow')).toBeVisible();
-  await expect(text(client, '<b>Strong</b> & calm')).toBeVisible();
+  await expect(shown(client, 'Open flow')).toBeVisible();
+  await expect(shown(client, '<b>Strong</b> & calm')).toBeVisible();
   await expectAccessible(client, 'Public profile');
   await press(client, 'Follow');
   await field(client, 'Your e-mail').fill('fan@example.test');
   await client.keyboard.press('Enter');
-  await expect(text(client, 'Thank you')).toBeVisible();
+  await expect(shown(client, 'Thank you')).toBeVisible();
   await press(client, 'Close');
 
   await press(client, 'Book session');
@@ -87,21 +84,21 @@ test('she publishes a profile, and a client follows its QR code, books and follo
   await expectAccessible(client, 'Booking form');
   await instructor.addClass('2027-01-11 10:30', { rate: '0', minutes: 15 });
   await press(client, 'Continue to pay');
-  await expect(text(client, 'That time is no longer free')).toBeVisible();
+  await expect(shown(client, 'That time is no longer free')).toBeVisible();
   await client.getByRole('radio', { name: '11:00' }).click();
   await press(client, 'Continue to pay');
   await press(client, 'Pay £60.00');
   await expect(client).toHaveTitle('Test checkout');
   await press(client, 'Pay £60.00');
-  await expect(text(client, 'You are booked')).toBeVisible();
+  await expect(shown(client, 'You are booked')).toBeVisible();
   await expectAccessible(client, 'Confirmation');
 
   await client.goto((await lastLinkTo(server.url, 'fan@example.test')).href);
   await press(client, 'Confirm');
-  await expect(text(client, 'You follow Ann')).toBeVisible();
+  await expect(shown(client, 'You follow Ann')).toBeVisible();
   await expectAccessible(client, 'Following');
   await open('followers');
-  await expect(text(page, 'fan@example.test')).toBeVisible();
+  await expect(shown(page, 'fan@example.test')).toBeVisible();
   await expectAccessible(page, 'Followers');
 
   await open('bookings');
@@ -111,10 +108,10 @@ test('she publishes a profile, and a client follows its QR code, books and follo
   await expectAccessible(page, 'Session bookings');
   await press(page, 'Refund');
   await press(page, 'Cancel and refund');
-  await expect(text(page, 'Refunded')).toBeVisible();
+  await expect(shown(page, 'Refunded')).toBeVisible();
   await client.goto((await lastLinkTo(server.url, 'fan@example.test')).href);
   await press(client, 'Unsubscribe');
-  await expect(text(client, 'You are unsubscribed')).toBeVisible();
+  await expect(shown(client, 'You are unsubscribed')).toBeVisible();
 });
 
 test('an event survives a declined card, sells out, and frees a refunded seat', async ({
@@ -137,7 +134,7 @@ test('an event survives a declined card, sells out, and frees a refunded seat', 
   await field(page, 'Capacity').fill('2');
   await field(page, 'Ticket price').fill('25');
   await press(page, 'Save event');
-  await expect(text(page, 'The end must be after the start.')).toBeVisible();
+  await expect(shown(page, 'The end must be after the start.')).toBeVisible();
   await expectAccessible(page, 'Event editor');
   await field(page, 'End').fill('12:30');
   await press(page, 'Save event');
@@ -151,11 +148,11 @@ test('an event survives a declined card, sells out, and frees a refunded seat', 
   await fillInClient(client);
   await client.context().setOffline(true);
   await press(client, 'Continue to pay');
-  await expect(text(client, 'needs a connection').first()).toBeVisible();
+  await expect(shown(client, 'needs a connection').first()).toBeVisible();
   await client.context().setOffline(false);
   await press(client, 'Continue to pay');
   await press(client, 'Pay £25.00');
-  await expect(text(client, 'Payment failed, no charge made')).toBeVisible();
+  await expect(shown(client, 'Payment failed, no charge made')).toBeVisible();
   expect(await ann.get(`/events/${event.id}`)).toMatchObject({ confirmed: 0, seatsLeft: 2 });
 
   await press(client, 'Book again');
@@ -166,7 +163,7 @@ test('an event survives a declined card, sells out, and frees a refunded seat', 
   await press(client, 'Continue to pay');
   await expect(client.getByRole('alert')).toHaveText('Sold out');
   await press(client, 'Back');
-  await expect(text(client, 'Sold out')).toBeVisible();
+  await expect(shown(client, 'Sold out')).toBeVisible();
   await expect(client.getByRole('button', { name: 'Book a seat' })).toHaveCount(0);
 
   const listKept = page.waitForEvent('requestfinished', (sent) =>
@@ -176,10 +173,10 @@ test('an event survives a declined card, sells out, and frees a refunded seat', 
   await listKept;
   await clientOf(server.url).put('/stand-in/faults', { fail: true });
   await page.getByRole('button', { name: /Breath workshop.*2 of 2 booked/ }).click();
-  await expect(text(page, '0 of 2 checked in')).toBeVisible();
+  await expect(shown(page, '0 of 2 checked in')).toBeVisible();
   await clientOf(server.url).put('/stand-in/faults', {});
   await page.getByRole('checkbox', { name: 'Check in Bo' }).click();
-  await expect(text(page, '1 of 2 checked in')).toBeVisible();
+  await expect(shown(page, '1 of 2 checked in')).toBeVisible();
   await expectAccessible(page, 'Event detail');
   await press(page.getByRole('group', { name: 'Di', exact: true }), 'Refund');
   await press(page, 'Cancel and refund');

@@ -2,11 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { textOf } from '../server/src/features/invoices/testing/pdfText';
 import { clientOf } from '../server/src/testing/client';
 import { expectAccessible, tapsTo } from './checks';
+import { button, field, press } from './controls';
 import { expect, test } from './fixtures';
+import { sendInvoice } from './stored';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const press = (page, name) => button(page, name).click();
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 const list = (page, name) => page.getByRole('list', { name, exact: true });
 const statusOn = (page) => page.getByTestId('invoice-status').filter({ visible: true });
@@ -33,11 +32,6 @@ async function teachThree(instructor, studio = {}) {
     await instructor.addClass('2027-01-05 18:00', { ...taught, title: 'Reformer', rate: '45.00' }),
   ];
   return { studioId, sessionIds: sessions.map(({ id }) => id) };
-}
-
-async function send(instructor, input) {
-  const { id } = await instructor.post('/invoices', input);
-  return instructor.post(`/invoices/${id}/send`, { via: 'share' });
 }
 
 /** Each has a £30 class in December, and one in January that month end leaves for next time. */
@@ -263,8 +257,12 @@ test('one transfer settles two invoices, and a void leaves credit to apply or re
   open,
 }) => {
   const { studioId, sessionIds } = await teachThree(instructor);
-  await send(instructor, { studioId, sessionIds: sessionIds.slice(0, 1), issueDate: '2026-12-31' });
-  await send(instructor, { studioId, sessionIds: sessionIds.slice(1) });
+  await sendInvoice(instructor, {
+    studioId,
+    sessionIds: sessionIds.slice(0, 1),
+    issueDate: '2026-12-31',
+  });
+  await sendInvoice(instructor, { studioId, sessionIds: sessionIds.slice(1) });
   await open('invoices');
 
   await press(page, 'Record payment from Studio A, £105.00 owed');
@@ -318,9 +316,9 @@ test('a changed class is amended, or once paid, goes on the next invoice', async
   open,
 }) => {
   const { studioId, sessionIds } = await teachThree(instructor);
-  const paid = await send(instructor, { studioId, sessionIds: sessionIds.slice(0, 1) });
+  const paid = await sendInvoice(instructor, { studioId, sessionIds: sessionIds.slice(0, 1) });
   await instructor.post('/payments', { invoiceId: paid.id, amount: '30.00' });
-  const unpaid = await send(instructor, { studioId, sessionIds: sessionIds.slice(1) });
+  const unpaid = await sendInvoice(instructor, { studioId, sessionIds: sessionIds.slice(1) });
   for (const id of sessionIds.slice(0, 2))
     await instructor.patch(`/sessions/${id}`, { rate: '35.00' });
   await open('invoices');
@@ -355,7 +353,7 @@ test.describe(() => {
     open,
   }) => {
     await instructor.confirmAddress();
-    const { id } = await send(
+    const { id } = await sendInvoice(
       instructor,
       await teachThree(instructor, { billingEmail: 'a@studio.test' }),
     );

@@ -2,25 +2,23 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { clientOf, PASSWORD } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
+import { button, press, shown, tab } from './controls';
 import { expect, test } from './fixtures';
+import { classesOf } from './stored';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 const status = (page) => page.getByRole('region', { name: 'Sync status' });
 const setFaults = (server, faults) => clientOf(server.url).put('/stand-in/faults', faults);
-const classesOf = async (instructor) => (await instructor.get('/sessions')).items;
 const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage).join());
 const isInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const returnToApp = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 async function fillClass(page, title) {
-  await button(page, 'Add class').click();
-  await button(page, /^Studio: /).click();
+  await press(page, 'Add class');
+  await press(page, /^Studio: /);
   await page.getByRole('radio', { name: 'Studio A' }).click();
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);
-  await button(page, 'Save class').click();
+  await press(page, 'Save class');
 }
 
 test.describe('installed', () => {
@@ -51,17 +49,17 @@ test.describe('installed', () => {
 
     await context.setOffline(true);
     await page.reload();
-    await expect(shown(page, '£30.00')).toBeVisible();
+    await expect(shown(page, '£30.00').first()).toBeVisible();
     await expect(status(page)).toContainText('Offline');
     await tab(page, 'Earnings').click();
     await expect(button(page, 'Forecast: £30.00')).toBeVisible();
     await tab(page, 'Invoices').click();
-    await shown(page, invoice.number).click();
-    await expect(shown(page, 'Last winter')).toBeVisible();
+    await shown(page, invoice.number).first().click();
+    await expect(shown(page, 'Last winter').first()).toBeVisible();
     await page.goto(`${server.url}/app/schedule?view=day&day=2026-02-02`);
-    await expect(shown(page, 'Last winter')).toBeVisible();
+    await expect(shown(page, 'Last winter').first()).toBeVisible();
     await page.goto(`${server.url}/app/schedule?view=day&day=2020-03-02`);
-    await expect(shown(page, 'Not on this device')).toBeVisible();
+    await expect(shown(page, 'Not on this device').first()).toBeVisible();
 
     await page.goto(`${server.url}/app/`);
     await fillClass(page, 'In the basement');
@@ -69,7 +67,7 @@ test.describe('installed', () => {
     await page.goto(`${server.url}/app/`);
     const added = page.getByRole('button', { name: /In the basement/ }).first();
     await expect(added).toHaveAccessibleName(/Pending sync/);
-    await expect(shown(page, '£60.00')).toBeVisible();
+    await expect(shown(page, '£60.00').first()).toBeVisible();
 
     await context.setOffline(false);
     await expect(added).not.toHaveAccessibleName(/Pending sync/);
@@ -113,7 +111,7 @@ test.describe('installed', () => {
       await page.addInitScript((value) => localStorage.setItem('classbook.grant', value), grant);
       await page.goto(`http://127.0.0.1:${front.address().port}/app/`);
       await isInstalled(page);
-      await button(page, 'Add class').click();
+      await press(page, 'Add class');
       await expect(button(page, 'Save class')).toBeVisible();
 
       release = 'second';
@@ -124,7 +122,7 @@ test.describe('installed', () => {
         );
       });
       await returnToApp(page);
-      await button(page, 'Back').click();
+      await press(page, 'Back');
       await expect(button(page, 'Save class')).toHaveCount(0);
       await expect(page.locator('html')).toHaveAttribute('data-release', 'first');
       await returnToApp(page);
@@ -145,13 +143,13 @@ test('two devices: other changes arrive, a clash shows both values, and a 401 lo
 }) => {
   const { id } = await instructor.addClass('2027-01-05 09:00', { rate: '40.00' });
   await open(`classes/${id}`);
-  await expect(shown(page, '£40.00')).toBeVisible();
+  await expect(shown(page, '£40.00').first()).toBeVisible();
   await instructor.patch(`/sessions/${id}`, { rate: '45.00' });
   await returnToApp(page);
-  await expect(shown(page, '£45.00')).toBeVisible();
+  await expect(shown(page, '£45.00').first()).toBeVisible();
 
   await context.setOffline(true);
-  await button(page, 'Mark taught').click();
+  await press(page, 'Mark taught');
   await expect(status(page)).toContainText('1 change waiting');
   await instructor.patch(`/sessions/${id}`, { status: 'cancelled', cancellationFee: '20.00' });
   await setFaults(server, { refuse: 401 });
@@ -159,16 +157,16 @@ test('two devices: other changes arrive, a clash shows both values, and a 401 lo
   await page.getByLabel('E-mail', { exact: true }).fill(instructor.email);
   await setFaults(server, {});
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
 
   await expect(status(page)).toContainText('1 change needs attention');
   await page.reload();
-  await button(page, 'Review').click();
+  await press(page, 'Review');
   await expect(page.getByRole('group', { name: /^Mine/ })).toContainText('Status: taught');
   await expect(page.getByRole('group', { name: /^Theirs/ })).toContainText('Late fee: £20.00');
   await expectAccessible(page);
-  await button(page, 'Keep mine').click();
-  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  await press(page, 'Keep mine');
+  await expect(shown(page, 'Everything is synced').first()).toBeVisible();
   expect(await classesOf(instructor)).toMatchObject([
     { status: 'taught', rate: '45.00', cancellationFee: null },
   ]);
@@ -185,7 +183,7 @@ test('two tabs share one outbox, through a lost reply, a hotspot’s page and a 
   await open();
   const other = await context.newPage();
   await other.goto(page.url());
-  await expect(shown(other, '£0.00')).toBeVisible();
+  await expect(shown(other, '£0.00').first()).toBeVisible();
 
   await context.route('**/sync', (route) =>
     route.fulfill({ contentType: 'text/html', body: 'Join our Wi-Fi' }),
@@ -211,7 +209,7 @@ test('two tabs share one outbox, through a lost reply, a hotspot’s page and a 
     };
   });
   await fillClass(page, 'No room for this');
-  await expect(shown(page, 'storage is full')).toBeVisible();
+  await expect(shown(page, 'storage is full').first()).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Title', exact: true })).toHaveValue(
     'No room for this',
   );
@@ -232,11 +230,11 @@ test('a write in flight outlives a restart, and a slow server times out over the
     button(page, 'Mark taught').click(),
   ]);
   await page.reload();
-  await expect(shown(page, 'Pending sync')).toBeVisible();
+  await expect(shown(page, 'Pending sync').first()).toBeVisible();
   await expect(status(page)).toContainText('Syncing 1 change');
   await setFaults(server, {});
   await expect(status(page)).toContainText('Offline', { timeout: 20_000 });
-  await expect(shown(page, '£40.00')).toBeVisible();
+  await expect(shown(page, '£40.00').first()).toBeVisible();
   await expect(status(page)).toBeHidden();
   expect(await classesOf(instructor)).toMatchObject([{ status: 'taught' }]);
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { at } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
+import { button, press } from './controls';
 import { expect, test } from './fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const shownExactly = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 const drawn = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const showView = (page, name) => page.getByRole('radio', { name }).click();
 
@@ -62,10 +63,10 @@ test('the four views share one selected day, total their period and follow the l
   await expect(totals).toHaveText('5 classes · 5 h · £150.00');
   await page.getByRole('checkbox', { name: 'Covers' }).click();
   await expect(drawn(page, 'class-block')).toHaveCount(1);
-  await button(page, 'Show all classes').click();
+  await press(page, 'Show all classes');
 
   await showView(page, 'Week');
-  await expect(shown(page, '11 – 17 Jan 2027')).toBeVisible();
+  await expect(shownExactly(page, '11 – 17 Jan 2027')).toBeVisible();
   await expect(drawn(page, 'class-block')).toHaveCount(4);
   await expectAccessible(page, 'week');
   await showView(page, 'Day');
@@ -75,13 +76,13 @@ test('the four views share one selected day, total their period and follow the l
   await showView(page, 'Year');
   await expect(totals).toContainText('£230.00');
   await expectAccessible(page, 'year');
-  await button(page, 'February 2027, 1 class, £30.00').click();
+  await press(page, 'February 2027, 1 class, £30.00');
   await expect(drawn(page, 'class-block')).toHaveCount(1);
 
-  await button(page, 'Next').click();
+  await press(page, 'Next');
   await expect(totals).toContainText('0 classes');
-  await expect(shown(page, 'Add your first class')).toBeHidden();
-  await button(page, 'Today').click();
+  await expect(shownExactly(page, 'Add your first class')).toBeHidden();
+  await press(page, 'Today');
   await expect(button(page, /^Today, Wednesday 6 January/)).toHaveAttribute('aria-pressed', 'true');
 });
 
@@ -111,11 +112,11 @@ test('weeks hold on a Sunday, through week 53 and across a clock change', async 
   await expect(totals).toContainText('£75.00');
   await swipe(260);
   await expect(totals).toContainText('£30.00');
-  await button(page, 'Previous').click();
-  await button(page, 'Previous').click();
-  await expect(shown(page, '21 – 27 Dec 2026')).toBeVisible();
+  await press(page, 'Previous');
+  await press(page, 'Previous');
+  await expect(shownExactly(page, '21 – 27 Dec 2026')).toBeVisible();
   await swipe(-260);
-  await expect(shown(page, '28 Dec 2026 – 3 Jan 2027')).toBeVisible();
+  await expect(shownExactly(page, '28 Dec 2026 – 3 Jan 2027')).toBeVisible();
   await expect(totals).toContainText('£80.00');
   await expect(button(page, /^Flow, Thu 31 Dec/)).toBeInViewport();
 
@@ -126,14 +127,14 @@ test('weeks hold on a Sunday, through week 53 and across a clock change', async 
   await showView(page, 'Month');
   await page.getByTestId('jump').click();
   const dialog = page.getByRole('dialog');
-  await button(dialog, 'Month and year').click();
-  await button(dialog, 'Previous').click();
-  await button(dialog, 'Oct').click();
+  await press(dialog, 'Month and year');
+  await press(dialog, 'Previous');
+  await press(dialog, 'Oct');
   await dialog.getByRole('button', { name: /26 October 2026/ }).click();
   await expect(dialog).toBeHidden();
   await expect(button(page, /day \d+ October 2026, /)).toHaveCount(31);
   const monday = await boxOf(button(page, 'Monday 26 October 2026, 1 class'));
-  expect(monday.x).toBeCloseTo((await shown(page, 'Mon').boundingBox()).x, 0);
+  expect(monday.x).toBeCloseTo((await shownExactly(page, 'Mon').boundingBox()).x, 0);
 });
 
 test('the timeline shows overlaps, midnight and each state, and adds where it is tapped', async ({
@@ -160,10 +161,10 @@ test('the timeline shows overlaps, midnight and each state, and adds where it is
 
   await expect(button(page, /^Night, /)).toHaveCount(1);
   await expect(page.getByTestId('period-totals')).toContainText('£80.00');
-  await button(page, 'Tuesday 5 January 2027, 1 class').click();
+  await press(page, 'Tuesday 5 January 2027, 1 class');
   await expect(button(page, /^Night, /)).toBeInViewport();
 
-  await button(page, 'Today').click();
+  await press(page, 'Today');
   const dropped = await boxOf(button(page, /^Dropped, /));
   await context.setOffline(true);
   await page.touchscreen.tap(150, dropped.y + dropped.height * 1.75);
@@ -171,7 +172,7 @@ test('the timeline shows overlaps, midnight and each state, and adds where it is
   await page.getByRole('radio', { name: /^Private/ }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Walk-in');
   await page.getByRole('textbox', { name: 'Rate' }).fill('20');
-  await button(page, /^Save/).click();
+  await press(page, /^Save/);
   await expect(button(page, /^Walk-in, 14:30.*Pending sync$/)).toHaveCSS('border-style', 'dashed');
 });
 
@@ -188,10 +189,10 @@ test('holding a class offers quick actions, and dragging moves it', async ({
 
   await drag({ x: 100 });
   await expect.poll(startOf).toBe(at('2027-01-09 09:40'));
-  await button(page, 'Undo').click();
+  await press(page, 'Undo');
   await expect.poll(startOf).toBe(at('2027-01-07 09:40'));
 
-  await button(page, /^Thursday 7 January/).click();
+  await press(page, /^Thursday 7 January/);
   await drag({ y: (await boxOf(block)).height * 1.85 });
   await expect.poll(startOf).toBe(at('2027-01-07 11:30'));
 
@@ -224,7 +225,7 @@ test('search finds classes by title, studio, client and the instructor covered',
     rate: '50.00',
   });
   await open('schedule');
-  await button(page, 'Search classes').click();
+  await press(page, 'Search classes');
   const results = button(page, /^(Mat|Barre|Rehab), /);
 
   const searches = { mat: /Mat/, zoe: /Barre/, ' FORD ': /Rehab/, 'ty pil': /Barre/ };
@@ -234,7 +235,7 @@ test('search finds classes by title, studio, client and the instructor covered',
   }
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Past (1)' }).click();
-  await button(page, /^Mat, /).click();
+  await press(page, /^Mat, /);
   await expect(page).toHaveURL(/classes\//);
 });
 
@@ -252,22 +253,24 @@ test.describe('abroad, with reduced motion', () => {
     await instructor.post('/edits', { timeOff: [{ op: 'add', record }] });
     await open('schedule');
 
-    await expect(shown(page, 'Showing New York time, 5 h behind home (London).')).toBeVisible();
-    await button(page, 'Thursday 7 January 2027, 1 class').click();
+    await expect(
+      shownExactly(page, 'Showing New York time, 5 h behind home (London).'),
+    ).toBeVisible();
+    await press(page, 'Thursday 7 January 2027, 1 class');
     await expect(button(page, /^Flow, 22:00/)).toBeVisible();
-    await button(page, /^Extend Flow/).click();
+    await press(page, /^Extend Flow/);
     await expect(page.getByRole('dialog')).toContainText('Extend');
     await page.keyboard.press('Escape');
 
-    await button(page, 'Next').click();
+    await press(page, 'Next');
     const shift = await page
       .getByTestId('slide-in')
       .evaluate((view) => view.getBoundingClientRect().x);
     expect(shift).toBe(0);
 
-    await button(page, 'Previous').click();
-    await button(page, 'Monday 25 January 2027, 0 classes, time off').click();
-    await button(page, 'Time off, 25 – 26 Jan 2027').click();
+    await press(page, 'Previous');
+    await press(page, 'Monday 25 January 2027, 0 classes, time off');
+    await press(page, 'Time off, 25 – 26 Jan 2027');
     await expect(page).toHaveURL(/time-off/);
   });
 });

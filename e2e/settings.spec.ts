@@ -1,9 +1,7 @@
 import { PASSWORD } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
+import { field, press } from './controls';
 import { expect, test } from './fixtures';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const field = (page, label) => page.getByLabel(label, { exact: true });
 
 /** Stands in for the browser's notifications, which headless Chromium cannot show or tap. */
 const fakeNotifications = (page, permission) =>

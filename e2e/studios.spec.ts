@@ -1,13 +1,8 @@
 import { calendarOf, eventAt } from '../server/src/features/calendar/testing/calendars';
 import { expectAccessible } from './checks';
+import { button, field, press, radio, shown } from './controls';
 import { expect, test } from './fixtures';
-
-const inView = (locator) => locator.filter({ visible: true });
-const button = (page, name) => inView(page.getByRole('button', { name, exact: true }));
-const radio = (page, name) => inView(page.getByRole('radio', { name, exact: true }));
-const field = (page, name) => inView(page.getByRole('textbox', { name, exact: true }));
-const shown = (page, text) => inView(page.getByText(text));
-const classesOf = async (instructor) => (await instructor.get('/sessions')).items;
+import { classesOf } from './stored';
 
 test('a studio is added with per-head pay and its billing terms', async ({
   page,
@@ -15,7 +10,7 @@ test('a studio is added with per-head pay and its billing terms', async ({
   open,
 }) => {
   await open('studios');
-  await button(page, 'Add studio').click();
+  await press(page, 'Add studio');
   await field(page, 'Studio name').fill('Core Collective');
   await radio(page, 'Per head').click();
   await field(page, 'Base pay').fill('£20');
@@ -25,7 +20,7 @@ test('a studio is added with per-head pay and its billing terms', async ({
   await field(page, 'Minimum').fill('25');
   await field(page, 'Maximum').fill('24');
   await field(page, 'Copy invoices to').fill('manager@');
-  await button(page, 'Save studio').click();
+  await press(page, 'Save studio');
   await expect(shown(page, 'The maximum cannot be below the minimum.')).toBeVisible();
   await expect(shown(page, 'Enter an e-mail address such as')).toBeVisible();
   await expectAccessible(page);
@@ -34,7 +29,7 @@ test('a studio is added with per-head pay and its billing terms', async ({
   await field(page, 'Copy invoices to').fill('manager@example.test');
   await field(page, 'Days to pay').fill('30');
   await field(page, 'Reference').fill('SUP-7');
-  await button(page, 'Save studio').click();
+  await press(page, 'Save studio');
   await expect(shown(page, '£20.00 + £3.00 a head above 4')).toBeVisible();
   await expectAccessible(page);
   await expect
@@ -63,21 +58,21 @@ test('a rise is previewed, made offline from its date, and taken back', async ({
   await expect(page.getByRole('group', { name: 'Ahead £155.00' })).toBeVisible();
 
   await context.setOffline(true);
-  await button(page, 'Edit studio').click();
+  await press(page, 'Edit studio');
   await field(page, 'Default rate').fill('38');
   await radio(page, '1 Feb').click();
   await expect(shown(page, '2 scheduled classes change: £6.00 more in all.')).toBeVisible();
   await expect(shown(page, '1 class with a typed rate')).toBeVisible();
-  await button(page, 'Save studio').click();
+  await press(page, 'Save studio');
   await expect(page.getByRole('group', { name: 'Ahead £161.00' })).toBeVisible();
   await context.setOffline(false);
   await expect.poll(rates).toBe('35.00 38.00 38.00 50.00');
 
   await radio(page, 'Pay terms').click();
   await expectAccessible(page);
-  await button(page, 'Remove the pay from 1 Feb 2027').click();
+  await press(page, 'Remove the pay from 1 Feb 2027');
   await expect(shown(page, '£6.00 less in all.')).toBeVisible();
-  await button(page, 'Remove').click();
+  await press(page, 'Remove');
   await expect.poll(rates).toBe('35.00 35.00 35.00 50.00');
 });
 
@@ -96,20 +91,20 @@ test('a studio pages its history, filters covers, and is archived', async ({
 
   await expect(shown(page, '1 class since January 2027 Including 1 cover, £30.00')).toBeVisible();
   await expect(rows).toHaveCount(20);
-  await button(page, 'Show earlier classes').click();
+  await press(page, 'Show earlier classes');
   await expect(rows).toHaveCount(23);
   await page.getByRole('checkbox', { name: 'Covers only' }).click();
   await expect(rows).toHaveCount(1);
   await expectAccessible(page);
 
-  await button(page, 'Archive studio').click();
+  await press(page, 'Archive studio');
   await expect(shown(page, 'Still ahead: 2 classes, £60.00')).toBeVisible();
   await radio(page, 'Delete them').click();
-  await button(page, 'Archive').click();
+  await press(page, 'Archive');
   await expect(button(page, 'Restore studio')).toBeVisible();
   await expect(page.getByRole('group', { name: 'To invoice £30.00' })).toBeVisible();
   await expect.poll(() => classesOf(instructor)).toHaveLength(23);
-  await button(page, 'Undo').click();
+  await press(page, 'Undo');
   await expect.poll(() => classesOf(instructor)).toHaveLength(25);
 });
 
@@ -130,7 +125,7 @@ test('a calendar is previewed, mapped, added once and undone', async ({
   );
   async function choose(text) {
     const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Choose an .ics file').click();
+    await press(page, 'Choose an .ics file');
     await (
       await chooser
     ).setFiles({ name: 'me.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
@@ -144,24 +139,24 @@ test('a calendar is previewed, mapped, added once and undone', async ({
   await expect(shown(page, 'Barre: “20270230T120000” is not a date or time.')).toBeVisible();
   await expect(shown(page, 'All-day events (1)')).toBeVisible();
   await expect(page.getByRole('switch', { name: '1 past class was already paid' })).toBeChecked();
-  await button(page, /^Studio for Yin/).click();
-  await button(page, 'Add studio').click();
+  await press(page, /^Studio for Yin/);
+  await press(page, 'Add studio');
   await expect(field(page, 'Studio name')).toHaveValue('Lotus Loft');
   await field(page, 'Default rate').fill('28');
-  await button(page, 'Save studio').click();
-  await button(page, /^Studio for Sam/).click();
+  await press(page, 'Save studio');
+  await press(page, /^Studio for Sam/);
   await radio(page, 'Private sessions').click();
-  await button(page, 'Add 9 classes').click();
+  await press(page, 'Add 9 classes');
   await expect(shown(page, 'Check the rate for Sam.')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Rate for Sam').fill('55,50');
-  await button(page, 'Add 9 classes').click();
+  await press(page, 'Add 9 classes');
   await expect(shown(page, '9 classes added')).toBeVisible();
-  await button(page, 'Undo').click();
+  await press(page, 'Undo');
   await expect.poll(() => classesOf(instructor)).toEqual([]);
 
-  await button(page, 'Add 9 classes').click();
-  await button(page, 'See my schedule').click();
+  await press(page, 'Add 9 classes');
+  await press(page, 'See my schedule');
   expect((await classesOf(instructor)).slice(0, 4)).toMatchObject([
     { title: 'Reformer', studioId, status: 'taught', paidDirectlyOn: '2027-01-04' },
     { title: 'Reformer', status: 'scheduled', seriesIndex: 1 },
@@ -182,15 +177,15 @@ test('the calendar link is made, copied and turned off', async ({
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await instructor.addClass('2027-01-11 09:00', { rate: '50' });
   await open('calendar-link');
-  await button(page, 'Make my link').click();
-  await button(page, 'Copy link').click();
+  await press(page, 'Make my link');
+  await press(page, 'Copy link');
   await expect(shown(page, 'Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
   expect(await (await fetch(link)).text()).toContain('SUMMARY:Flow (private)');
   await expectAccessible(page);
 
-  await button(page, 'Turn off the link').click();
-  await button(page, 'Turn off').click();
+  await press(page, 'Turn off the link');
+  await press(page, 'Turn off');
   await expect(button(page, 'Make my link')).toBeVisible();
   expect((await fetch(link)).status).toBe(404);
 });

@@ -30,3 +30,8 @@ export function inChunks<Item>(items: readonly Item[], size: number): Item[][] {
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
+
+/** The list without the item if it has it, and otherwise with it. */
+export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -9,9 +9,8 @@ import {
 import { nameTaxYear } from '@classbook/core/earnings/taxYear';
 import { addMonths } from '@classbook/core/time/days';
 import { periodOf, type DayRange } from '@classbook/core/time/periods';
-import { dayOf } from '@classbook/core/time/zones';
 import { useMemo } from 'react';
-import { deviceZone } from '../device/clock';
+import { currentDay, deviceZone } from '../device/clock';
 import { shareFile } from '../device/shareFile';
 import type { Loadable } from '../loadable';
 import { useAccount } from './account';
@@ -40,7 +39,7 @@ function readOf<Entry>(
 
 /** Last year to next in one read, so that paging needs no signal. Others are read as asked for. */
 function yearsAround(range: DayRange): DayRange {
-  const today = dayOf(new Date().toISOString(), deviceZone());
+  const today = currentDay();
   const near = { from: addMonths(today, -12), to: addMonths(today, 12) };
   const yearsOf = ({ from, to }: DayRange): DayRange => ({
     from: periodOf('year', from).from,
@@ -51,7 +50,7 @@ function yearsAround(range: DayRange): DayRange {
 }
 
 export async function keepEarnings(): Promise<void> {
-  const years = yearsAround(periodOf('day', new Date().toISOString().slice(0, 10)));
+  const years = yearsAround(periodOf('day', currentDay()));
   await Promise.all([prefetch(...readOf('extras', years)), prefetch(...readOf('receipts', years))]);
 }
 

@@ -1,9 +1,4 @@
-import { payerKeyOf, payerOf } from '@classbook/core/invoices/payers';
-import {
-  chargeFor,
-  gatherUnbilled,
-  type Unbilled,
-} from '@classbook/core/invoices/ready';
+import { chargeFor, gatherUnbilled, type Unbilled } from '@classbook/core/invoices/ready';
 import type { Hundredths } from '@classbook/core/money/amount';
 import { isBillable } from '@classbook/core/sessions/session';
 import { useMemo } from 'react';
@@ -15,7 +10,6 @@ import { useStudios } from './studios';
 export interface ReadyToInvoice {
   total: Hundredths;
   classCount: number;
-  payerCount: number;
 }
 
 export function useReadyToInvoice(): Loadable<ReadyToInvoice> {
@@ -26,7 +20,6 @@ export function useReadyToInvoice(): Loadable<ReadyToInvoice> {
       billable && {
         total: chargeFor(billable),
         classCount: billable.length,
-        payerCount: new Set(billable.map(payerOf).map(payerKeyOf)).size,
       }
     );
   }, [sessions]);

@@ -19,8 +19,6 @@ import { syncNow } from './replica/syncing';
 import { useMonths, useSameItems, useView, useWithData } from './replica/useView';
 import { useStudios } from './studios';
 
-export { useClassSearch, useSession, useStudioHistory } from './sessionLookups';
-
 type Sessions = Loadable<Session[]>;
 
 /** The classes that start on these days, in the device's zone. */

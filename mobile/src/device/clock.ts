@@ -15,6 +15,10 @@ function thisMinute(): Instant {
   return new Date(Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS).toISOString();
 }
 
+export function currentDay(): Day {
+  return dayOf(thisMinute(), zone);
+}
+
 function watchClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, 5000);
   const returns = AppState.addEventListener('change', () => {
@@ -33,5 +37,5 @@ export function useNow(): Instant {
 }
 
 export function useToday(): Day {
-  return useSyncExternalStore(watchClock, () => dayOf(thisMinute(), zone));
+  return useSyncExternalStore(watchClock, currentDay);
 }

@@ -4,13 +4,15 @@ import {
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { bytesOf } from './photoBytes';
+import { readPicked } from './readPicked';
 
 /** The chosen photo, or null when she chooses none. */
 export async function pickPhoto(): Promise<Uint8Array | null> {
   const { granted } = await requestMediaLibraryPermissionsAsync();
   if (!granted) {
-    throw new Error('Classbook may not open your photos. You can allow it in your phone’s settings.');
+    throw new Error(
+      'Classbook may not open your photos. You can allow it in your phone’s settings.',
+    );
   }
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
@@ -21,7 +23,8 @@ export async function pickPhoto(): Promise<Uint8Array | null> {
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   if (!assets?.[0]) return null;
-  const bytes = await bytesOf(assets[0]);
-  if (bytes.length > MAX_PHOTO_BYTES) throw new Error('That photo is too large. The limit is 10 MB.');
+  const bytes = await readPicked(assets[0]);
+  if (bytes.length > MAX_PHOTO_BYTES)
+    throw new Error('That photo is too large. The limit is 10 MB.');
   return bytes;
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { readPicked } from './pickFileBytes';
+import { readPicked } from './readPicked';
 
 export interface PickedFile {
   name: string;

@@ -1,4 +1,5 @@
 import { isFiltering, NO_FILTER, type CalendarFilter } from '@classbook/core/calendar/filter';
+import { toggled } from '@classbook/core/collections';
 import type { SessionType } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { initialsOf } from '@classbook/core/words';
@@ -16,10 +17,6 @@ const TYPES: { type: SessionType; label: string; mark?: string }[] = [
   { type: 'cover', label: 'Covers', mark: MARKS.cover },
   { type: 'private', label: 'Private', mark: MARKS.private },
 ];
-
-function toggled<Value>(chosen: readonly Value[], value: Value): Value[] {
-  return chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
-}
 
 interface EntryProps {
   label: string;

@@ -2,13 +2,10 @@ import type { IconWeight } from 'phosphor-react-native';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
-import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
-import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
@@ -21,8 +18,6 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCircle';
-import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
-import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
@@ -30,16 +25,10 @@ import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
-import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
-import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
@@ -48,12 +37,10 @@ import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
-import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { TrendDownIcon } from 'phosphor-react-native/src/icons/TrendDown';
 import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { UploadSimpleIcon } from 'phosphor-react-native/src/icons/UploadSimple';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
@@ -82,7 +69,6 @@ const GLYPHS = {
   check: () => CheckIcon,
   help: () => QuestionIcon,
   share: () => ShareNetworkIcon,
-  download: () => DownloadSimpleIcon,
   studio: () => BuildingsIcon,
   settings: () => GearSixIcon,
   signOut: () => SignOutIcon,
@@ -96,36 +82,24 @@ const GLYPHS = {
   show: () => EyeIcon,
   hide: () => EyeSlashIcon,
   search: () => MagnifyingGlassIcon,
-  filter: () => SlidersHorizontalIcon,
   up: () => CaretUpIcon,
-  minus: () => MinusIcon,
   copy: () => CopyIcon,
   cancel: () => ProhibitIcon,
   undo: () => ArrowCounterClockwiseIcon,
   timeOff: () => SunHorizonIcon,
-  cover: () => ArrowsLeftRightIcon,
   people: () => UsersIcon,
   mail: () => EnvelopeSimpleIcon,
-  send: () => PaperPlaneTiltIcon,
   upload: () => UploadSimpleIcon,
   link: () => LinkSimpleIcon,
   document: () => FileTextIcon,
-  reminder: () => BellIcon,
   event: () => TicketIcon,
   profile: () => IdentificationCardIcon,
-  photo: () => CameraIcon,
-  place: () => MapPinIcon,
   rise: () => TrendUpIcon,
-  fall: () => TrendDownIcon,
   bank: () => BankIcon,
   whatIf: () => LightbulbIcon,
   lock: () => LockKeyIcon,
-  appearance: () => PaletteIcon,
   done: () => CheckCircleIcon,
-  info: () => InfoIcon,
   booking: () => CalendarCheckIcon,
-  menu: () => DotsThreeVerticalIcon,
-  note: () => NotePencilIcon,
   table: () => TableIcon,
 };
 

@@ -1,9 +1,8 @@
 import type { Day } from '@classbook/core/time/days';
 import { formatDate } from '@classbook/core/time/format';
-import { dayOf } from '@classbook/core/time/zones';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { deviceZone } from '../../device/clock';
+import { currentDay } from '../../device/clock';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { DayCalendar } from './DayCalendar';
@@ -59,13 +58,16 @@ export function DateField<Values extends FieldValues, Parsed>({
           visible
           title={label}
           onClose={close}
-          actions={<>{clearLabel && day ? <Button label={clearLabel} kind="text" onPress={() => pick('')} /> : null}<Button label="Close" kind="text" onPress={close} /></>}
+          actions={
+            <>
+              {clearLabel && day ? (
+                <Button label={clearLabel} kind="text" onPress={() => pick('')} />
+              ) : null}
+              <Button label="Close" kind="text" onPress={close} />
+            </>
+          }
         >
-          <DayCalendar
-            selected={day}
-            opensAt={day ?? opensAt ?? dayOf(new Date().toISOString(), deviceZone())}
-            onPick={pick}
-          />
+          <DayCalendar selected={day} opensAt={day ?? opensAt ?? currentDay()} onPick={pick} />
         </Dialog>
       )}
     </FieldFrame>

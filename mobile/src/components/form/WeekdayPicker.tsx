@@ -1,3 +1,4 @@
+import { toggled } from '@classbook/core/collections';
 import { WEEKDAYS } from '@classbook/core/time/format';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -26,16 +27,21 @@ export function WeekdayPicker({ label, chosen, onChange }: Props): ReactElement 
               role="checkbox"
               aria-label={name}
               aria-checked={isOn}
-              onPress={() =>
-                onChange(isOn ? chosen.filter((other) => other !== weekday) : [...chosen, weekday])
-              }
+              onPress={() => onChange(toggled(chosen, weekday))}
               style={({ pressed }) => [
                 styles.day,
-                { backgroundColor: isOn ? colours.accent : colours.raised, borderColor: colours.card },
+                {
+                  backgroundColor: isOn ? colours.accent : colours.raised,
+                  borderColor: colours.card,
+                },
                 pressed && styles.pressed,
               ]}
             >
-              <Text variant="label" tone={isOn ? 'onAccent' : 'secondary'} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="label"
+                tone={isOn ? 'onAccent' : 'secondary'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {name.slice(0, 2)}
               </Text>
             </Pressable>

@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
+import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
-import { TextField } from '../../components/form/TextField';
 import { signIn, signUp } from '../../data/auth';
 import { askForSignInLink } from '../../data/credentials';
 import { useAction } from '../../hooks/useAction';
@@ -50,14 +50,11 @@ export function SignInScreen(): ReactElement {
       title="Classbook"
       text="Every studio’s classes in one calendar, with the invoices and income that follow from them."
     >
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label="E-mail"
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />

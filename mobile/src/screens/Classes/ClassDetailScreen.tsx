@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { WhenLoaded } from '../../components/common/WhenLoaded';
-import { useSession } from '../../data/sessions';
+import { useSession } from '../../data/sessionLookups';
 import { useStudios } from '../../data/studios';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';

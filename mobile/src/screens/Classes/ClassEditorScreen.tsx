@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { WhenLoaded } from '../../components/common/WhenLoaded';
 import { useAccount } from '../../data/account';
-import { usePriceList, useSession } from '../../data/sessions';
+import { useSession } from '../../data/sessionLookups';
+import { usePriceList } from '../../data/sessions';
 import { useToday } from '../../device/clock';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';

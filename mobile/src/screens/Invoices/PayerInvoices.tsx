@@ -1,5 +1,6 @@
 import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
 import { payerAccounts, payerKeyOf, type PayerRef } from '@classbook/core/invoices/payers';
+import { unpaidOf } from '@classbook/core/invoices/standings';
 import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
 import { countOf } from '@classbook/core/words';
@@ -17,7 +18,6 @@ import { useNavigate } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { paramsFor } from './payerLook';
 import { PaymentDialog } from './paying/PaymentDialog';
-import { unpaidOf } from './paying/unpaid';
 import { InvoiceRows } from './list/InvoiceRows';
 
 interface Props {

@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { Screen } from '../../components/common/Screen';
+import { EmailField } from '../../components/form/EmailField';
 import { FormActions } from '../../components/form/FormActions';
 import { FormSection } from '../../components/form/FormSection';
 import { TextField } from '../../components/form/TextField';
@@ -13,7 +14,6 @@ import { book } from '../../data/visitor';
 import { newId } from '../../device/newId';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useNavigate } from '../../navigation/routes';
-import { EMAIL_INPUT } from './FollowDialog';
 import { lastClient, rememberClient } from './lastClient';
 import { SessionCard } from './ProfileView';
 import { PublicEventCard } from './PublicEventCard';
@@ -39,7 +39,14 @@ export function BookingForm({ title, profile, event, onBack }: Props): ReactElem
   const start = useController({ control, name: 'start' });
   const { submit, isSaved } = useFormSave(
     form,
-    (entry) => book({ ...entry, ...link, handle: profile.handle, kind: event ? 'event' : 'session', eventId: event?.id }),
+    (entry) =>
+      book({
+        ...entry,
+        ...link,
+        handle: profile.handle,
+        kind: event ? 'event' : 'session',
+        eventId: event?.id,
+      }),
     (entry) => {
       rememberClient(entry);
       navigation.replace('ClientBooking', link);
@@ -77,12 +84,23 @@ export function BookingForm({ title, profile, event, onBack }: Props): ReactElem
         </>
       )}
       <FormSection title="You">
-        <TextField control={control} name="clientName" label="Your name" autoComplete="name" autoCapitalize="words" />
         <TextField
           control={control}
+          name="clientName"
+          label="Your name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <EmailField
+          control={control}
           name="clientEmail"
-          {...EMAIL_INPUT}
-          hint={profile.sendsMail ? 'For your confirmation. Booking signs you up to nothing.' : undefined}
+          label="Your e-mail"
+          autoComplete="email"
+          hint={
+            profile.sendsMail
+              ? 'For your confirmation. Booking signs you up to nothing.'
+              : undefined
+          }
         />
       </FormSection>
       <DiscardGuard isDirty={Boolean(clientName || clientEmail) && !isSaved} />

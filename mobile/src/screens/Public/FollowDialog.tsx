@@ -8,17 +8,9 @@ import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
 import { ProblemText } from '../../components/common/ProblemText';
 import { Text } from '../../components/common/Text';
-import { TextField } from '../../components/form/TextField';
+import { EmailField } from '../../components/form/EmailField';
 import { follow } from '../../data/visitor';
 import { useFormSave } from '../../hooks/useFormSave';
-
-export const EMAIL_INPUT = {
-  label: 'Your e-mail',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
 
 interface Props {
   profile: PublicProfile;
@@ -28,8 +20,15 @@ interface Props {
 
 export function FollowDialog({ profile, visible, onClose }: Props): ReactElement {
   const { handle, displayName, sendsMail } = profile;
-  const form = useForm({ resolver: zodResolver(z.object({ email: emailSchema })), defaultValues: { email: '' } });
-  const { submit, isSaved } = useFormSave(form, ({ email }) => follow(handle, email), () => undefined);
+  const form = useForm({
+    resolver: zodResolver(z.object({ email: emailSchema })),
+    defaultValues: { email: '' },
+  });
+  const { submit, isSaved } = useFormSave(
+    form,
+    ({ email }) => follow(handle, email),
+    () => undefined,
+  );
   const { errors, isSubmitting } = form.formState;
   return (
     <Dialog
@@ -52,7 +51,13 @@ export function FollowDialog({ profile, visible, onClose }: Props): ReactElement
       ) : (
         <>
           <Text tone="secondary">Hear about new events. Only {displayName} sees your address.</Text>
-          <TextField control={form.control} name="email" {...EMAIL_INPUT} onSubmitEditing={submit} />
+          <EmailField
+            control={form.control}
+            name="email"
+            label="Your e-mail"
+            autoComplete="email"
+            onSubmitEditing={submit}
+          />
           <ProblemText problem={errors.root?.message} />
         </>
       )}

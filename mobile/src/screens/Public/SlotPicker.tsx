@@ -2,13 +2,13 @@ import type { PublicProfile } from '@classbook/core/bookings/profile';
 import { formatZoneTime } from '@classbook/core/bookings/wording';
 import { groupBy } from '@classbook/core/collections';
 import type { Day, Instant } from '@classbook/core/time/days';
-import { formatClock, formatShortDay } from '@classbook/core/time/format';
-import { dayOf, wallClockOf } from '@classbook/core/time/zones';
+import { formatShortDay } from '@classbook/core/time/format';
+import { dayOf } from '@classbook/core/time/zones';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { FieldFrame } from '../../components/form/FieldFrame';
-import { uses24Hours } from '../../device/locale';
+import { clockOf } from '../../device/clockOf';
 import { space } from '../../theme/metrics';
 
 interface Props {
@@ -19,8 +19,16 @@ interface Props {
   onChoose: (start: Instant) => void;
 }
 
-export function SlotPicker({ profile: { slots, timeZone }, chosen, error, onChoose }: Props): ReactElement {
-  const byDay = useMemo(() => groupBy(slots, ({ start }) => dayOf(start, timeZone)), [slots, timeZone]);
+export function SlotPicker({
+  profile: { slots, timeZone },
+  chosen,
+  error,
+  onChoose,
+}: Props): ReactElement {
+  const byDay = useMemo(
+    () => groupBy(slots, ({ start }) => dayOf(start, timeZone)),
+    [slots, timeZone],
+  );
   const days = [...byDay.keys()];
   const [wanted, setWanted] = useState<Day>('');
   const shown = byDay.has(wanted) ? wanted : (days[0] ?? '');
@@ -33,9 +41,21 @@ export function SlotPicker({ profile: { slots, timeZone }, chosen, error, onChoo
   return (
     <>
       <FieldFrame label="Day">
-        <ScrollView horizontal role="radiogroup" aria-label="Day" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.days}>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Day"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.days}
+        >
           {days.map((day) => (
-            <Chip key={day} role="radio" label={formatShortDay(day)} chosen={day === shown} onPress={() => showDay(day)} />
+            <Chip
+              key={day}
+              role="radio"
+              label={formatShortDay(day)}
+              chosen={day === shown}
+              onPress={() => showDay(day)}
+            />
           ))}
         </ScrollView>
       </FieldFrame>
@@ -45,7 +65,7 @@ export function SlotPicker({ profile: { slots, timeZone }, chosen, error, onChoo
             <Chip
               key={start}
               role="radio"
-              label={formatClock(wallClockOf(start, timeZone).minutes, uses24Hours)}
+              label={clockOf(start, timeZone)}
               chosen={start === chosen}
               onPress={() => onChoose(start)}
             />

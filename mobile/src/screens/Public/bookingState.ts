@@ -1,10 +1,8 @@
 import { ENDINGS, type ClientBooking } from '@classbook/core/bookings/booking';
 import { BEING_CHECKED } from '@classbook/core/bookings/wording';
 import { formatMoney } from '@classbook/core/money/currency';
-import { formatClock } from '@classbook/core/time/format';
-import { wallClockOf } from '@classbook/core/time/zones';
 import type { IconName } from '../../components/common/Icon';
-import { uses24Hours } from '../../device/locale';
+import { clockOf } from '../../device/clockOf';
 
 interface BookingState {
   icon: IconName;
@@ -17,15 +15,23 @@ interface BookingState {
 export function stateOf(booking: ClientBooking): BookingState {
   const { status, ending, awaitsProcessor } = booking;
   if (status === 'confirmed') {
-    return { icon: 'done', title: 'You are booked', hint: `${booking.displayName} has your booking.` };
+    return {
+      icon: 'done',
+      title: 'You are booked',
+      hint: `${booking.displayName} has your booking.`,
+    };
   }
   if (status === 'refunded') {
     const amount = formatMoney(booking.amount, booking.currency);
     const refund = `${amount} ${awaitsProcessor ? 'is being' : 'has been'} refunded to your card.`;
-    return { icon: 'undo', title: 'Refunded', hint: ending === 'late' ? ENDINGS.late : `${ENDINGS.calledOff} ${refund}` };
+    return {
+      icon: 'undo',
+      title: 'Refunded',
+      hint: ending === 'late' ? ENDINGS.late : `${ENDINGS.calledOff} ${refund}`,
+    };
   }
   if (status === 'pending') {
-    const until = formatClock(wallClockOf(booking.holdUntil, booking.timeZone).minutes, uses24Hours);
+    const until = clockOf(booking.holdUntil, booking.timeZone);
     const hint = `Your place is held until ${until}.`;
     const title = awaitsProcessor ? BEING_CHECKED : 'Pay to confirm';
     return { icon: 'clock', title, hint, next: 'pay' };
@@ -35,7 +41,17 @@ export function stateOf(booking: ClientBooking): BookingState {
     return { icon: 'clock', title: BEING_CHECKED, hint };
   }
   if (ending === 'declined') {
-    return { icon: 'warning', title: ENDINGS.declined, hint: 'You can try again with another card.', next: 'bookAgain' };
+    return {
+      icon: 'warning',
+      title: ENDINGS.declined,
+      hint: 'You can try again with another card.',
+      next: 'bookAgain',
+    };
   }
-  return { icon: 'cancel', title: 'Not booked', hint: ENDINGS[ending ?? 'calledOff'], next: 'bookAgain' };
+  return {
+    icon: 'cancel',
+    title: 'Not booked',
+    hint: ENDINGS[ending ?? 'calledOff'],
+    next: 'bookAgain',
+  };
 }

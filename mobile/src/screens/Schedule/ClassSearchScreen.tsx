@@ -3,7 +3,7 @@ import { Loaded } from '../../components/common/Loaded';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { SearchBox } from '../../components/common/SearchBox';
-import { useClassSearch } from '../../data/sessions';
+import { useClassSearch } from '../../data/sessionLookups';
 import { useStudios } from '../../data/studios';
 import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';

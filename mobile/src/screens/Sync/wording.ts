@@ -7,13 +7,11 @@ import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import type { PayRule } from '@classbook/core/studios/payRule';
 import { describePay, describePayTerms } from '@classbook/core/studios/payWords';
 import { STUDIO_COLOURS, type Studio } from '@classbook/core/studios/studio';
-import { formatClock, formatDate, formatRange, formatShortDay } from '@classbook/core/time/format';
-import { wallClockOf } from '@classbook/core/time/zones';
+import { formatDate, formatRange } from '@classbook/core/time/format';
 import { useMemo } from 'react';
 import { useAccount } from '../../data/account';
 import { useStudios } from '../../data/studios';
-import { deviceZone } from '../../device/clock';
-import { uses24Hours } from '../../device/locale';
+import { whenOf } from '../Classes/classWords';
 
 /** How to name a kind of record, and to say each field's value. Bookkeeping fields have no words. */
 interface Words<Item> {
@@ -37,11 +35,6 @@ export interface Comparison {
 
 const yesOrNo = (isSo: boolean): string => (isSo ? 'yes' : 'no');
 
-function when(instant: string): string {
-  const { day, minutes } = wallClockOf(instant, deviceZone());
-  return `${formatShortDay(day)}, ${formatClock(minutes, uses24Hours)}`;
-}
-
 function wordingFor(currency: string, studios: readonly Studio[]): Wording {
   const money = (amount: string): string => formatMoney(amount, currency);
   const studio = (id: string): string =>
@@ -60,14 +53,14 @@ function wordingFor(currency: string, studios: readonly Studio[]): Wording {
       .join('; ') || 'none';
   return {
     sessions: {
-      name: ({ title, start }) => `${title} · ${when(start)}`,
+      name: ({ title, start }) => `${title} · ${whenOf(start)}`,
       fields: {
         title: ['Title'],
         type: ['Type'],
         studioId: ['Studio', studio],
         discipline: ['Discipline'],
-        start: ['Starts', when],
-        end: ['Ends', when],
+        start: ['Starts', whenOf],
+        end: ['Ends', whenOf],
         timeZone: ['Time zone'],
         rate: ['Rate', money],
         headcount: ['Headcount'],

@@ -1,3 +1,4 @@
+import { toggled } from '@classbook/core/collections';
 import type { Studio } from '@classbook/core/studios/studio';
 import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '../../components/common/Chip';
@@ -15,8 +16,7 @@ export function StudioChips({ studios, chosen, onChange }: Props): ReactElement 
   if (inUse.length === 0) return null;
 
   function toggle(id: string): void {
-    const others = (chosen ?? []).filter((other) => other !== id);
-    const next = chosen?.includes(id) ? others : [...others, id];
+    const next = toggled(chosen ?? [], id);
     onChange(next.length > 0 ? next : null);
   }
 

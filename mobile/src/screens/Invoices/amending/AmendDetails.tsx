@@ -2,6 +2,7 @@ import type { Invoice } from '@classbook/core/invoices/invoice';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { DateField } from '../../../components/form/DateField';
+import { EmailField } from '../../../components/form/EmailField';
 import { FieldPair } from '../../../components/form/FieldPair';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
@@ -18,8 +19,20 @@ export function AmendDetails({ invoice, control }: Props): ReactElement {
     <>
       <FormSection title="Details">
         <FieldPair>
-          <DateField control={control} name="issueDate" label="Issue date" placeholder="When sent" clearLabel={isDraft ? 'When sent' : undefined} />
-          <DateField control={control} name="dueDate" label="Due date" placeholder="Their terms" clearLabel={isDraft ? 'Their terms' : undefined} />
+          <DateField
+            control={control}
+            name="issueDate"
+            label="Issue date"
+            placeholder="When sent"
+            clearLabel={isDraft ? 'When sent' : undefined}
+          />
+          <DateField
+            control={control}
+            name="dueDate"
+            label="Due date"
+            placeholder="Their terms"
+            clearLabel={isDraft ? 'Their terms' : undefined}
+          />
         </FieldPair>
         <TextField control={control} name="reference" label="Reference or PO number" />
         <TextField control={control} name="note" label="Note on the invoice" multiline />
@@ -27,13 +40,7 @@ export function AmendDetails({ invoice, control }: Props): ReactElement {
       {invoice.studioId === null && (
         <FormSection title="Client">
           <TextField control={control} name="clientName" label="Name" />
-          <TextField
-            control={control}
-            name="clientEmail"
-            label="E-mail"
-            inputMode="email"
-            autoCapitalize="none"
-          />
+          <EmailField control={control} name="clientEmail" label="E-mail" />
           <TextField
             control={control}
             name="clientAddress"

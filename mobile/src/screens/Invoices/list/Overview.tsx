@@ -1,6 +1,7 @@
 import { sumBy } from '@classbook/core/collections';
 import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
 import type { Unbilled } from '@classbook/core/invoices/ready';
+import { isReady, standingsOf, unpaidOf } from '@classbook/core/invoices/standings';
 import { formatMoney } from '@classbook/core/money/currency';
 import { countOf } from '@classbook/core/words';
 import { memo, useMemo, useState, type ReactElement } from 'react';
@@ -13,9 +14,7 @@ import { useAccount } from '../../../data/account';
 import { useNavigate } from '../../../navigation/routes';
 import { usePayerColour } from '../payerLook';
 import { PaymentDialog } from '../paying/PaymentDialog';
-import { unpaidOf } from '../paying/unpaid';
 import { PayerRow } from './PayerRow';
-import { isReady, standingsOf } from './standings';
 
 const FIRST_PAYERS = 8;
 

@@ -1,3 +1,4 @@
+import { isReady, type Standing } from '@classbook/core/invoices/standings';
 import { formatMoney } from '@classbook/core/money/currency';
 import { countClasses, countOf } from '@classbook/core/words';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { AmountButton } from '../../../components/invoices/AmountButton';
 import { useNavigate } from '../../../navigation/routes';
 import { PRESSED_OPACITY, space, TOUCH_TARGET } from '../../../theme/metrics';
 import { nameOf, paramsFor } from '../payerLook';
-import { isReady, type Standing } from './standings';
 
 interface Props {
   standing: Standing;
@@ -21,7 +21,10 @@ export function PayerRow({ standing, colour, currency, onPay }: Props): ReactEle
   const navigation = useNavigate();
   const { classCount, differenceCount, overdue, credit, usualDaysToPay } = standing;
   const name = nameOf(standing);
-  const [ready, owed] = [formatMoney(standing.ready, currency), formatMoney(standing.owed, currency)];
+  const [ready, owed] = [
+    formatMoney(standing.ready, currency),
+    formatMoney(standing.owed, currency),
+  ];
   const count = classCount > 0 ? countClasses(classCount) : countOf(differenceCount, 'change');
   const habit = usualDaysToPay === null ? '' : `Pays in ${countOf(usualDaysToPay, 'day')}`;
   const remark = credit > 0 ? `${formatMoney(credit, currency)} credit` : habit;

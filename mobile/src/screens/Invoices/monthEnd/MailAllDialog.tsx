@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/common/Button';
 import { Dialog } from '../../../components/common/Dialog';
 import { Text } from '../../../components/common/Text';
+import { EmailField } from '../../../components/form/EmailField';
 import { TextField } from '../../../components/form/TextField';
 import { AmountLine } from '../../../components/invoices/AmountLine';
 import { FormDialog } from '../../../components/invoices/FormDialog';
@@ -76,15 +77,12 @@ export function MailAllDialog({ invoices, postscript, onSend, onClose }: Props):
         to ? (
           <AmountLine key={id} title={payerName} detail={cc ? `${to}, copy to ${cc}` : to} />
         ) : (
-          <TextField
+          <EmailField
             key={id}
             control={control}
             name={`addresses.${index}`}
             label={`E-mail for ${payerName}`}
             hint="Leave it blank to share this one instead."
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
           />
         ),
       )}

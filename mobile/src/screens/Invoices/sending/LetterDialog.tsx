@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { MenuRow } from '../../../components/common/MenuRow';
 import { Text } from '../../../components/common/Text';
+import { EmailField } from '../../../components/form/EmailField';
 import { TextField } from '../../../components/form/TextField';
 import { FormDialog } from '../../../components/invoices/FormDialog';
 import { useAccount } from '../../../data/account';
@@ -87,15 +88,7 @@ export function LetterDialog({ purpose, invoice, shareInvoice, onClose }: Props)
             detail="With another app, instead of this e-mail"
             onPress={() => void share()}
           />
-          <TextField
-            control={control}
-            name="to"
-            label="To"
-            hint={cc && `With a copy to ${cc}`}
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <EmailField control={control} name="to" label="To" hint={cc && `With a copy to ${cc}`} />
           <TextField control={control} name="subject" label="Subject" />
         </>
       )}

@@ -12,7 +12,7 @@ import { SectionLabel } from '../../../components/common/SectionLabel';
 import { TickRow } from '../../../components/form/TickRow';
 import { useAccount } from '../../../data/account';
 import { usePendingIds } from '../../../data/edits';
-import { useStudioHistory } from '../../../data/sessions';
+import { useStudioHistory } from '../../../data/sessionLookups';
 import { deviceZone, useNow } from '../../../device/clock';
 import { useNavigate } from '../../../navigation/routes';
 

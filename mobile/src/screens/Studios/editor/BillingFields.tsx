@@ -1,10 +1,9 @@
 import { USUAL_TERMS_DAYS } from '@classbook/core/invoices/terms';
 import { memo, type ReactElement } from 'react';
+import { EmailField } from '../../../components/form/EmailField';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import type { StudioControl } from './studioForm';
-
-const EMAIL = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
 
 export const BillingFields = memo(function BillingFields({
   control,
@@ -20,13 +19,12 @@ export const BillingFields = memo(function BillingFields({
         autoCapitalize="words"
         hint="Who invoices are made out to, if not the studio’s name."
       />
-      <TextField control={control} name="billingEmail" label="Billing e-mail" {...EMAIL} />
-      <TextField
+      <EmailField control={control} name="billingEmail" label="Billing e-mail" />
+      <EmailField
         control={control}
         name="copyEmail"
         label="Copy invoices to"
         hint="A second e-mail address, such as the manager’s."
-        {...EMAIL}
       />
       <TextField control={control} name="address" label="Address" multiline />
       <TextField

@@ -1,12 +1,9 @@
-import type { InvoiceSummary } from '@classbook/core/invoices/invoice';
-import { payerAccounts, payerKeyOf, type PayerRef } from '@classbook/core/invoices/payers';
-import {
-  byPayerName,
-  chargeFor,
-  type Unbilled,
-} from '@classbook/core/invoices/ready';
-import { totalOf } from '@classbook/core/invoices/lines';
-import { toHundredths, type Hundredths } from '@classbook/core/money/amount';
+import { toHundredths, type Hundredths } from '../money/amount';
+import type { InvoiceSummary } from './invoice';
+import { totalOf } from './lines';
+import { payerAccounts, payerKeyOf, type PayerRef } from './payers';
+import { byPayerName, chargeFor, type Unbilled } from './ready';
+import { allocate } from './settling';
 
 /** One row of the table of payers. */
 export interface Standing extends PayerRef {
@@ -50,4 +47,10 @@ export function standingsOf(
     })
     .filter((standing) => isReady(standing) || standing.owed > 0 || standing.credit > 0)
     .sort(byPayerName);
+}
+
+/** A payer's unpaid invoices, in the order that a transfer would settle them. */
+export function unpaidOf(invoices: readonly InvoiceSummary[], payerKey: string): InvoiceSummary[] {
+  const own = invoices.filter((invoice) => invoice.payerKey === payerKey);
+  return allocate(Infinity, own).map(({ invoice }) => invoice);
 }
