@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { measureDurability } from './durability';
+import { measureDurability } from '../../bench/durability';
 
 it('keeps every acknowledged write, and none by halves, when it is killed', async () => {
   expect(await measureDurability(6)).toMatchObject({
