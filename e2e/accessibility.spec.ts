@@ -1,36 +1,46 @@
-import { expectAccessible } from './checks';
+import { PATHS, TAB_PATHS } from '../mobile/src/navigation/paths';
+import { expectAccessible, expectLegible, expectNoOverflow, watchConsole } from './checks';
 import { expect, test } from './fixtures';
+import { prepareTour, turnTo } from './tour';
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the main screens meet WCAG 2.2 AA in ${colorScheme} mode`, async ({
+const ROUTES = Object.keys({ ...TAB_PATHS, ...PATHS });
+const PARTS = 2;
+
+test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
+
+async function expectSound(page, name) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page).toHaveTitle(/\w.* Classbook/);
+  await expectAccessible(page, name);
+  await expectNoOverflow(page, name);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectLegible(page, `${name}, dark`);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+for (let part = 0; part < PARTS; part++) {
+  test(`every route is accessible, titled, quiet and fits 320 points (${part + 1} of ${PARTS})`, async ({
     page,
+    server,
     instructor,
     open,
   }) => {
     test.slow();
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    const { id: studioId } = await instructor.addStudio();
-    const [taught] = await instructor.addClasses('2026-12-28 09:00', {
-      studioId,
-      status: 'taught',
-      until: '2027-01-18',
-    });
-    const invoice = await instructor.post('/invoices', { studioId, sessionIds: [taught.id] });
-    const paths = [
-      '',
-      'schedule',
-      'invoices',
-      'earnings',
-      'more',
-      'class-editor',
-      `classes/${taught.id}`,
-      `invoices/${invoice.id}`,
-    ];
+    const tour = await prepareTour(server, instructor);
+    expect(Object.keys(tour).sort()).toEqual([...ROUTES].sort());
+    const complaints = watchConsole(page);
+    await open();
+    await expect(page).toHaveTitle('Home · Classbook');
 
-    for (const path of paths) {
-      await open(path);
-      await expect(page.getByRole('heading').first()).toBeVisible();
-      await expectAccessible(page, path);
+    const links = ROUTES.flatMap((route) => tour[route]);
+    for (const link of links.filter((_, index) => index % PARTS === part)) {
+      await turnTo(page, link);
+      await expectSound(page, `/${link}`);
+      // A link that no route answers would leave the last screen showing.
+      expect(new URL(page.url()).pathname).toContain(
+        `/app/${link.split('?')[0]}`.replace(/\/$/, ''),
+      );
     }
+    expect(complaints).toEqual([]);
   });
 }

@@ -55,7 +55,7 @@ test('a rise is previewed, made offline from its date, and taken back', async ({
   await instructor.addClass('2027-02-09 09:00', { studioId, rate: '50' });
   const rates = async () => (await classesOf(instructor)).map(({ rate }) => rate).join(' ');
   await open(`studios/${studioId}`);
-  await expect(page.getByRole('group', { name: 'Ahead £155.00' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Forecast £155.00' })).toBeVisible();
 
   await context.setOffline(true);
   await press(page, 'Edit studio');
@@ -64,7 +64,7 @@ test('a rise is previewed, made offline from its date, and taken back', async ({
   await expect(shown(page, '2 scheduled classes change: £6.00 more in all.')).toBeVisible();
   await expect(shown(page, '1 class with a typed rate')).toBeVisible();
   await press(page, 'Save studio');
-  await expect(page.getByRole('group', { name: 'Ahead £161.00' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Forecast £161.00' })).toBeVisible();
   await context.setOffline(false);
   await expect.poll(rates).toBe('35.00 38.00 38.00 50.00');
 

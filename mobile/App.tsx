@@ -6,10 +6,14 @@ import { restoreSignIn } from './src/data/auth';
 import { queryClient } from './src/data/client/cache';
 import { keepInSync } from './src/data/outbox/triggers';
 import { InputRoot } from './src/device/InputRoot';
+import { answerKeys } from './src/device/keys';
+import { settleNativeDriver } from './src/device/nativeDriver';
 import { restorePreferences } from './src/device/preferences';
 import { AppFrame } from './src/navigation/AppFrame';
 import { FONT_FILES } from './src/theme/fonts';
 import { ThemeProvider } from './src/theme/ThemeProvider';
+
+settleNativeDriver();
 
 export function App(): ReactNode {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
@@ -20,6 +24,7 @@ export function App(): ReactNode {
       .then(restoreSignIn);
     return keepInSync();
   }, []);
+  useEffect(() => answerKeys(), []);
 
   return (
     <InputRoot>

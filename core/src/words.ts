@@ -8,6 +8,10 @@ export function countClasses(count: number): string {
 }
 
 export function initialsOf(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name
+    .trim()
+    .replace(/^the\s+(?=\S+\s)/i, '')
+    .split(/\s+/)
+    .slice(0, 2);
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
 }

@@ -30,6 +30,19 @@
         -webkit-user-select: none;
         user-select: none;
       }
+      /* Two tones, drawn inside the control, to show on any ground and within any clipped row. */
+      [tabindex]:focus-visible:not(input, textarea) {
+        outline: 2px solid #201c29;
+        outline-offset: -2px;
+      }
+      [tabindex]:focus-visible:not(input, textarea)::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 4px #fff;
+        pointer-events: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111018;

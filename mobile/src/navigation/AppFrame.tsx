@@ -7,6 +7,7 @@ import { AccountContext, useAccountLoad } from '../data/account';
 import { useSignInKey } from '../data/auth';
 import { Reminders } from '../notifications/Reminders';
 import { SyncStatus } from '../screens/Sync/SyncStatus';
+import { COLUMN_WIDTH } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { AppNavigator } from './AppNavigator';
 
@@ -28,9 +29,14 @@ export function AppFrame(): ReactNode {
   const { isDark, colours } = useTheme();
   const signInKey = useSignInKey();
   return (
-    <View style={[styles.page, { backgroundColor: colours.page }]}>
+    <View style={[styles.page, { backgroundColor: colours.raised }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <View style={styles.column}>
+      <View
+        style={[
+          styles.column,
+          { backgroundColor: colours.page, boxShadow: `0 0 0 1px ${colours.outline}` },
+        ]}
+      >
         {signInKey === null && <AppNavigator first="SignIn" />}
         {signInKey ? <SignedIn key={signInKey} /> : null}
       </View>
@@ -40,5 +46,11 @@ export function AppFrame(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: 560, justifyContent: 'center', overflow: 'hidden' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

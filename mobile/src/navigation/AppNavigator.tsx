@@ -1,7 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { announce } from '../hooks/announcements';
 import { useTheme } from '../theme/useTheme';
 import { hasLanded, landingOn } from './landing';
 import { linkingFrom, pathsAbove, type FirstScreen } from './linking';
@@ -31,6 +37,13 @@ export function AppNavigator({ first, children, footer }: Props): ReactNode {
   }, [isDark, colours]);
   const linking = useMemo(() => linkingFrom(first), [first]);
   const names = [first, ...Object.keys(pathsAbove(first))] as (keyof StackRoutes)[];
+  // A message follows her back from a save, but not on to another screen.
+  const depth = useRef(1);
+  const followDepth = (state?: NavigationState): void => {
+    const reached = state?.routes.length ?? 1;
+    if (reached > depth.current) announce(null);
+    depth.current = reached;
+  };
   return (
     <NavigationContainer
       key={first}
@@ -38,7 +51,8 @@ export function AppNavigator({ first, children, footer }: Props): ReactNode {
       linking={linking}
       initialState={landingOn(first)}
       onReady={first === 'Tabs' ? hasLanded : undefined}
-      documentTitle={{ formatter: () => 'Classbook' }}
+      onStateChange={followDepth}
+      documentTitle={{ enabled: false }}
     >
       {/* Its own provider, so that screens do not pad for a home bar that the footer covers. */}
       <SafeAreaProvider>

@@ -6,6 +6,8 @@ export const radius = { field: 8, button: 12, panel: 16, row: 20, banner: 24 } a
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 48;
 export const TAB_BAR_HEIGHT = 72;
+/** The app's width in a wide window. */
+export const COLUMN_WIDTH = 560;
 export const PRESSED_OPACITY = 0.65;
 
 /** From the foot of the window to the top of the floating tab bar. */

@@ -8,9 +8,11 @@ const LIGHT = {
   faint: '#6B6479',
   onAccent: '#FFFFFF',
   destructive: '#C62828',
-  positive: '#287A3E',
-  owed: '#A64F00',
-  paid: '#9D174D',
+  positive: '#1F7038',
+  owed: '#A04A00',
+  paid: '#1F7038',
+  earned: '#C2185B',
+  caution: '#FF7A00',
   scrim: '#11101880',
 };
 
@@ -29,7 +31,9 @@ const DARK: typeof LIGHT = {
   destructive: '#FF5252',
   positive: '#66D17A',
   owed: '#FF7A00',
-  paid: '#FF3D81',
+  paid: '#66D17A',
+  earned: '#FF5C95',
+  caution: '#FF7A00',
   scrim: '#000000A6',
 };
 

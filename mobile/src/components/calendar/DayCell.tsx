@@ -12,6 +12,7 @@ import { dayButton } from './dayButton';
 import type { Lens } from './lens';
 import { Tags } from './Tags';
 import { timeOffWash } from './timeOffWash';
+import { whereAndWhen } from './whereAndWhen';
 
 const MAX_BLOCKS = 3;
 
@@ -59,13 +60,17 @@ export const DayCell = memo(function DayCell({
           <Text
             key={session.id}
             testID="class-block"
-            numberOfLines={1}
-            ellipsizeMode="clip"
-            maxFontSizeMultiplier={1.2}
-            style={[styles.block, CLIPPED, look.box, look.words]}
+            allowFontScaling={false}
+            style={[
+              styles.block,
+              CLIPPED,
+              look.box,
+              look.words,
+              'borderWidth' in look.box && styles.outlined,
+            ]}
           >
             {look.marks || look.badge ? <Tags look={look} /> : null}
-            {session.title}
+            {whereAndWhen(session, lens)}
           </Text>
         );
       })}
@@ -84,16 +89,17 @@ export const DayCell = memo(function DayCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { width: `${100 / 7}%`, minHeight: 46, gap: 1, padding: 1, paddingVertical: 2 },
+  cell: { width: `${100 / 7}%`, minHeight: 46, gap: 1.5, padding: 1, paddingVertical: 2 },
+  // One line high, so that a time which does not fit wraps out of sight whole.
   block: {
-    padding: 1,
-    paddingLeft: 3,
+    height: 15,
+    textAlign: 'center',
     borderRadius: 4,
-    overflow: 'hidden',
     fontFamily: fonts.prose,
     fontSize: 10,
-    lineHeight: 12,
+    lineHeight: 15,
   },
+  outlined: { lineHeight: 13 },
   more: {
     position: 'absolute',
     top: 8,

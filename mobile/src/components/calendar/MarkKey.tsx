@@ -7,7 +7,7 @@ import { MARKS } from './blockLook';
 const MEANINGS = [
   `${MARKS.taught} Taught`,
   `${MARKS.toConfirm} Needs confirming`,
-  `${MARKS.pending} Waiting to sync`,
+  `${MARKS.pending} Pending sync`,
   `${MARKS.cover} Cover`,
   `${MARKS.private} Private`,
 ];

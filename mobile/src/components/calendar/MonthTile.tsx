@@ -4,7 +4,7 @@ import { needsConfirming, type Session } from '@classbook/core/sessions/session'
 import type { Day } from '@classbook/core/time/days';
 import { formatPeriod, monthName } from '@classbook/core/time/format';
 import { daysIn, periodOf } from '@classbook/core/time/periods';
-import { countClasses } from '@classbook/core/words';
+import { countClasses, countOf } from '@classbook/core/words';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -12,7 +12,6 @@ import { tint } from '../../theme/contrast';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
-import { MARKS } from './blockLook';
 import type { Lens } from './lens';
 import { MINI_MONTH, miniMonthOf } from './miniMonth';
 
@@ -23,18 +22,18 @@ interface Props {
   onPress: () => void;
 }
 
-/** "C 3  P 4  ! 2": a day's square is too small for marks, so the month counts them. */
-function markCounts(sessions: readonly Session[], { now, pendingIds }: Lens): string {
+/** A day's square is too small for marks, so the month counts them in words. */
+function remarksOn(sessions: readonly Session[], { now, pendingIds }: Lens): string[] {
   const held = counted(sessions);
   const groups = [
-    [MARKS.cover, held.filter(({ type }) => type === 'cover')],
-    [MARKS.private, held.filter(({ type }) => type === 'private')],
-    [MARKS.toConfirm, held.filter((session) => needsConfirming(session, now))],
-    [MARKS.pending, sessions.filter(({ id }) => pendingIds.has(id))],
+    [held.filter(({ type }) => type === 'cover'), 'cover', 'covers'],
+    [held.filter(({ type }) => type === 'private'), 'private', 'private'],
+    [held.filter((session) => needsConfirming(session, now)), 'to confirm', 'to confirm'],
+    [sessions.filter(({ id }) => pendingIds.has(id)), 'to sync', 'to sync'],
   ] as const;
-  return groups
-    .flatMap(([mark, { length }]) => (length > 0 ? `${mark}\u00a0${length}` : []))
-    .join(' · ');
+  return groups.flatMap(([{ length }, one, many]) =>
+    length > 0 ? countOf(length, one, many).replaceAll(' ', '\u00a0') : [],
+  );
 }
 
 export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): ReactElement {
@@ -44,7 +43,7 @@ export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): React
   const { count, earnings } = tallyOf(sessions);
   const total = formatMoney(earnings, lens.currency);
   const { byColour, empty, off, today } = miniMonthOf(days, sessionsByDay, lens);
-  const marks = markCounts(sessions, lens);
+  const remarks = remarksOn(sessions, lens).join(', ');
   return (
     <Pressable
       role="button"
@@ -77,7 +76,7 @@ export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): React
         {total}
       </Text>
       <Text tone="faint" style={styles.facts}>
-        {marks ? `${countClasses(count)}\n${marks}` : countClasses(count)}
+        {remarks ? `${countClasses(count)}\n${remarks}` : countClasses(count)}
       </Text>
     </Pressable>
   );

@@ -1,4 +1,4 @@
 import type { TextStyle } from 'react-native';
 
-/** In a narrow block an ellipsis costs two letters. On a phone `ellipsizeMode="clip"` is enough. */
-export const CLIPPED: TextStyle = {};
+/** Hides the lines of a text that fall below its height. */
+export const CLIPPED: TextStyle = { overflow: 'hidden' };

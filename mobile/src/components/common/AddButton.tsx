@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { reserveCorner } from '../../hooks/announcements';
 import { CONTROL_HEIGHT, radius, space, tabBarReach } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { GradientFill } from './GradientFill';
@@ -18,6 +20,7 @@ export function AddButton({ label, onPress, aboveTabs }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isInTabs = useIsInTabs();
   const floor = (aboveTabs ?? isInTabs) ? tabBarReach(bottom) : bottom;
+  useFocusEffect(reserveCorner);
   return (
     <Pressable
       role="button"

@@ -19,7 +19,7 @@ export function Notice({ message, action }: Props): ReactElement {
       role="alert"
       style={[
         styles.strip,
-        { backgroundColor: tint(colours.owed, 0.1), borderColor: tint(colours.owed, 0.35) },
+        { backgroundColor: tint(colours.caution, 0.11), borderColor: tint(colours.caution, 0.4) },
       ]}
     >
       <Icon name="warning" size={20} colour={colours.owed} />

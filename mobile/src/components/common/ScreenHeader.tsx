@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '../../device/usePageTitle';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
@@ -20,6 +21,7 @@ export function ScreenHeader({ title, onBack, actions, help }: ScreenHeaderProps
   const { top } = useSafeAreaInsets();
   const [showsHelp, setShowsHelp] = useState(false);
   const closeHelp = (): void => setShowsHelp(false);
+  usePageTitle(title);
   return (
     <View
       style={[

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
 import { fonts } from '../../theme/fonts';
@@ -15,8 +15,16 @@ interface Props {
 
 export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactElement {
   const { colours } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const ring = { borderColor: colours.accentText, boxShadow: `0 0 0 1px ${colours.accentText}` };
   return (
-    <View style={[styles.box, { backgroundColor: colours.card, borderColor: colours.outline }]}>
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colours.card, borderColor: colours.outline },
+        isFocused && ring,
+      ]}
+    >
       <Icon name="search" size={20} colour={colours.faint} />
       <TextInput
         role="searchbox"
@@ -25,6 +33,8 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactEl
         placeholderTextColor={colours.faint}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={120}
         autoFocus={autoFocus}
         autoCorrect={false}
@@ -54,5 +64,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     fontFamily: fonts.prose,
     fontSize: 16,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });

@@ -14,6 +14,7 @@ const SHOWN_MS = 8000;
 function Strip({ message, action }: Announcement): ReactElement {
   const { colours } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isBesideAddButton = useAnnouncement(({ addButtons }) => addButtons > 0);
   const { run, busy, problem } = useAction();
 
   useEffect(() => {
@@ -29,6 +30,7 @@ function Strip({ message, action }: Announcement): ReactElement {
       role="status"
       style={[
         styles.strip,
+        isBesideAddButton && styles.shortened,
         {
           bottom: tabBarReach(bottom) + space.md,
           backgroundColor: colours.raised,
@@ -48,7 +50,7 @@ function Strip({ message, action }: Announcement): ReactElement {
 
 /** The latest announcement, for a few seconds, above the tab bar or a screen's footer. */
 export function Snackbar(): ReactElement | null {
-  const { current } = useAnnouncement();
+  const current = useAnnouncement((state) => state.current);
   useEffect(() => {
     if (!current) return;
     AccessibilityInfo.announceForAccessibility(current.message);
@@ -64,14 +66,15 @@ const styles = StyleSheet.create({
   strip: {
     position: 'absolute',
     left: space.lg,
-    // Clear of the add button.
-    right: space.lg + CONTROL_HEIGHT + space.sm,
+    right: space.lg,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.md,
     borderWidth: 1,
-    borderRadius: radius.button,
+    borderRadius: radius.panel,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.16)',
   },
+  shortened: { marginRight: CONTROL_HEIGHT + space.sm },
   message: { flex: 1, paddingVertical: space.sm, fontSize: 14 },
 });

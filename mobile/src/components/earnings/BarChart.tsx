@@ -2,7 +2,7 @@ import type { Hundredths } from '@classbook/core/money/amount';
 import { symbolOf } from '@classbook/core/money/currency';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space, TOUCH_TARGET } from '../../theme/metrics';
+import { COLUMN_WIDTH, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 import type { Share } from './ShareBar';
@@ -49,7 +49,7 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
   const scale = TRACK_HEIGHT / Math.max(1, ...bars.map(({ total }) => total));
   const marked = bars.findIndex(({ isMarked }) => isMarked);
   // Half a bar is left showing at the edge, to say that there are more.
-  const room = width - INSETS;
+  const room = Math.min(width, COLUMN_WIDTH) - INSETS;
   const fits = bars.length * TOUCH_TARGET <= room;
   const slot = {
     width: fits ? TOUCH_TARGET : room / (Math.floor(room / TOUCH_TARGET - 0.5) + 0.5),

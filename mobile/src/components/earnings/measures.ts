@@ -7,7 +7,7 @@ import type { Tone } from '../../theme/palettes';
 /** What each figure is called and coloured, wherever it appears. */
 export const MEASURES: Record<Measure, { label: string; tone: Tone }> = {
   all: { label: 'Total', tone: 'text' },
-  actual: { label: 'Actual', tone: 'positive' },
+  actual: { label: 'Actual', tone: 'earned' },
   toConfirm: { label: 'To confirm', tone: 'owed' },
   forecast: { label: 'Forecast', tone: 'accentText' },
   paid: { label: 'Paid', tone: 'paid' },

@@ -39,7 +39,7 @@ export function PickerButton({
       style={({ pressed }) => [
         styles.button,
         {
-          backgroundColor: pressed ? colours.outline : colours.raised,
+          backgroundColor: pressed ? colours.raised : colours.page,
           borderColor: isInvalid ? colours.destructive : colours.outline,
         },
       ]}

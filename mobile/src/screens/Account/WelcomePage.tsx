@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../components/common/Text';
 import { KeyboardAwareScrollView } from '../../device/keyboard';
+import { usePageTitle } from '../../device/usePageTitle';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
@@ -17,6 +18,7 @@ interface Props {
 export function WelcomePage({ picture, title, text, children }: Props): ReactElement {
   const { colours } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  usePageTitle(title);
   return (
     <View style={[styles.page, { paddingTop: top, backgroundColor: colours.page }]}>
       <KeyboardAwareScrollView

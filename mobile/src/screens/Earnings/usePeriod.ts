@@ -2,9 +2,11 @@ import { nameTaxYear, taxYearOf } from '@classbook/core/earnings/taxYear';
 import { addDays, type Day } from '@classbook/core/time/days';
 import { formatPeriod } from '@classbook/core/time/format';
 import { periodOf, type DayRange } from '@classbook/core/time/periods';
-import { useMemo, useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useAccount } from '../../data/account';
 import { useToday } from '../../device/clock';
+import { usePlaceState } from '../../device/usePlaceState';
 
 export type PeriodName = 'week' | 'month' | 'year' | 'taxYear';
 
@@ -33,9 +35,10 @@ export interface PeriodPicking {
 export function usePeriod(first: PeriodName): PeriodPicking {
   const today = useToday();
   const { taxYearStart } = useAccount();
-  const [name, choose] = useState(first);
+  const screen = useRoute().name;
+  const [name, choose] = usePlaceState(`${screen}.period`, first);
   // Null follows today, also past midnight.
-  const [pagedTo, setPagedTo] = useState<Day | null>(null);
+  const [pagedTo, setPagedTo] = usePlaceState<Day | null>(`${screen}.day`, null);
 
   return useMemo(() => {
     const rangeOf = (day: Day): DayRange =>
@@ -54,5 +57,5 @@ export function usePeriod(first: PeriodName): PeriodPicking {
       choose,
       goTo: (day) => setPagedTo(day === null || holdsToday(day) ? null : day),
     };
-  }, [name, pagedTo, today, taxYearStart]);
+  }, [name, choose, pagedTo, setPagedTo, today, taxYearStart]);
 }

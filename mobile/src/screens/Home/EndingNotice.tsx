@@ -3,7 +3,6 @@ import { endingSeries } from '@classbook/core/sessions/extend';
 import { countOf } from '@classbook/core/words';
 import { useMemo, type ReactNode } from 'react';
 import { Notice } from '../../components/common/Notice';
-import { SectionLabel } from '../../components/common/SectionLabel';
 import { useAccount } from '../../data/account';
 import { useSessionsFrom } from '../../data/sessions';
 import { useNow, useToday } from '../../device/clock';
@@ -23,12 +22,9 @@ export function EndingNotice(): ReactNode {
   );
   if (undecided.length === 0) return null;
   return (
-    <>
-      <SectionLabel title="Your timetable" />
-      <Notice
-        message={`${countOf(undecided.length, 'weekly class ends', 'weekly classes end')} soon`}
-        action={{ label: 'Review', onPress: () => navigate('Outlook') }}
-      />
-    </>
+    <Notice
+      message={`${countOf(undecided.length, 'weekly class ends', 'weekly classes end')} soon`}
+      action={{ label: 'Review', onPress: () => navigate('Outlook') }}
+    />
   );
 }

@@ -70,9 +70,9 @@ export function HomeScreen(): ReactElement {
         ) : (
           <>
             <Glance sessions={sessions} nextWeek={nextWeek} />
+            {isPainted && <EndingNotice />}
             <WeekAgenda sessions={startingIn(sessions, listed, deviceZone())} studios={studios}>
               <OverdueInvoices invoices={overdue.data ?? []} studios={studios} />
-              {isPainted && <EndingNotice />}
               {isPainted && <NextEvent />}
             </WeekAgenda>
           </>

@@ -7,6 +7,7 @@ import { formatShortDay } from '@classbook/core/time/format';
 import { countClasses } from '@classbook/core/words';
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Card } from '../../components/common/Card';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { deviceZone, useToday } from '../../device/clock';
@@ -42,9 +43,14 @@ export function WeekAgenda({ sessions, studios, children }: Props): ReactElement
       <Fragment key={day}>
         <SectionLabel
           title={(names[day] ?? '') + formatShortDay(day)}
-          detail={length > 0 ? countClasses(length) : 'No classes'}
+          detail={length > 0 ? countClasses(length) : undefined}
         />
         {classes.map(rowOf)}
+        {classes.length === 0 && (
+          <Card>
+            <Text tone="secondary">No classes today.</Text>
+          </Card>
+        )}
       </Fragment>
     );
   }

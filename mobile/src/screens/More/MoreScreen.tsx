@@ -40,7 +40,7 @@ const GROUPS = [
       {
         screen: 'CalendarFeed',
         icon: 'link',
-        label: 'Subscription link',
+        label: 'Calendar link',
         detail: 'See your classes in any calendar app',
       },
     ],
@@ -55,8 +55,18 @@ const GROUPS = [
         detail: 'Your page, link and QR code',
       },
       { screen: 'Events', icon: 'event', label: 'Events', detail: 'Tickets and attendees' },
-      { screen: 'Bookings', icon: 'booking', label: 'Session bookings' },
-      { screen: 'Followers', icon: 'people', label: 'Followers' },
+      {
+        screen: 'Bookings',
+        icon: 'booking',
+        label: 'Session bookings',
+        detail: 'Private sessions booked online',
+      },
+      {
+        screen: 'Followers',
+        icon: 'people',
+        label: 'Followers',
+        detail: 'Who hears about new events',
+      },
     ],
   },
 ] as const;
@@ -114,7 +124,7 @@ export function MoreScreen(): ReactElement {
         <MenuRow
           icon="sync"
           label="Sync"
-          detail="Changes waiting on this device"
+          detail="See if any changes are waiting"
           onPress={() => navigation.navigate('Sync')}
         />
         <Divider />

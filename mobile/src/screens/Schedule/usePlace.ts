@@ -4,6 +4,7 @@ import { periodNumber, stepPeriod, type PeriodKind } from '@classbook/core/time/
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { Arrival } from '../../animations/SlideIn';
 import { useToday } from '../../device/clock';
+import { usePlaceState } from '../../device/usePlaceState';
 import type { TabRoutes } from '../../navigation/routes';
 
 export const VIEWS: readonly { value: PeriodKind; label: string }[] = [
@@ -59,7 +60,7 @@ function zoomed(place: Place, kind: PeriodKind, selected: Day): Place {
  */
 export function usePlace(params: TabRoutes['Schedule']): [Place, Moves] {
   const today = useToday();
-  const [place, setPlace] = useState(() =>
+  const [place, setPlace] = usePlaceState(`schedule.${params?.view}.${params?.day}`, () =>
     follow(params, { kind: 'month', selected: today, filter: NO_FILTER, arrival: null }),
   );
   const [seen, setSeen] = useState({ params, today });
@@ -84,7 +85,7 @@ export function usePlace(params: TabRoutes['Schedule']): [Place, Moves] {
       filterBy: (filter) => setPlace((last) => ({ ...last, filter })),
       selected: () => latest.current,
     }),
-    [],
+    [setPlace],
   );
   return [place, moves];
 }

@@ -39,7 +39,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <ExportButton />
       </FormSection>
       {proof !== 'link' && (
-        <FormSection title="Show that it is you">
+        <FormSection title="Confirm it’s you">
           <ProofFields control={control} name="password" label="Password" errand="delete" />
         </FormSection>
       )}

@@ -18,7 +18,7 @@ export function ReminderSettings(): ReactElement {
   const choose = (change: Partial<ReminderChoices>): void =>
     void run(() => chooseReminders(change));
   return (
-    <FormSection title="Notifications">
+    <FormSection title="Reminders">
       <SwitchRow
         label="Before each class"
         isOn={choices.beforeClass}

@@ -57,7 +57,7 @@ export function StudioDetailScreen({
   return (
     <Screen
       title="Studio"
-      help="Earned counts the classes marked taught. Owed is unpaid on sent invoices, To invoice is taught but on no invoice yet, and Ahead is scheduled. Pay terms has the studio’s pay, with each change and its date."
+      help="Earned counts the classes marked taught. Owed is unpaid on sent invoices, To invoice is taught but on no invoice yet, and Forecast is still to teach. Pay terms has the studio’s pay, with each change and its date."
       onBack={navigation.goBack}
       actions={studio && <IconButton icon="edit" label="Edit studio" onPress={edit} />}
     >

@@ -2,7 +2,6 @@ import type { Piece } from '@classbook/core/calendar/pieces';
 import type { Instant } from '@classbook/core/time/days';
 import { formatClock } from '@classbook/core/time/format';
 import { wallClockOf } from '@classbook/core/time/zones';
-import { initialsOf } from '@classbook/core/words';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { uses24Hours } from '../../../device/locale';
@@ -10,39 +9,52 @@ import { fonts } from '../../../theme/fonts';
 import type { ClassWords } from '../../classes/describeClass';
 import type { BlockLook } from '../blockLook';
 import { CLIPPED } from '../clipped';
+import type { Lens } from '../lens';
 import { Tags } from '../Tags';
+import { initialsFor, whereAndWhen } from '../whereAndWhen';
 
-const SMALL = { maxFontSizeMultiplier: 1.2, ellipsizeMode: 'clip', numberOfLines: 1 } as const;
+const SMALL_LINE = 12;
 const LARGE = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const;
 
 interface Props {
   piece: Piece;
   look: BlockLook;
   words: ClassWords;
-  zone: string;
+  lens: Lens;
   height: number;
 }
 
 const clockOf = (instant: Instant, zone: string): string =>
   formatClock(wallClockOf(instant, zone).minutes, uses24Hours);
 
-/** In a week's column: the title, the start and the studio's initials, as far as they fit. */
-export function NarrowFace({ piece: { session }, look, words, zone, height }: Props): ReactElement {
-  const start = clockOf(session.start, zone).replace(/^0|\s[ap]m$/g, '');
-  const initials = initialsOf(words.place.split(' · ')[0] ?? '');
-  const facts = [styles.smallFacts, CLIPPED, { color: look.words.color }];
+/** In a week's column. Each part has room for whole lines, and what does not fit wraps out of sight. */
+export function NarrowFace({ piece: { session }, look, lens, height }: Props): ReactElement {
+  const lines = Math.floor((height - 3) / SMALL_LINE);
+  const facts = { color: look.words.color, height: Math.max(lines - 1, 1) * SMALL_LINE };
   return (
     <>
-      <Text {...SMALL} style={[styles.smallTitle, CLIPPED, look.words]}>
-        <Tags look={look} />
-        {session.title}
-      </Text>
-      {height >= 27 && (
-        <Text {...SMALL} style={facts}>
-          {`${start} ${initials}`}
+      {lines > 1 && (
+        <Text allowFontScaling={false} style={[styles.small, CLIPPED, look.words]}>
+          {session.title.replaceAll(' ', '\u00a0')}
         </Text>
       )}
+      <Text
+        allowFontScaling={false}
+        style={[styles.small, CLIPPED, lines === 1 && look.words, facts]}
+      >
+        <Tags look={look} />
+        {whereAndWhen(session, lens)}
+      </Text>
     </>
+  );
+}
+
+/** Where classes share a week's column: the initials, above any marks. */
+export function SlimFace({ piece: { session }, look, lens }: Props): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={[styles.slim, look.words]}>
+      {[initialsFor(session, lens), look.marks + look.badge].join('\n')}
+    </Text>
   );
 }
 
@@ -51,7 +63,7 @@ export function WideFace({
   piece: { session, lanes },
   look,
   words,
-  zone,
+  lens: { zone },
   height,
 }: Props): ReactElement {
   // Beside another class the amount would be cut short, and half an amount misleads.
@@ -77,8 +89,13 @@ export function WideFace({
 }
 
 const styles = StyleSheet.create({
-  smallTitle: { fontFamily: fonts.prose, fontSize: 11, lineHeight: 13 },
-  smallFacts: { fontFamily: fonts.prose, fontSize: 10, lineHeight: 12 },
+  small: {
+    height: SMALL_LINE,
+    fontFamily: fonts.prose,
+    fontSize: 10,
+    lineHeight: SMALL_LINE,
+  },
+  slim: { fontFamily: fonts.prose, fontSize: 9, lineHeight: 11, textAlign: 'center' },
   title: { fontFamily: fonts.heading, fontSize: 14, lineHeight: 19 },
   lowered: { marginTop: 5 },
   facts: { fontFamily: fonts.prose, fontSize: 13, lineHeight: 16 },

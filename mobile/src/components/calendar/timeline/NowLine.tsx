@@ -13,18 +13,14 @@ export function NowLine({ grid, lens }: { grid: Grid; lens: Lens }): ReactElemen
   const frame = frameOf(grid, { day, from: minutes, to: minutes, lane: 0, lanes: 1 });
   const fill = { backgroundColor: colours.destructive };
   return (
-    <View
-      testID="now-line"
-      style={[frame, styles.line, fill, grid.days.length > 1 && styles.behind]}
-    >
+    <View testID="now-line" style={[frame, styles.line, fill]}>
       <View style={[styles.dot, fill]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { height: 2, marginTop: -1, pointerEvents: 'none' },
-  // Across a week's small text it would pass for the strike of a cancelled class.
-  behind: { zIndex: -1 },
-  dot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4 },
+  // Behind the blocks: across their text it would pass for the strike of a cancelled class.
+  line: { height: 2, marginTop: -1, zIndex: -1, pointerEvents: 'none' },
+  dot: { width: 8, height: 8, marginTop: -3, marginLeft: -7, borderRadius: 4 },
 });

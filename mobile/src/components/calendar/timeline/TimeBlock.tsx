@@ -7,7 +7,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { describeClass } from '../../classes/describeClass';
 import { blockLook } from '../blockLook';
 import { settingOf, type Lens } from '../lens';
-import { NarrowFace, WideFace } from './BlockFaces';
+import { NarrowFace, SlimFace, WideFace } from './BlockFaces';
 import { frameOf, type Grid } from './geometry';
 import { HOLD_MS, leaveToGesture } from './useTimelineTouch';
 
@@ -30,7 +30,7 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
   const frame = frameOf(grid, piece);
   const height = frame.height - 1;
   const slop = Math.max(TOUCH_TARGET - height, 0) / 2;
-  const Face = isNarrow ? NarrowFace : WideFace;
+  const { Face, style } = SHAPES[isNarrow ? (piece.lanes > 1 ? 'slim' : 'narrow') : 'wide'];
   return (
     <Pressable
       testID="class-block"
@@ -44,20 +44,27 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
       delayLongPress={HOLD_MS}
       style={({ pressed }) => [
         styles.block,
-        isNarrow ? styles.narrow : styles.wide,
+        style,
         look.box,
         { ...frame, height },
         pressed && styles.pressed,
       ]}
     >
-      <Face piece={piece} look={look} words={words} zone={lens.zone} height={height} />
+      <Face piece={piece} look={look} words={words} lens={lens} height={height} />
     </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
   block: { marginTop: 1, padding: 1, overflow: 'hidden' },
-  narrow: { paddingTop: 2, paddingLeft: 3, borderRadius: 6 },
+  slim: { paddingTop: 2, paddingHorizontal: 0, borderRadius: 4 },
+  narrow: { paddingTop: 2, paddingLeft: 2, paddingRight: 0, borderRadius: 6 },
   wide: { paddingHorizontal: 10, borderRadius: 10 },
   pressed: { opacity: PRESSED_OPACITY },
 });
+
+const SHAPES = {
+  slim: { Face: SlimFace, style: styles.slim },
+  narrow: { Face: NarrowFace, style: styles.narrow },
+  wide: { Face: WideFace, style: styles.wide },
+};

@@ -29,7 +29,7 @@ export function RecentClasses({ offered, model, studios, onTake }: Props): React
   if (offered.length === 0) return null;
   const taken = { borderColor: colours.accentText, backgroundColor: tint(colours.accent, 0.14) };
   return (
-    <FieldFrame label="Like a recent one">
+    <FieldFrame label="Copy a recent class">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -84,12 +84,12 @@ export function Arrivals({ range, overdue, expected, studios }: Props): ReactEle
         <LeadFigure label="In the next 30 days" value={money(totalOf(soon))} detail="An estimate" />
         <FigureRow>
           <Figure
-            label="Of which invoiced"
+            label="Already invoiced"
             tone="paid"
             value={money(totalOf(soon.filter(isInvoiced)))}
           />
           <Figure
-            label="Overdue besides"
+            label="Also overdue"
             tone="owed"
             value={money(late)}
             onPress={() => navigate('Tabs', { screen: 'Invoices', params: { filter: 'overdue' } })}

@@ -7,6 +7,7 @@ import { SearchBox } from '../../../components/common/SearchBox';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { Segments } from '../../../components/common/Segments';
 import { matchesFilter } from '../../../data/invoices';
+import { usePlaceState } from '../../../device/usePlaceState';
 import type { TabRoutes } from '../../../navigation/routes';
 import { InvoiceRows } from './InvoiceRows';
 
@@ -25,8 +26,12 @@ interface Props {
 }
 
 export function InvoiceList({ invoices, request }: Props): ReactElement {
-  const [choice, setChoice] = useState({ request, filter: request?.filter });
-  const asked = choice.request === request ? choice.filter : request?.filter;
+  const [asked, setAsked] = usePlaceState(`invoices.${request?.filter}`, request?.filter ?? 'all');
+  const [seenRequest, setSeenRequest] = useState(request);
+  if (request !== seenRequest) {
+    setSeenRequest(request);
+    setAsked(request?.filter ?? 'all');
+  }
   const filter = FILTERS.find(({ value }) => value === asked)?.value ?? 'all';
   const [text, setText] = useState('');
   const sought = useDeferredValue(text.trim());
@@ -51,7 +56,7 @@ export function InvoiceList({ invoices, request }: Props): ReactElement {
         label="Status"
         value={filter}
         options={FILTERS}
-        onChange={(chosen) => setChoice({ request, filter: chosen })}
+        onChange={setAsked}
       />
       <SearchBox label="Search invoices" value={text} onChange={setText} />
       {matching.length === 0 && (

@@ -135,7 +135,7 @@ export function DraftStep(props: Props): ReactElement {
       )}
       {unnamed.length > 0 && (
         <Notice
-          message={`Left out for want of a client’s name: ${countOf(unnamed.length, 'private session')}.`}
+          message={`${countOf(unnamed.length, 'private session has', 'private sessions have')} no client to invoice.`}
           action={{
             label: 'Invoice',
             onPress: () => navigation.navigate('NewInvoice', { clientName: '' }),
@@ -172,7 +172,7 @@ export function DraftStep(props: Props): ReactElement {
       )}
       {later.length > 0 && (
         <Text variant="caption" tone="secondary">
-          Left for next time: {countClasses(later.length)} since {formatDayMonth(lastDay)},{' '}
+          Left for next time: {countClasses(later.length)} after {formatDayMonth(lastDay)},{' '}
           {formatMoney(chargeFor(later), currency)}.
         </Text>
       )}

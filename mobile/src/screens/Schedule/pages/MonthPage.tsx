@@ -3,6 +3,7 @@ import { periodOf } from '@classbook/core/time/periods';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettled } from '../../../animations/useSettled';
+import { MarkKey } from '../../../components/calendar/MarkKey';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { space } from '../../../theme/metrics';
 import { useCalendar } from '../calendarContext';
@@ -41,6 +42,7 @@ export const MonthPage = memo(function MonthPage({ day }: { day: Day }): ReactEl
             <TimeOffNote day={day} />
             {showsEndings && <EndingSeries />}
           </View>
+          {!isNew && <MarkKey />}
         </>
       )}
     </PageScroll>

@@ -1,12 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MarkKey } from '../../../components/calendar/MarkKey';
 import { Loaded } from '../../../components/common/Loaded';
 import type { Loadable } from '../../../loadable';
-import { space, tabBarReach } from '../../../theme/metrics';
+import { CONTROL_HEIGHT, space, tabBarReach } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
-import { useCalendar } from '../calendarContext';
 
 interface Props<Data> {
   state: Loadable<Data>;
@@ -16,7 +14,6 @@ interface Props<Data> {
 /** A page that scrolls clear of the tab bar and the add button, and can be pulled to refresh. */
 export function PageScroll<Data>({ state, children }: Props<Data>): ReactElement {
   const { colours } = useTheme();
-  const { isNew } = useCalendar();
   const floor = tabBarReach(useSafeAreaInsets().bottom);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = (): void => {
@@ -25,7 +22,7 @@ export function PageScroll<Data>({ state, children }: Props<Data>): ReactElement
   };
   return (
     <ScrollView
-      contentContainerStyle={{ paddingBottom: floor + space.sm }}
+      contentContainerStyle={{ paddingBottom: floor + CONTROL_HEIGHT + space.xl }}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -35,7 +32,6 @@ export function PageScroll<Data>({ state, children }: Props<Data>): ReactElement
       }
     >
       <Loaded state={state}>{children}</Loaded>
-      {state.data !== undefined && !isNew && <MarkKey />}
     </ScrollView>
   );
 }

@@ -75,7 +75,7 @@ export function StudioTotals({ studio }: { studio: Studio }): ReactElement {
               cells={[
                 { label: 'Owed', value: toHundredths(account?.owed ?? '0'), tone: 'owed' },
                 { label: 'To invoice', value: chargeFor(billable), tone: 'text' },
-                { label: 'Ahead', value: ahead, tone: 'text' },
+                { label: 'Forecast', value: ahead, tone: 'text' },
               ]}
             />
           );

@@ -1,0 +1,2 @@
+/** A phone has the native driver that animations ask for. */
+export function settleNativeDriver(): void {}
