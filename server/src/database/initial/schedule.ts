@@ -110,7 +110,6 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
     sessions_by_start: ['start', 'id', 'studioId', 'searchText'],
     sessions_by_studio: ['studioId', 'start', 'id'],
     sessions_by_series: ['seriesId', 'start', 'id'],
-    sessions_by_direct_payment: ['paidDirectlyOn'],
   };
   for (const [name, columns] of Object.entries(indexes)) {
     await db.schema
@@ -119,4 +118,11 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
       .columns(['instructorId', ...columns])
       .execute();
   }
+  // Without the nulls, which are nearly all, so that no search for unpaid classes is drawn to it.
+  await db.schema
+    .createIndex('sessions_by_direct_payment')
+    .on('sessions')
+    .columns(['instructorId', 'paidDirectlyOn'])
+    .where('paidDirectlyOn', 'is not', null)
+    .execute();
 }

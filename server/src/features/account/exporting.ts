@@ -1,7 +1,6 @@
-import { zip, type AsyncZippable } from 'fflate';
-import { promisify } from 'node:util';
 import type { Scope } from '../../database/scope';
 import { Figure, toCsv, type Cell } from '../../http/files';
+import { zipOf, type ZipEntry } from '../../http/zip';
 import { findBookings } from '../bookings/store';
 import { findEvents } from '../events/store';
 import { everyRevisionPdf } from '../invoices/documents';
@@ -13,9 +12,6 @@ import { listStudios } from '../studios/store';
 import { listTimeOff } from '../timeOff/store';
 import { listPushTokens } from './pushTokens';
 import { getAccount } from './store';
-
-// PDFs and photos are compressed already.
-const AS_IT_IS = { level: 0 } as const;
 
 /** In the forms that the API gives, so with no password, token or link secret. */
 async function recordsOf(scope: Scope): Promise<Record<string, object[]>> {
@@ -51,17 +47,19 @@ function csvOf(records: object[]): string {
   );
 }
 
-/** One ZIP with every record as JSON and CSV, every revision's PDF, and her photo. */
-export async function exportAccount(scope: Scope): Promise<Uint8Array> {
-  const files: AsyncZippable = {};
+async function* filesOf(scope: Scope): AsyncGenerator<ZipEntry> {
   for (const [name, records] of Object.entries(await recordsOf(scope))) {
-    files[`json/${name}.json`] = Buffer.from(JSON.stringify(records, null, 1));
-    files[`csv/${name}.csv`] = Buffer.from(csvOf(records));
+    yield { name: `json/${name}.json`, content: JSON.stringify(records, null, 1) };
+    yield { name: `csv/${name}.csv`, content: csvOf(records) };
   }
   for await (const { name, content } of everyRevisionPdf(scope)) {
-    files[`invoices/${name}`] = [content, AS_IT_IS];
+    yield { name: `invoices/${name}`, content };
   }
   const photo = await findPhoto(scope.db, { instructorId: scope.instructorId });
-  if (photo) files['photo.jpg'] = [photo, AS_IT_IS];
-  return promisify<AsyncZippable, { level: 1 }, Uint8Array>(zip)(files, { level: 1 });
+  if (photo) yield { name: 'photo.jpg', content: photo };
+}
+
+/** One ZIP with every record as JSON and CSV, every revision's PDF, and her photo. */
+export function exportAccount(scope: Scope): Promise<Uint8Array> {
+  return zipOf(filesOf(scope));
 }
