@@ -1,8 +1,10 @@
-import { PATHS, TAB_PATHS } from '../mobile/src/navigation/paths';
+import { createRequire } from 'node:module';
 import { expectAccessible, expectLegible, expectNoOverflow, watchConsole } from './checks';
 import { expect, test } from './fixtures';
 import { prepareTour, turnTo } from './tour';
 
+// To Node the app's modules are CommonJS.
+const { PATHS, TAB_PATHS } = createRequire(import.meta.url)('../mobile/src/navigation/paths.ts');
 const ROUTES = Object.keys({ ...TAB_PATHS, ...PATHS });
 const PARTS = 2;
 

@@ -1,6 +1,6 @@
 import type { PATHS, TAB_PATHS } from '../mobile/src/navigation/paths';
 import { publish } from '../server/src/testing/bookings';
-import { clientOf, lastLinkTo } from '../server/src/testing/client';
+import { clientOf } from '../server/src/testing/client';
 
 type Route = keyof typeof PATHS | keyof typeof TAB_PATHS;
 
@@ -46,7 +46,8 @@ async function addClients(server, instructor) {
   const ticket = await host.buy(event, client);
   await host.hold('2027-01-14 09:00', client);
   await clientOf(server.url).post(`/public/${host.handle}/follow`, { email: EMAIL });
-  const following = (await lastLinkTo(server.url, EMAIL)).pathname.replace('/app/', '');
+  const mail = await clientOf(server.url).get('/stand-in/mail');
+  const [following] = /following\/[\w-]+/.exec(JSON.stringify(mail));
   return { handle: host.handle, eventId: event.id, ticket, following };
 }
 

@@ -30,6 +30,11 @@
         -webkit-user-select: none;
         user-select: none;
       }
+      /* As on a phone, a long word breaks rather than pushing an amount out of its row. */
+      :where([dir='auto']) {
+        min-width: 0;
+        flex-shrink: 0;
+      }
       /* Two tones, drawn inside the control, to show on any ground and within any clipped row. */
       [tabindex]:focus-visible:not(input, textarea) {
         outline: 2px solid #201c29;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar } from '../components/navigation/TabBar';
+import { announce } from '../hooks/announcements';
 import { fetchLaterParts } from './later';
 import { TAB_PATHS } from './paths';
 import type { TabRoutes } from './routes';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const NAMES = Object.keys(TAB_PATHS) as (keyof TabRoutes)[];
 /** Leaves the screen before to finish drawing. */
 const PAUSE_MS = 100;
+const LISTENERS = { tabPress: () => announce(null) };
 
 /** How many tabs to draw ahead of their first tap. It grows one at a time, and gives way to a touch. */
 function useTabsAhead(): number {
@@ -29,6 +31,8 @@ export function Tabs(): ReactNode {
   const ahead = useTabsAhead();
   return (
     <Tab.Navigator
+      backBehavior="history"
+      screenListeners={LISTENERS}
       screenOptions={{ headerShown: false }}
       screenLayout={sceneOf}
       tabBar={(props) => <TabBar {...props} />}

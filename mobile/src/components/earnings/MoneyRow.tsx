@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   amount: { fontSize: 15 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginTop: space.xs },
-  cell: { paddingRight: 2, fontSize: 12 },
+  cell: { paddingRight: 5, fontSize: 12 },
   indented: { marginLeft: 20 },
 });

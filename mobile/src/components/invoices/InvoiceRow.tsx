@@ -57,15 +57,19 @@ export function InvoiceRow({ invoice, currency, colour, onPress }: Props): React
       <View style={styles.row}>
         <Text variant="caption" tone="secondary" style={styles.fill}>
           {period ? `${number} · ${formatRange(period)}` : number}
-          {standing !== '' && (
-            <Text variant="caption" tone={invoice.overdue ? 'destructive' : 'faint'}>
-              {`\n${standing}`}
-            </Text>
-          )}
-          {flag !== '' && <Text variant="caption" tone="owed">{`\n${flag}`}</Text>}
         </Text>
         <InvoiceCapsule invoice={invoice} />
       </View>
+      {standing !== '' && (
+        <Text variant="caption" tone={invoice.overdue ? 'destructive' : 'faint'}>
+          {standing}
+        </Text>
+      )}
+      {flag !== '' && (
+        <Text variant="caption" tone="owed">
+          {flag}
+        </Text>
+      )}
     </EdgeRow>
   );
 }

@@ -114,7 +114,7 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   who: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: '100%' },
   words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 2 },
   lines: { gap: 2 },
 });

@@ -66,9 +66,16 @@ export function WideFace({
   lens: { zone },
   height,
 }: Props): ReactElement {
-  // Beside another class the amount would be cut short, and half an amount misleads.
-  const price = lanes === 1 && words.price;
-  const times = `${clockOf(session.start, zone)} – ${clockOf(session.end, zone)}`;
+  const start = clockOf(session.start, zone);
+  const times = `${start} – ${clockOf(session.end, zone)}`;
+  // Beside other classes a long line would be cut short, and half a time or an amount misleads.
+  const [first, second] =
+    lanes === 1
+      ? [
+          [times, words.place],
+          [words.status, words.pending, words.price],
+        ]
+      : [[lanes === 2 ? times : start], [words.place]];
   const facts = [styles.facts, { color: look.words.color }];
   return (
     <>
@@ -77,11 +84,11 @@ export function WideFace({
         {session.title}
       </Text>
       <Text {...LARGE} style={facts}>
-        {[times, words.place].filter(Boolean).join(' · ')}
+        {first.filter(Boolean).join(' · ')}
       </Text>
       {height >= 54 && (
         <Text {...LARGE} style={facts}>
-          {[words.status, words.pending, price].filter(Boolean).join(' · ')}
+          {second.filter(Boolean).join(' · ')}
         </Text>
       )}
     </>

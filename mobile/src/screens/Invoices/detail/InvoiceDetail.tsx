@@ -73,6 +73,7 @@ export function InvoiceDetail({ invoice, state }: Props): ReactElement {
   return (
     <Screen
       title={invoice.number}
+      help="Send the invoice, then record each payment as it arrives. The page icon opens its PDF and the pencil amends it. Amending a sent invoice makes a new revision under the same number."
       onBack={navigation.goBack}
       onRefresh={state.retry}
       actions={actions}
