@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { checkpoint, rowsOf } from './testing/database';
 import { features, instructorWithRecords } from './testing/records';
 import { startServer } from './testing/server';
-import { snapshotsOf } from './testing/snapshots';
 
 /*
  * Each feature's *.isolation.ts exports `seed`, which gives an instructor some records and returns
@@ -21,8 +21,7 @@ const victim = await instructorWithRecords(server, 'victims-own');
 const intruder = await instructorWithRecords(server, 'intruders-own');
 
 // Probes change the intruder's own records, and some sign her out or delete her.
-const snapshots = await snapshotsOf(server.db);
-const asSeeded = await snapshots.take(intruder.client.id);
+const restoreIntruder = await checkpoint(server.db, intruder.client);
 
 it('leaves a route open only where a feature says so', () => {
   const declared = ['GET /health', 'GET /openapi.json', ...features.flatMap((f) => f.open ?? [])];
@@ -41,8 +40,8 @@ describe.each(guarded.map((route) => [nameOf(route), route]))('%s', (name, { met
   });
 
   it('cannot read, change or refer to another instructor’s records', async () => {
-    await snapshots.restore(intruder.client.id, asSeeded);
-    const before = await snapshots.take(victim.client.id);
+    await restoreIntruder();
+    const before = await rowsOf(server.db, victim.client.id);
     const requests = probes[name](victim.records, intruder.records);
     expect(requests).not.toHaveLength(0);
 
@@ -52,6 +51,6 @@ describe.each(guarded.map((route) => [nameOf(route), route]))('%s', (name, { met
       expect(reply.status, `${path} ${text.slice(0, 200)}`).toBe(status);
       expect(text).not.toMatch(/victims-own/);
     }
-    expect(await snapshots.take(victim.client.id)).toEqual(before);
+    expect(await rowsOf(server.db, victim.client.id)).toEqual(before);
   });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { checkpoint } from './testing/database';
 import { damaged, jsonSchemaOf, unboundedIn, valuesFor } from './testing/malformed';
 import { features, instructorWithRecords } from './testing/records';
 import { startServer } from './testing/server';
@@ -14,28 +15,24 @@ const routes = server.routes.filter(
   ({ method, url }) => method !== 'HEAD' && !/^\/(stand-in\/|openapi)/.test(url),
 );
 
-async function newInstructor() {
-  const { client, records } = await instructorWithRecords(server, 'own');
-  const { handle } = await client.get('/account');
-  const known = { ...records, account: { id: client.id, handle } };
-  return { client, records, known };
-}
-let instructor = await newInstructor();
+const { client, records } = await instructorWithRecords(server, 'own');
+const { handle } = await client.get('/account');
+const known = { ...records, account: { id: client.id, handle } };
+const restoreInstructor = await checkpoint(server.db, client);
 
 /** Requests that the route's isolation probes make, aimed at her own records so that they get far. */
 function examplesFor(route) {
-  const { records, known } = instructor;
   const { booking, event, account } = known;
-  const client = { clientName: 'Cleo', clientEmail: 'cleo@example.test', handle: account.handle };
+  const visitor = { clientName: 'Cleo', clientEmail: 'cleo@example.test', handle: account.handle };
   const open = {
-    'POST /bookings': () => [['/bookings', { ...client, kind: 'event', eventId: event.id }]],
+    'POST /bookings': () => [['/bookings', { ...visitor, kind: 'event', eventId: event.id }]],
     'POST /bookings/:id/pay': () => [[`/bookings/${booking.id}/pay`, { secret: booking.secret }]],
   };
   return (probes[nameOf(route)] ?? open[nameOf(route)])?.(records, records) ?? [];
 }
 
 function requestsFor(route) {
-  const part = (name) => valuesFor(jsonSchemaOf(route.schema?.[name]), instructor.known);
+  const part = (name) => valuesFor(jsonSchemaOf(route.schema?.[name]), known);
   const text = (value) =>
     new URLSearchParams({ '': typeof value === 'string' ? value : JSON.stringify(value) })
       .toString()
@@ -93,13 +90,13 @@ describe.each(routes.map((route) => [nameOf(route), route]))('%s', (_name, route
 
   it('answers malformed input with a clear refusal, and never a fault', async () => {
     // Fresh records, since an earlier route may have voided or cancelled them.
-    if (route.schema?.body) instructor = await newInstructor();
+    if (route.schema?.body) await restoreInstructor();
     const takesInput = route.schema?.params || route.schema?.querystring || route.method !== 'GET';
     for (const { path, body, headers } of fc.sample(requestsFor(route), {
       seed,
       numRuns: takesInput ? numRuns : 1,
     })) {
-      const reply = await instructor.client.send(route.method, path, body, headers);
+      const reply = await client.send(route.method, path, body, headers);
       const sent = `${path.slice(0, 600)} ${body?.slice(0, 1500)}`;
       expect(reply.status, sent).toBeLessThan(500);
       if (reply.status < 400 || route.schema?.hide) continue;
@@ -109,11 +106,10 @@ describe.each(routes.map((route) => [nameOf(route), route]))('%s', (_name, route
       });
       expect(reply.body.message, sent).not.toMatch(/\n\s+at |node_modules|\.[jt]s:\d|SQLITE/);
     }
-    if ((await instructor.client.send('GET', '/account')).status === 401) {
-      instructor = await newInstructor();
+    if ((await client.send('GET', '/account')).status === 401) {
+      await restoreInstructor();
     } else if (route.schema?.body) {
       // Whatever was accepted must not have spoiled the account for reading.
-      const { client, known } = instructor;
       for (const path of [
         '/earnings?from=1900-01-01&to=2999-12-31',
         '/invoices.csv',
@@ -138,12 +134,12 @@ describe('a request past a limit', () => {
     ],
     ['deep nesting', `{"sessions":${'['.repeat(500_000)}${']'.repeat(500_000)}}`, 400, 'sessions'],
   ])('is refused for %s', async (_name, body, status, message) => {
-    const reply = await instructor.client.send('POST', '/edits', body, json);
+    const reply = await client.send('POST', '/edits', body, json);
     expect(reply).toMatchObject({ status, body: { message: expect.stringContaining(message) } });
   });
 
   it('is refused for an overlong address', async () => {
-    const reply = await instructor.client.send('GET', `/sessions?search=${'x'.repeat(20_000)}`);
+    const reply = await client.send('GET', `/sessions?search=${'x'.repeat(20_000)}`);
     expect(reply).toMatchObject({
       status: 431,
       body: { message: expect.stringContaining('16 kB') },

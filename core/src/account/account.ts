@@ -44,6 +44,8 @@ export const accountFieldsSchema = z.object({
   sessionMinutes: z.int().min(10, 'A session lasts at least 10 minutes.').max(480),
   sessionPrice: amountSchema,
   clientsPayDirectly: z.boolean(),
+  /** Her account with the card processor, where it pays each instructor separately. */
+  paymentAccountId: line(200).nullable(),
   availability: z.array(availabilitySchema).max(70),
 });
 export type AccountFields = z.infer<typeof accountFieldsSchema>;
@@ -59,7 +61,6 @@ export const accountSchema = accountFieldsSchema.extend({
   /** True from the first invoice or priced booking. */
   currencyLocked: z.boolean(),
   photoUrl: z.string().nullable(),
-  paymentAccountId: z.string().nullable(),
   createdAt: instantSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
@@ -88,5 +89,6 @@ export const NEW_ACCOUNT: AccountFields = {
   sessionMinutes: 60,
   sessionPrice: '0.00',
   clientsPayDirectly: false,
+  paymentAccountId: null,
   availability: [],
 };

@@ -7,5 +7,8 @@ export const pushTokenInputSchema = z.object({
 });
 export type PushTokenInput = z.infer<typeof pushTokenInputSchema>;
 
-export const pushTokenSchema = pushTokenInputSchema.extend({ id: idSchema });
+export const pushTokenSchema = pushTokenInputSchema.extend({
+  id: idSchema,
+  instructorId: idSchema,
+});
 export type PushToken = z.infer<typeof pushTokenSchema>;

@@ -21,6 +21,7 @@ export const ENDINGS: Record<Ending, string> = {
 
 export const bookingSchema = z.object({
   id: idSchema,
+  instructorId: idSchema,
   kind: bookingKindSchema,
   eventId: idSchema.nullable(),
   sessionId: idSchema.nullable(),

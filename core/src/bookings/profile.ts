@@ -56,6 +56,7 @@ export type ProfileSetup = z.infer<typeof profileSetupSchema>;
 
 export const followerSchema = z.object({
   id: idSchema,
+  instructorId: idSchema,
   email: z.string(),
   confirmed: z.boolean(),
   createdAt: instantSchema,

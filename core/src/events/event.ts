@@ -42,6 +42,7 @@ export const NEW_EVENT = {
 
 export const eventSchema = eventFieldsSchema.extend({
   id: idSchema,
+  instructorId: idSchema,
   cancelled: z.boolean(),
   confirmed: z.int(),
   /** Seats kept for clients who are paying. */

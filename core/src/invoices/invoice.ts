@@ -91,6 +91,7 @@ export type Parties = z.infer<typeof partiesSchema>;
 
 export const invoiceSummarySchema = z.object({
   id: idSchema,
+  instructorId: idSchema,
   /** Null when a private client pays. */
   studioId: idSchema.nullable(),
   /** The studio's own name, or the client's. */
@@ -108,6 +109,8 @@ export const invoiceSummarySchema = z.object({
   amountPaid: totalSchema,
   /** The total less what is paid; 0.00 once void. */
   balance: totalSchema,
+  /** The PDF as it stands today. Add ?revision=1 for a revision as it was issued. */
+  pdfPath: z.string(),
   /** When it was first sent. */
   sentAt: instantSchema.nullable(),
   remindedAt: instantSchema.nullable(),
@@ -149,14 +152,12 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   ...partiesSchema.shape,
   currency: z.string(),
   note: z.string(),
-  /** The PDF as it stands today. Add ?revision=1 for a revision as it was issued. */
-  pdfPath: z.string(),
   /** Where e-mail would go now; '' for no address. */
   recipient: z.object({ to: z.string(), cc: z.string() }),
   /** The payer's credit from all void invoices. */
   payerCredit: totalSchema,
   classChanges: z.array(classChangeSchema),
-  lines: z.array(invoiceLineSchema),
+  lines: z.array(invoiceLineSchema.extend({ invoiceId: idSchema })),
   payments: z.array(paymentSchema),
   /** Oldest first. */
   history: z.array(invoiceEventSchema),
@@ -172,12 +173,12 @@ export type Revision = Parties &
     | 'issueDate'
     | 'dueDate'
     | 'currency'
-    | 'lines'
     | 'total'
     | 'amountPaid'
     | 'reference'
     | 'note'
   > & {
+    lines: InvoiceLine[];
     /** How it differs from the revision before. */
     changes: string[];
   };

@@ -26,8 +26,11 @@ export function revised(session: Session, patch: SessionPatch, prices: PriceList
     next.cancellationFee = null;
     next.timeOffId = null;
   }
-  // What was paid was the rate or the fee, so it does not carry over from one to the other.
-  if (next.status !== session.status) next.paidDirectlyOn = details.paidDirectlyOn ?? null;
+  // What was paid was the rate or the fee, so it does not carry over from one to the other. An imported
+  // class that is paid but waits for its headcount stays paid once confirmed.
+  const isConfirmation = session.status === 'scheduled' && next.status === 'taught';
+  if (next.status !== session.status && !isConfirmation)
+    next.paidDirectlyOn = details.paidDirectlyOn ?? null;
   else if (next.status === 'cancelled' && next.cancellationFee === null) next.paidDirectlyOn = null;
   if (rate !== undefined) return { ...next, ...requirePrice(next, rate, prices) };
   if (session.rateSource === 'typed' || !PRICE_FACTORS.some((key) => next[key] !== session[key])) {

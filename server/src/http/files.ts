@@ -14,7 +14,8 @@ export function toCsv(headings: readonly string[], rows: readonly (readonly Cell
   return stringify([headings, ...rows], {
     bom: true,
     record_delimiter: 'windows',
-    quoted_match: /[\r\n;]/,
+    // Some spreadsheets also split at these, which would start a cell in the middle of the text.
+    quoted_match: /[\r\n;\t]/,
     escape_formulas: true,
     cast: {
       boolean: String,

@@ -46,8 +46,8 @@ export async function startMailServer() {
           Object.assign(new Error(`${address} is unknown`), { responseCode: 550 }),
       ),
     onData: (stream, _, done) =>
-      simpleParser(stream).then(({ to, subject, text }) => {
-        box.delivered.push({ to: to.text, subject, text });
+      simpleParser(stream).then((mail) => {
+        box.delivered.push({ ...mail, to: mail.to.text });
         done();
       }),
   }).on('error', () => undefined);

@@ -1,5 +1,6 @@
 import type { Scope } from '../../database/scope';
 import { Figure, toCsv, type Cell } from '../../http/files';
+import { ownedBy } from '../../http/owned';
 import { zipOf, type ZipEntry } from '../../http/zip';
 import { findBookings } from '../bookings/store';
 import { findEvents } from '../events/store';
@@ -18,13 +19,11 @@ async function recordsOf(scope: Scope): Promise<Record<string, object[]>> {
   const invoices = await getAllInvoices(scope);
   return {
     account: [await getAccount(scope)],
-    studios: await listStudios(scope),
-    sessions: await findSessions(scope, {}),
+    studios: (await listStudios(scope)).map(ownedBy(scope)),
+    sessions: (await findSessions(scope, {})).map(ownedBy(scope)),
     timeOff: await listTimeOff(scope),
     invoices: invoices.map(({ lines, payments, ...invoice }) => invoice),
-    invoiceLines: invoices.flatMap(({ id, lines }) =>
-      lines.map((line) => ({ invoiceId: id, ...line })),
-    ),
+    invoiceLines: invoices.flatMap(({ lines }) => lines),
     payments: invoices.flatMap(({ payments }) => payments),
     events: await findEvents(scope),
     bookings: await findBookings(scope),

@@ -8,7 +8,7 @@ const MAX_DEVICES = 50;
 export function listPushTokens({ db, instructorId }: Scope): Promise<PushToken[]> {
   return db
     .selectFrom('pushTokens')
-    .select(['id', 'token', 'platform'])
+    .select(['id', 'instructorId', 'token', 'platform'])
     .where('instructorId', '=', instructorId)
     .orderBy('createdAt', 'desc')
     .execute();
@@ -26,10 +26,10 @@ export async function registerPushToken(scope: Scope, input: PushTokenInput): Pr
       .where((row) => row.and({ instructorId, id }))
       .execute();
   }
-  const added = { id: randomUUID(), ...input };
+  const added = { id: randomUUID(), instructorId, ...input };
   await db
     .insertInto('pushTokens')
-    .values({ ...added, instructorId, createdAt: now })
+    .values({ ...added, createdAt: now })
     .execute();
   return added;
 }

@@ -6,7 +6,7 @@ import {
   passwordChangeSchema,
 } from '@classbook/core/account/links';
 import type { Feature } from '../../http/feature';
-import { bearerTokenOf } from '../../http/guard';
+import { bearerTokenOf, unlessRepeated } from '../../http/guard';
 import { noContent } from '../../http/schemas';
 import { confirmAddress, sendConfirmationLink, sendSignInLink, signInByLink } from './links';
 import { changePassword, signIn, signUp } from './passwords';
@@ -47,14 +47,17 @@ export const auth: Feature = {
       { schema: { body: passwordChangeSchema, response } },
       async (request, reply) => {
         const caller = { scope: request.scope, token: bearerTokenOf(request) };
-        await changePassword(parts, caller, request.body);
+        await unlessRepeated(request, () => changePassword(parts, caller, request.body));
         return reply.code(204).send();
       },
     );
     app.post(
       '/auth/confirmation',
       { schema: { response: { 202: linkDeliverySchema } } },
-      async ({ scope }, reply) => reply.code(202).send(await sendConfirmationLink(parts, scope)),
+      async (request, reply) =>
+        reply
+          .code(202)
+          .send(await unlessRepeated(request, () => sendConfirmationLink(parts, request.scope))),
     );
     app.post(
       '/auth/confirmation/use',

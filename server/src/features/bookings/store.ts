@@ -27,7 +27,7 @@ export async function findBookings(scope: Scope, filter: BookingFilter = {}): Pr
     )
     .select(['b.id', 'kind', 'eventId', 'sessionId', 'start', 'end', 'clientName', 'clientEmail'])
     .select(['status', 'ending', 'amount', 'payable', 'checkedIn', 'holdUntil', 'createdAt'])
-    .select(['c.ref as paymentRef', 'c.state'])
+    .select(['b.instructorId', 'c.ref as paymentRef', 'c.state'])
     .where('b.instructorId', '=', scope.instructorId)
     .orderBy('start')
     .orderBy('createdAt')

@@ -12,12 +12,13 @@ import {
 import { feedStatusSchema, newFeedSchema } from '@classbook/core/imports/feed';
 import { amountSchema } from '@classbook/core/money/amount';
 import { invalid } from '@classbook/core/refusal';
-import { daySchema } from '@classbook/core/time/days';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { withLock } from '../../database/scope';
+import { datesQuery, type Dates } from '../../http/dates';
 import type { App, Feature } from '../../http/feature';
 import { spend, type Limit } from '../../http/limits';
+import { takeBodiesAsBytes } from '../../http/rawBodies';
 import { noContent } from '../../http/schemas';
 import type { Parts } from '../../parts';
 import { getStudio } from '../studios/store';
@@ -27,8 +28,7 @@ import { deleteFeed, getFeedStatus } from './store';
 
 const FILES: Limit = { of: 'calendar files', max: 60, minutes: 10 };
 
-const datesQuery = z.object({ from: daySchema.optional(), to: daySchema.optional() });
-const importQuery = datesQuery.extend({
+const importQuery = datesQuery.safeExtend({
   studioId: idSchema,
   rate: amountSchema.optional(),
   pastPaid: z.stringbool('Give pastPaid as true or false.').default(true),
@@ -37,13 +37,9 @@ const importQuery = datesQuery.extend({
 /** The routes whose body is a calendar file. */
 function fileRoutes(app: App, parts: Parts): void {
   // Tools label an .ics file in many ways, and its first line says what it is.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  takeBodiesAsBytes(app);
 
-  async function read(
-    { scope, body }: FastifyRequest,
-    dates: z.infer<typeof datesQuery>,
-  ): Promise<ImportPreview> {
+  async function read({ scope, body }: FastifyRequest, dates: Dates): Promise<ImportPreview> {
     if (!Buffer.isBuffer(body)) throw invalid('file', 'That file is empty. Choose an .ics file.');
     await spend(parts, FILES, scope.instructorId);
     return previewImport(scope, body, dates);

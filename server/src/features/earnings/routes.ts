@@ -8,7 +8,7 @@ import { daysAsked, earningsQuery, listExtras, listReceipts, reportEarnings } fr
 
 export const earnings: Feature = {
   signedIn(app) {
-    const querystring = earningsQuery.extend(pageQuery.shape);
+    const querystring = earningsQuery.safeExtend(pageQuery.shape);
     app.get(
       '/earnings',
       { schema: { querystring: earningsQuery, response: { 200: earningsReportSchema } } },

@@ -9,12 +9,12 @@ import {
 import { otherIncomeOf } from '@classbook/core/earnings/otherIncome';
 import { toReport, type EarningsReport } from '@classbook/core/earnings/report';
 import { toAmount } from '@classbook/core/money/amount';
-import { invalid } from '@classbook/core/refusal';
 import { daySchema } from '@classbook/core/time/days';
 import { spanOf, type DayRange } from '@classbook/core/time/periods';
 import { dayOf, zoneSchema } from '@classbook/core/time/zones';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Scope } from '../../database/scope';
+import { datesQuery } from '../../http/dates';
 import { getAccount } from '../account/store';
 import { bookingReceiptsBetween } from '../bookings/income';
 import { findEvents } from '../events/store';
@@ -22,7 +22,7 @@ import { receiptsBetween } from '../invoices/paymentStore';
 import { listStudios } from '../studios/store';
 import { findEarners, findExtraLines, findPaidDirectly } from './store';
 
-export const earningsQuery = z.object({
+export const earningsQuery = datesQuery.safeExtend({
   from: daySchema,
   to: daySchema,
   timeZone: zoneSchema.optional(),
@@ -37,7 +37,6 @@ export async function daysAsked(
   scope: Scope,
   { from, to, timeZone }: z.infer<typeof earningsQuery>,
 ): Promise<Days> {
-  if (to < from) throw invalid('to', 'The range cannot end before it starts.');
   return { from, to, zone: timeZone ?? (await getAccount(scope)).timeZone };
 }
 

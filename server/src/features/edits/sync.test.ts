@@ -31,7 +31,7 @@ it('applies a series once when its reply is lost, also when the repeats race', a
 
 it('merges by field, and stops at a clash with the record as it is stored', async () => {
   const instructor = await server.signUp();
-  const seen = await instructor.addClass('2027-01-05 09:00', PRIVATE);
+  const { instructorId, ...seen } = await instructor.addClass('2027-01-05 09:00', PRIVATE);
   await instructor.patch(`/sessions/${seen.id}`, { status: 'taught' });
   const edits = [{ rate: '45.00' }, { status: 'cancelled' }, { notes: 'Late' }].map((set) =>
     queued(update(seen, set)),

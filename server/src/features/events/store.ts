@@ -40,7 +40,7 @@ export async function findEvents(scope: Scope, filter: EventFilter = {}): Promis
       .where('e.start', '>=', startsWithin.start)
       .where('e.start', '<', startsWithin.end);
   }
-  return (await query.execute()).map(({ instructorId, announced, ...row }) => ({
+  return (await query.execute()).map(({ announced, ...row }) => ({
     ...row,
     price: toAmount(row.price),
     clientsPayDirectly: row.clientsPayDirectly === 1,

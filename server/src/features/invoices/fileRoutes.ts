@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { datesQuery } from '../../http/dates';
 import type { App } from '../../http/feature';
 import { sendDownload } from '../../http/files';
 import { idParams } from '../../http/schemas';
 import { getPdf } from './documents';
-import { datesQuery, invoicesCsv, paymentsCsv } from './spreadsheets';
+import { invoicesCsv, paymentsCsv } from './spreadsheets';
 
 const pdfQuery = z.object({
   revision: z.coerce

@@ -2,10 +2,10 @@ import { idSchema } from '@classbook/core/fields';
 import { paymentInputSchema, paymentSchema } from '@classbook/core/invoices/invoice';
 import { transferInputSchema } from '@classbook/core/invoices/settling';
 import { z } from 'zod';
+import { datesQuery } from '../../http/dates';
 import type { App } from '../../http/feature';
 import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
 import { listPayments, recordPayment, recordTransfer, reversePayment } from './payments';
-import { datesQuery } from './spreadsheets';
 
 const paymentQuery = datesQuery.safeExtend({ ...pageQuery.shape, invoiceId: idSchema.optional() });
 

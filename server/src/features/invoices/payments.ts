@@ -46,7 +46,7 @@ type Entry = Pick<Payment, 'kind' | 'amount' | 'paidOn'> &
 
 async function checkIsNew(scope: Scope, id: string | undefined): Promise<void> {
   if (!id || (await findPayments(scope, { id })).length === 0) return;
-  throw conflict('exists', 'That payment is already recorded.');
+  throw conflict('id_taken', 'That payment is already recorded.', 'id');
 }
 
 /** Puts a payment, credit or refund on an invoice. */

@@ -64,12 +64,13 @@ export async function findClassChanges(
 
 export function toSummary(
   row: InvoiceRow,
-  { studio, today }: Context,
+  { account, studio, today }: Context,
   changes: readonly ClassChange[] = [],
 ): InvoiceSummary {
   const { issueDate, dueDate } = datesFor(row, studio?.paymentTermsDays ?? null, today);
   return {
     id: row.id,
+    instructorId: account.id,
     studioId: row.studioId,
     payerName: studio?.name ?? row.clientName,
     payerKey: row.payerKey,
@@ -82,6 +83,7 @@ export function toSummary(
     total: toAmount(row.total),
     amountPaid: toAmount(row.amountPaid),
     balance: toAmount(row.status === 'void' ? 0 : row.total - row.amountPaid),
+    pdfPath: `/invoices/${row.id}/pdf`,
     sentAt: row.sentAt,
     remindedAt: row.remindedAt,
     paidOn: row.paidOn,
@@ -154,7 +156,7 @@ function toInvoice(invoice: StoredInvoice, context: Context, related: Related): 
   return {
     ...content,
     ...toSummary(invoice, context, classChanges),
-    pdfPath: `/invoices/${invoice.id}/pdf`,
+    lines: content.lines.map((line) => ({ ...line, invoiceId: invoice.id })),
     recipient: { to: studio?.billingEmail ?? invoice.clientEmail, cc: studio?.copyEmail ?? '' },
     payerCredit: toAmount(payerCredit),
     classChanges,

@@ -9,13 +9,12 @@ import {
 } from '@classbook/core/invoices/invoice';
 import { clientSchema } from '@classbook/core/invoices/payers';
 import { creditInputSchema, refundInputSchema } from '@classbook/core/invoices/settling';
-import { sessionSchema } from '@classbook/core/sessions/session';
 import type { FastifyRequest } from 'fastify';
 import { inSnapshot, type Scope } from '../../database/scope';
 import type { App, Feature } from '../../http/feature';
-import { idParams, pageOf, pageQuery, pageSchema, sendJsonPage } from '../../http/schemas';
+import { idempotencyKeyOf } from '../../http/guard';
+import { idParams, pageOf, pageQuery, pageSchema } from '../../http/schemas';
 import type { Parts } from '../../parts';
-import { listSessions, sessionQuery } from '../sessions/listing';
 import { amendInvoice } from './amending';
 import { applyCredit, refundCredit } from './credit';
 import { keepAsBilled, listDifferences } from './differences';
@@ -26,8 +25,6 @@ import { invoiceQuery, listClients, listInvoices } from './listing';
 import { mailInvoice } from './mailing';
 import { addPaymentRoutes } from './paymentRoutes';
 import { getInvoice } from './reading';
-
-const billableQuery = sessionQuery.omit({ only: true, order: true });
 
 // Room for 1,000 lines of the longest text in any script.
 const LINES_BODY_LIMIT = 2 * 2 ** 20;
@@ -49,12 +46,6 @@ function addListRoutes(app: App): void {
     '/invoices',
     { schema: { querystring: invoiceQuery, response: { 200: pageSchema(invoiceSummarySchema) } } },
     ({ scope, query }) => listInvoices(scope, query),
-  );
-  app.get(
-    '/invoices/billable',
-    { schema: { querystring: billableQuery, response: { 200: pageSchema(sessionSchema) } } },
-    async ({ scope, query }, reply) =>
-      sendJsonPage(reply, await listSessions(scope, { ...query, only: 'billable' })),
   );
   app.get(
     '/invoices/differences',
@@ -99,7 +90,7 @@ function addInvoiceRoutes(app: App, parts: Parts): void {
               id: request.params.id,
               purpose,
               input: request.body,
-              key: request.headers['idempotency-key']?.toString() || undefined,
+              key: idempotencyKeyOf(request),
               write: (work) => request.write(work),
             })
           : change(request, async (scope, id) =>

@@ -1,22 +1,13 @@
 import type { InvoiceStatus, Payment } from '@classbook/core/invoices/invoice';
 import { receivedIn } from '@classbook/core/invoices/settling';
 import { toAmount } from '@classbook/core/money/amount';
-import { daySchema } from '@classbook/core/time/days';
-import { z } from 'zod';
 import type { Scope } from '../../database/scope';
+import type { Dates } from '../../http/dates';
 import { Figure, toCsv } from '../../http/files';
 import { getAccount } from '../account/store';
 import { findPaymentEntries } from './paymentStore';
 import { contextOf, contextsOf, toSummary } from './reading';
 import { findInvoiceRows } from './store';
-
-export const datesQuery = z
-  .object({ from: daySchema.optional(), to: daySchema.optional() })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    error: 'The range cannot end before it starts.',
-    path: ['to'],
-  });
-type Dates = z.infer<typeof datesQuery>;
 
 const STATUS: Record<InvoiceStatus, string> = {
   draft: 'Draft',

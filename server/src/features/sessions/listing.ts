@@ -1,29 +1,31 @@
 import { idSchema, line, type Page } from '@classbook/core/fields';
-import { invalid } from '@classbook/core/refusal';
 import { studiosNamed } from '@classbook/core/sessions/search';
 import { sessionTypeSchema } from '@classbook/core/sessions/session';
-import { addDays, daySchema } from '@classbook/core/time/days';
+import { addDays } from '@classbook/core/time/days';
 import { instantAt, zoneSchema } from '@classbook/core/time/zones';
 import { z } from 'zod';
 import type { Scope } from '../../database/scope';
+import { datesQuery } from '../../http/dates';
 import { pageQuery, readCursor, toPage } from '../../http/schemas';
 import { getAccount } from '../account/store';
 import { getStudio, listStudios } from '../studios/store';
 import { toJson, toSession } from './rows';
 import { findSessionRows, type SessionFilter } from './store';
 
-export const sessionQuery = pageQuery.extend({
-  from: daySchema.optional(),
-  to: daySchema.optional(),
+export const billableQuery = datesQuery.safeExtend({
+  ...pageQuery.shape,
   timeZone: zoneSchema.optional(),
   studioId: idSchema.optional(),
   seriesId: idSchema.optional(),
   type: sessionTypeSchema.optional(),
+  search: line(120).optional().describe('Text in the title, studio, client or instructor covered'),
+});
+
+export const sessionQuery = billableQuery.safeExtend({
   only: z
     .enum(['billable', 'outstanding'])
     .optional()
     .describe('billable: owed and not yet invoiced. outstanding: that, or needing confirming'),
-  search: line(120).optional().describe('Text in the title, studio, client or instructor covered'),
   order: z.enum(['oldest', 'newest']).optional(),
 });
 export type SessionQuery = z.infer<typeof sessionQuery>;
@@ -33,7 +35,6 @@ async function boundsOf(
   { from, to, timeZone }: SessionQuery,
 ): Promise<SessionFilter> {
   if (!from && !to) return {};
-  if (from && to && to < from) throw invalid('to', 'The range cannot end before it starts.');
   const zone = timeZone ?? (await getAccount(scope)).timeZone;
   return { start: from && instantAt(from, 0, zone), end: to && instantAt(addDays(to, 1), 0, zone) };
 }

@@ -1,3 +1,4 @@
+import type { Page } from '@classbook/core/fields';
 import {
   sessionFieldsSchema,
   sessionInputSchema,
@@ -5,13 +6,24 @@ import {
   sessionSchema,
 } from '@classbook/core/sessions/session';
 import { z } from 'zod';
+import type { Scope } from '../../database/scope';
 import type { Feature } from '../../http/feature';
+import { jsonOwnedBy, ownedBy, OWNER } from '../../http/owned';
 import { idParams, noContent, pageSchema, sendJsonPage } from '../../http/schemas';
-import { listSessions, sessionQuery } from './listing';
+import { listSessions, billableQuery, sessionQuery, type SessionQuery } from './listing';
 import { addSessions, removeSessions, updateSessions } from './service';
 import { getSession } from './store';
 
-const changedSchema = z.object({ items: z.array(sessionSchema) });
+const replySchema = sessionSchema.extend(OWNER);
+const changedSchema = z.object({ items: z.array(replySchema) });
+
+// Billable classes are listed here too, since they are the same list with a filter.
+const listed = { 200: pageSchema(replySchema) };
+
+async function pageFor(scope: Scope, query: SessionQuery): Promise<Page<string>> {
+  const { items, nextCursor } = await listSessions(scope, query);
+  return { items: items.map(jsonOwnedBy(scope)), nextCursor };
+}
 
 const removalExtent = z.object({
   scope: z.enum(['this', 'later', 'series']).default('this'),
@@ -26,21 +38,27 @@ export const sessions: Feature = {
   signedIn(app) {
     app.get(
       '/sessions',
-      { schema: { querystring: sessionQuery, response: { 200: pageSchema(sessionSchema) } } },
-      async ({ scope, query }, reply) => sendJsonPage(reply, await listSessions(scope, query)),
+      { schema: { querystring: sessionQuery, response: listed } },
+      async ({ scope, query }, reply) => sendJsonPage(reply, await pageFor(scope, query)),
+    );
+    app.get(
+      '/invoices/billable',
+      { schema: { querystring: billableQuery, response: listed } },
+      async ({ scope, query }, reply) =>
+        sendJsonPage(reply, await pageFor(scope, { ...query, only: 'billable' })),
     );
     app.post(
       '/sessions',
       { schema: { body: sessionInputSchema, response: { 201: changedSchema } } },
       async (request, reply) => {
         const items = await request.write((scope) => addSessions(scope, request.body));
-        return reply.code(201).send({ items });
+        return reply.code(201).send({ items: items.map(ownedBy(request.scope)) });
       },
     );
     app.get(
       '/sessions/:id',
-      { schema: { params: idParams, response: { 200: sessionSchema } } },
-      ({ scope, params }) => getSession(scope, params.id),
+      { schema: { params: idParams, response: { 200: replySchema } } },
+      ({ scope, params }) => getSession(scope, params.id).then(ownedBy(scope)),
     );
     app.patch(
       '/sessions/:id',
@@ -54,9 +72,8 @@ export const sessions: Feature = {
       },
       async (request) => {
         const { params, body, query } = request;
-        return {
-          items: await request.write((scope) => updateSessions(scope, params.id, body, query)),
-        };
+        const items = await request.write((scope) => updateSessions(scope, params.id, body, query));
+        return { items: items.map(ownedBy(request.scope)) };
       },
     );
     app.delete(

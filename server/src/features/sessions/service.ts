@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { add, mergeChange } from '@classbook/core/edits/change';
-import { SESSION_KIND } from '@classbook/core/edits/edit';
+import { add, changedFields } from '@classbook/core/edits/change';
+import { conflict } from '@classbook/core/refusal';
 import { createSessions } from '@classbook/core/sessions/create';
 import { ESTIMATE_HISTORY_DAYS, type PriceList } from '@classbook/core/sessions/pricing';
 import { planRemoval, planUpdate, type Reach } from '@classbook/core/sessions/revise';
@@ -53,13 +53,11 @@ export async function updateSessions(
   extent: Extent,
 ): Promise<Session[]> {
   const target = await getSession(scope, id);
-  // Only for its refusal: a field that has moved on from `base` must not be overwritten.
-  const asSeen = { ...target, ...base };
-  mergeChange(
-    target,
-    { op: 'update', record: asSeen, set: patch as Partial<Session> },
-    SESSION_KIND,
+  const stale = Object.keys(changedFields<SessionFields>(target, base ?? {})).find(
+    (key) => key in patch,
   );
+  if (stale)
+    throw conflict('changed_elsewhere', 'This class was changed on another device.', stale);
 
   const reach = await reachOf(scope, target, extent);
   const changes = planUpdate(target, patch, reach, await loadPriceList(scope));
