@@ -67,7 +67,7 @@ export type Direct = Pick<
   | 'paidDirectlyOn'
 >;
 
-function payerOf({ studioId, clientName }: Direct, studios: Named): string {
+function payerNameOf({ studioId, clientName }: Direct, studios: Named): string {
   return studios.find(({ id }) => id === studioId)?.name ?? clientName ?? '';
 }
 
@@ -83,7 +83,7 @@ export function directReceipts(sessions: readonly Direct[], studios: Named): Rec
         kind: 'direct',
         day: session.paidDirectlyOn,
         amount,
-        payer: payerOf(session, studios),
+        payer: payerNameOf(session, studios),
         description: isFee ? `${session.title} (cancellation fee)` : session.title,
         sessionId: session.id,
       },
@@ -122,7 +122,7 @@ export function extrasAfter(
     const { invoiceId, invoicedAmount: amount, invoicedPaid } = record;
     if (op !== 'remove' || amount === null || invoicedPaid === null) return [];
     const { date, description, sessionId } = lineFor(record, homeZone);
-    const payer = payerOf(record, studios);
+    const payer = payerNameOf(record, studios);
     return [{ kind: 'line', day: date ?? '', amount, payer, description, sessionId, invoiceId }];
   });
   return [...untouchedBy(stored, changes), ...leftBehind].sort(byDay);

@@ -5,13 +5,8 @@ import { isBillable, type Session } from '../sessions/session';
 import type { Day } from '../time/days';
 import { formatDate } from '../time/format';
 import { dayOf } from '../time/zones';
-import {
-  MAX_INVOICE_LINES,
-  TOO_MANY_LINES,
-  type Invoice,
-  type InvoiceStatus,
-  type LineInput,
-} from './invoice';
+import { MAX_INVOICE_LINES, TOO_MANY_LINES, type LineInput } from './inputs';
+import type { Invoice, InvoiceStatus } from './invoice';
 import { totalOf } from './lines';
 import { isOpen } from './status';
 import type { InvoiceDates } from './terms';

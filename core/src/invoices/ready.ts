@@ -4,7 +4,7 @@ import { searchKey } from '../sessions/search';
 import { isBillable, type Session } from '../sessions/session';
 import type { Studio } from '../studios/studio';
 import { differencesThatFit, type Difference } from './classChanges';
-import { MAX_INVOICE_LINES } from './invoice';
+import { MAX_INVOICE_LINES } from './inputs';
 import { chargeOf, totalOf } from './lines';
 import { payerKeyOf, payerOf, type PayerRef } from './payers';
 

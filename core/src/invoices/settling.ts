@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { compareText } from '../collections';
 import { idSchema, line } from '../fields';
 import { toHundredths, type Hundredths } from '../money/amount';
-import { paymentInputSchema, type InvoiceSummary, type Payment } from './invoice';
+import { paymentInputSchema } from './inputs';
+import type { InvoiceSummary, Payment } from './invoice';
 import { isOpen } from './status';
 
 /** One bank transfer from a studio or, with no studio, a client. */

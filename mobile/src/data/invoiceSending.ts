@@ -1,5 +1,6 @@
 import { deriveId } from '@classbook/core/ids';
-import type { Invoice, InvoiceSummary, SendInput } from '@classbook/core/invoices/invoice';
+import type { SendInput } from '@classbook/core/invoices/inputs';
+import type { Invoice, InvoiceSummary } from '@classbook/core/invoices/invoice';
 import { invoiceFileName } from '@classbook/core/invoices/letters';
 import type { DayRange } from '@classbook/core/time/periods';
 import { shareFile } from '../device/shareFile';

@@ -1,4 +1,5 @@
-import type { Invoice, InvoicePatch } from '@classbook/core/invoices/invoice';
+import type { InvoicePatch } from '@classbook/core/invoices/inputs';
+import type { Invoice } from '@classbook/core/invoices/invoice';
 import type { DraftPlan } from '@classbook/core/invoices/ready';
 import { api } from './client/api';
 import { refresh } from './client/useRead';

@@ -3,7 +3,7 @@ import type { Scope } from '../../database/scope';
 import type { Db, Tables } from '../../database/tables';
 
 export type Charge = Tables['charges'];
-type ChargeKey = Pick<Charge, 'instructorId' | 'id'>;
+export type ChargeKey = Pick<Charge, 'instructorId' | 'id'>;
 
 export function findCharge({ db, instructorId }: Scope, id: string): Promise<Charge | undefined> {
   return db
@@ -18,7 +18,10 @@ export async function insertCharge(
   { db, instructorId }: Scope,
   charge: Pick<Charge, 'id' | 'request' | 'dueAt'>,
 ): Promise<void> {
-  await db.insertInto('charges').values({ ...charge, instructorId, state: 'open', tries: 0 }).execute();
+  await db
+    .insertInto('charges')
+    .values({ ...charge, instructorId, state: 'open', tries: 0 })
+    .execute();
 }
 
 /** Changes a charge only if it is still as expected. False when another process got there first. */

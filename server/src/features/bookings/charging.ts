@@ -5,13 +5,11 @@ import type { CheckoutRequest, CheckoutStatus, Processor } from '../../adapters/
 import { withLock, type Scope } from '../../database/scope';
 import { scopeOf, type Parts } from '../../parts';
 import { hasPlace } from './availability';
-import { findCharge, updateCharge, type Charge } from './chargeStore';
+import { findCharge, updateCharge, type Charge, type ChargeKey } from './chargeStore';
 import { tellClients } from './clientMail';
 import { confirmBooking, oweRefund } from './outcomes';
 import { nextTryAt, reportFailure } from './retries';
 import { getBooking, updateBooking } from './store';
-
-type ChargeKey = Pick<Charge, 'instructorId' | 'id'>;
 
 // Two calls fit within the 15 seconds that the app waits.
 const CALL_TIMEOUT_MS = 6000;
@@ -19,8 +17,13 @@ const MAX_TRIES_TO_OPEN = 10;
 
 function inTime<Result>(call: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(Object.assign(new Error('No answer in time'), { code: 'ETIMEDOUT' })), CALL_TIMEOUT_MS);
-    Promise.resolve(call).then(resolve, reject).finally(() => clearTimeout(timer));
+    const timer = setTimeout(
+      () => reject(Object.assign(new Error('No answer in time'), { code: 'ETIMEDOUT' })),
+      CALL_TIMEOUT_MS,
+    );
+    Promise.resolve(call)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
   });
 }
 
@@ -41,13 +44,18 @@ async function takePayment(parts: Parts, scope: Scope, booking: Booking): Promis
 }
 
 /** Acts on what the processor said, unless another process already has. Needs a locked scope. */
-async function record(parts: Parts, scope: Scope, { id, tries }: Charge, status: CheckoutStatus): Promise<void> {
+async function record(
+  parts: Parts,
+  scope: Scope,
+  { id, tries }: Charge,
+  status: CheckoutStatus,
+): Promise<void> {
   if (!awaitsPayment(await findCharge(scope, id))) return;
   const booking = await getBooking(scope, id);
   if (status === 'paid') return takePayment(parts, scope, booking);
   await updateCharge(scope, id, { state: 'closed', request: null });
- // A webhook since this reading began may mean that it is out of date.
- await updateCharge(scope, id, { dueAt: null }, { tries });
+  // A webhook since this reading began may mean that it is out of date.
+  await updateCharge(scope, id, { dueAt: null }, { tries });
   if (booking.status !== 'pending') return;
   const ending = status === 'declined' ? 'declined' : 'calledOff';
   await updateBooking(scope, id, { status: 'cancelled', ending });
@@ -76,7 +84,9 @@ async function readPayment(parts: Parts, processor: Processor, charge: Charge): 
   }
   const status = await inTime(processor.readStatus(ref));
   if (!['paid', 'declined', 'cancelled'].includes(status)) return;
-  await withLock(scopeOf(parts, charge.instructorId), (locked) => record(parts, locked, charge, status));
+  await withLock(scopeOf(parts, charge.instructorId), (locked) =>
+    record(parts, locked, charge, status),
+  );
 }
 
 /** Books the next try before this one is made, so that a process which dies loses nothing. */
@@ -100,14 +110,21 @@ async function refundIfDue(parts: Parts, processor: Processor, key: ChargeKey): 
  * Moves a charge on as far as the processor allows: opens, cancels and reads its checkout, and
  * refunds it. A failure is left for the next try. Call it outside any lock.
  */
-export async function advanceCharge(parts: Parts, key: ChargeKey, when: 'now' | 'ifDue'): Promise<void> {
+export async function advanceCharge(
+  parts: Parts,
+  key: ChargeKey,
+  when: 'now' | 'ifDue',
+): Promise<void> {
   const { processor } = parts;
   if (!processor) return;
   try {
     const scope = scopeOf(parts, key.instructorId);
     const charge = await findCharge(scope, key.id);
     if (awaitsPayment(charge) && (when === 'now' || (await claim(scope, charge)))) {
-      await readPayment(parts, processor, { ...charge, tries: charge.tries + Number(when === 'ifDue') });
+      await readPayment(parts, processor, {
+        ...charge,
+        tries: charge.tries + Number(when === 'ifDue'),
+      });
     }
     await refundIfDue(parts, processor, key);
   } catch (error) {

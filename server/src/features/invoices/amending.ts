@@ -1,5 +1,5 @@
 import { checkDates } from '@classbook/core/invoices/checks';
-import type { InvoicePatch } from '@classbook/core/invoices/invoice';
+import type { InvoicePatch } from '@classbook/core/invoices/inputs';
 import { changesBetween } from '@classbook/core/invoices/revisionChanges';
 import { canAmend } from '@classbook/core/invoices/status';
 import { conflict, invalid } from '@classbook/core/refusal';

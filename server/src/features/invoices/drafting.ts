@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { checkBillable, checkDates, checkLines } from '@classbook/core/invoices/checks';
-import type { InvoiceInput, InvoiceLine } from '@classbook/core/invoices/invoice';
+import type { InvoiceInput } from '@classbook/core/invoices/inputs';
+import type { InvoiceLine } from '@classbook/core/invoices/invoice';
 import { lineFor } from '@classbook/core/invoices/lines';
 import { payerKeyOf, payerOf, type Client } from '@classbook/core/invoices/payers';
 import { conflict, invalid, missing } from '@classbook/core/refusal';
@@ -55,7 +56,8 @@ async function clientFor(
 /** Gives the new draft's id. */
 export async function draftInvoice(scope: Scope, input: InvoiceInput): Promise<string> {
   const { id = randomUUID(), studioId = null, issueDate = null, dueDate = null } = input;
-  if (await hasInvoice(scope, 'id', id)) throw conflict('exists', 'That invoice already exists.');
+  if (await hasInvoice(scope, 'id', id))
+    throw conflict('id_taken', 'That invoice already exists.', 'id');
   const context = await contextOf(scope, studioId);
   const { account } = context;
   const sessions = await getBillable(scope, input.sessionIds, context);

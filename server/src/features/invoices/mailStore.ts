@@ -17,17 +17,6 @@ export async function checkNotMailing(
   if (mail) throw conflict('being_sent', 'This invoice is being e-mailed. Try again in a moment.');
 }
 
-/** Whether a write with this key has already succeeded. */
-export async function isAnswered({ db, instructorId }: Scope, key: string): Promise<boolean> {
-  const receipt = await db
-    .selectFrom('receipts')
-    .select('key')
-    .where('instructorId', '=', instructorId)
-    .where('key', '=', key)
-    .executeTakeFirst();
-  return receipt !== undefined;
-}
-
 /** False if the key already belongs to a mail that may have gone. */
 export async function claimMail(
   { db, instructorId }: Scope,

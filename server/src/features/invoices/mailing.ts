@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { Invoice, Revision, SendInput } from '@classbook/core/invoices/invoice';
+import type { SendInput } from '@classbook/core/invoices/inputs';
+import type { Invoice, Revision } from '@classbook/core/invoices/invoice';
 import { invoiceFileName, invoiceLetter, reminderLetter } from '@classbook/core/invoices/letters';
 import { conflict, invalid, Refusal } from '@classbook/core/refusal';
 import { addMinutes } from '@classbook/core/time/days';
 import { MailFailure, type Mail } from '../../adapters/mail';
 import { withLock, type Scope } from '../../database/scope';
 import { spend, type Limit } from '../../http/limits';
+import { usedKeys } from '../../http/receipts';
 import type { Parts } from '../../parts';
 import { getAccount } from '../account/store';
 import { drawAsItStands } from './documents';
 import { markSent, prepareSending, type Purpose } from './issuing';
-import { abandonClaim, claimMail, dropClaim, isAnswered } from './mailStore';
+import { abandonClaim, claimMail, dropClaim } from './mailStore';
 import { getInvoice } from './reading';
 import { keepPdf } from './revisionStore';
 
@@ -96,10 +98,8 @@ export async function mailInvoice(parts: Parts, request: MailRequest): Promise<I
   const { mailer } = parts;
   if (!mailer)
     throw conflict('mail_off', 'This server does not e-mail invoices. Share the PDF instead.');
-  // Checked here too, since the last write would refuse it only after the mail had gone.
-  if (key.length > 200) throw invalid('Idempotency-Key', 'Use a key of at most 200 characters.');
   const prepared = await withLock(scope, async (locked) =>
-    (await isAnswered(locked, key)) ? null : prepare(locked, request, key),
+    (await usedKeys(locked, [key])).length > 0 ? null : prepare(locked, request, key),
   );
   if (!prepared) return write((locked) => getInvoice(locked, id));
 

@@ -1,5 +1,6 @@
 import { idSchema } from '@classbook/core/fields';
-import { paymentInputSchema, paymentSchema } from '@classbook/core/invoices/invoice';
+import { paymentInputSchema } from '@classbook/core/invoices/inputs';
+import { paymentSchema } from '@classbook/core/invoices/invoice';
 import { transferInputSchema } from '@classbook/core/invoices/settling';
 import { z } from 'zod';
 import { datesQuery } from '../../http/dates';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { indexById } from '@classbook/core/collections';
 import { checkLines } from '@classbook/core/invoices/checks';
-import type { InvoiceLine, LineInput } from '@classbook/core/invoices/invoice';
+import type { LineInput } from '@classbook/core/invoices/inputs';
+import type { InvoiceLine } from '@classbook/core/invoices/invoice';
 import { inDateOrder, lineFor } from '@classbook/core/invoices/lines';
 import type { Scope } from '../../database/scope';
 import { getDifferences, noteDifferenceLines, releaseLines } from './differences';

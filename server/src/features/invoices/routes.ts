@@ -2,9 +2,11 @@ import { differenceSchema } from '@classbook/core/invoices/classChanges';
 import {
   invoiceInputSchema,
   invoicePatchSchema,
+  sendInputSchema,
+} from '@classbook/core/invoices/inputs';
+import {
   invoiceSchema,
   invoiceSummarySchema,
-  sendInputSchema,
   type Invoice,
 } from '@classbook/core/invoices/invoice';
 import { clientSchema } from '@classbook/core/invoices/payers';

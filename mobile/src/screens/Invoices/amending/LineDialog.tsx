@@ -1,4 +1,5 @@
-import { lineInputSchema, type InvoiceLine } from '@classbook/core/invoices/invoice';
+import { lineInputSchema } from '@classbook/core/invoices/inputs';
+import type { InvoiceLine } from '@classbook/core/invoices/invoice';
 import { amountSchema, toAmount, toHundredths } from '@classbook/core/money/amount';
 import { typedAmount } from '@classbook/core/money/typedAmount';
 import { zodResolver } from '@hookform/resolvers/zod';

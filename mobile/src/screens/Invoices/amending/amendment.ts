@@ -1,10 +1,6 @@
 import { changedFields } from '@classbook/core/edits/change';
-import {
-  invoicePatchSchema,
-  type Invoice,
-  type InvoiceLine,
-  type InvoicePatch,
-} from '@classbook/core/invoices/invoice';
+import { invoicePatchSchema, type InvoicePatch } from '@classbook/core/invoices/inputs';
+import type { Invoice, InvoiceLine } from '@classbook/core/invoices/invoice';
 import { z } from 'zod';
 
 /** The amend form apart from its lines. A blank date on a draft follows the day of sending. */

@@ -1,4 +1,4 @@
-import { paymentInputSchema } from '@classbook/core/invoices/invoice';
+import { paymentInputSchema } from '@classbook/core/invoices/inputs';
 import type { Amount } from '@classbook/core/money/amount';
 import { typedAmount } from '@classbook/core/money/typedAmount';
 import { daySchema } from '@classbook/core/time/days';

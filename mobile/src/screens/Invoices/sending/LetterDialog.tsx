@@ -1,4 +1,5 @@
-import { sendInputSchema, type Invoice } from '@classbook/core/invoices/invoice';
+import { sendInputSchema } from '@classbook/core/invoices/inputs';
+import type { Invoice } from '@classbook/core/invoices/invoice';
 import { invoiceFileName, invoiceLetter, reminderLetter } from '@classbook/core/invoices/letters';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
