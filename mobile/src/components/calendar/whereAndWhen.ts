@@ -1,8 +1,6 @@
 import type { Session } from '@classbook/core/sessions/session';
-import { formatClock } from '@classbook/core/time/format';
-import { wallClockOf } from '@classbook/core/time/zones';
 import { initialsOf } from '@classbook/core/words';
-import { uses24Hours } from '../../device/locale';
+import { clockOf } from '../../device/clockOf';
 import { studioOf } from './classColour';
 import type { Lens } from './lens';
 
@@ -13,6 +11,6 @@ export function initialsFor(session: Session, { studios }: Lens): string {
 
 /** "HR 7:00": all that a small block has room for. */
 export function whereAndWhen(session: Session, lens: Lens): string {
-  const start = formatClock(wallClockOf(session.start, lens.zone).minutes, uses24Hours);
+  const start = clockOf(session.start, lens.zone);
   return `${initialsFor(session, lens)} ${start.replace(/^0|\s[ap]m$/g, '')}`;
 }

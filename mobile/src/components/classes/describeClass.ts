@@ -8,7 +8,7 @@ import { wallClockOf } from '@classbook/core/time/zones';
 import { uses24Hours } from '../../device/locale';
 import { statusOf } from './statusOf';
 
-const BADGES = { studio: null, cover: 'Cover', private: 'Private' } as const;
+export const BADGES = { studio: null, cover: 'Cover', private: 'Private' } as const;
 
 export interface ClassSetting {
   studio?: Studio;

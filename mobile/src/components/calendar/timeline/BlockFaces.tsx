@@ -1,10 +1,7 @@
 import type { Piece } from '@classbook/core/calendar/pieces';
-import type { Instant } from '@classbook/core/time/days';
-import { formatClock } from '@classbook/core/time/format';
-import { wallClockOf } from '@classbook/core/time/zones';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { uses24Hours } from '../../../device/locale';
+import { clockOf } from '../../../device/clockOf';
 import { fonts } from '../../../theme/fonts';
 import type { ClassWords } from '../../classes/describeClass';
 import type { BlockLook } from '../blockLook';
@@ -23,9 +20,6 @@ interface Props {
   lens: Lens;
   height: number;
 }
-
-const clockOf = (instant: Instant, zone: string): string =>
-  formatClock(wallClockOf(instant, zone).minutes, uses24Hours);
 
 /** In a week's column. Each part has room for whole lines, and what does not fit wraps out of sight. */
 export function NarrowFace({ piece: { session }, look, lens, height }: Props): ReactElement {

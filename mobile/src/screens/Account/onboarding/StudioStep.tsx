@@ -1,10 +1,5 @@
 import { add, update } from '@classbook/core/edits/change';
-import {
-  freeColour,
-  newStudio,
-  studioFieldsSchema,
-  type Studio,
-} from '@classbook/core/studios/studio';
+import { freeColour, newStudio, studioFieldsSchema } from '@classbook/core/studios/studio';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

@@ -5,6 +5,7 @@ import { minutesBetween } from '@classbook/core/time/days';
 import { formatDuration } from '@classbook/core/time/format';
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { BADGES } from '../../../components/classes/describeClass';
 import { Text } from '../../../components/common/Text';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { useAccount } from '../../../data/account';
@@ -12,8 +13,6 @@ import { PRIVATE_COLOUR, tint } from '../../../theme/contrast';
 import { PRESSED_OPACITY, radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { whereOf } from '../classWords';
-
-const KINDS = { studio: null, cover: 'Cover', private: 'Private' } as const;
 
 interface Props {
   offered: readonly Session[];
@@ -41,7 +40,7 @@ export function RecentClasses({ offered, model, studios, onTake }: Props): React
           const studio = studios.find(({ id }) => id === session.studioId);
           const where = session.clientName ?? whereOf(session, studio);
           const facts = [
-            KINDS[session.type],
+            BADGES[session.type],
             formatDuration(minutesBetween(session.start, session.end)),
             session.rateSource === 'typed' && formatMoney(session.rate, currency),
           ].filter(Boolean);
