@@ -12,7 +12,7 @@ import { addDays } from '../time/days';
 import { classesAhead, planArchive } from './archive';
 import { flatRule, payRuleSchema } from './payRule';
 import { describeEffect, describeKept, describePay } from './payWords';
-import { payPatch, planRateChange } from './rateChange';
+import { firstDayRepriced, payPatch, planRateChange } from './rateChange';
 
 const studio = aStudio({ defaultRate: '35.00' });
 const prices = pricesOf([studio]);
@@ -22,6 +22,16 @@ const ratesAfter = (sessions, { edit }) =>
 const RISE = flatRule('38.00', '2027-04-01');
 
 describe('a rate change', () => {
+  it('reaches back no further than the first date that pays differently', () => {
+    const today = '2027-01-06';
+    const risen = { ...studio, payRules: [RISE] };
+    expect(firstDayRepriced(studio, { name: 'Renamed' }, today)).toBeUndefined();
+    expect(firstDayRepriced(studio, { defaultRate: '36.00' }, today)).toBe(today);
+    expect(firstDayRepriced(studio, { payRules: [RISE] }, today)).toBe('2027-04-01');
+    expect(firstDayRepriced(risen, { payRules: [] }, '2027-06-01')).toBe('2027-04-01');
+    expect(firstDayRepriced(studio, { payRules: [flatRule('38.00')] }, today)).toBe('');
+  });
+
   it('starts on its date, and skips typed, taught and other studios’ classes', () => {
     const sessions = [
       classAt('2027-03-31 23:30'),
