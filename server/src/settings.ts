@@ -37,7 +37,10 @@ const settingsSchema = z
         'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
       )
       .optional(),
-    IOS_APP_ID: z.string().regex(/^\w{10}\.[\w.-]+$/, 'must look like ABCDE12345.app.classbook').optional(),
+    IOS_APP_ID: z
+      .string()
+      .regex(/^\w{10}\.[\w.-]+$/, 'must look like ABCDE12345.app.classbook')
+      .optional(),
     ANDROID_PACKAGE: z.string().default('app.classbook'),
     ANDROID_CERT_SHA256: z
       .string()

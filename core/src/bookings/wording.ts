@@ -21,6 +21,11 @@ export function formatZoneTime(zone: string): string {
   return `${zoneName(zone)} time`;
 }
 
+/** For mail, whose reader may be anywhere: "Sat 16 Jan 2027, 10:00 – 12:00 (London time)". */
+export function formatWhenInZone(span: Span, zone: string): string {
+  return `${formatWhen(span, zone)} (${formatZoneTime(zone)})`;
+}
+
 export function priceOfBooking({ amount, payable }: Booking): Priced {
   const clientsPayDirectly = toHundredths(payable) > 0;
   return { price: clientsPayDirectly ? payable : amount, clientsPayDirectly };

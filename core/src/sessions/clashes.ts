@@ -23,7 +23,9 @@ export function findClashes(planned: readonly Session[], existing: readonly Sess
         start: addMinutes(session.start, -TRAVEL_MINUTES),
         end: addMinutes(session.end, TRAVEL_MINUTES),
       };
-      return others.filter((other) => overlaps(reach, other)).flatMap((other) => clashOf(session, other));
+      return others
+        .filter((other) => overlaps(reach, other))
+        .flatMap((other) => clashOf(session, other));
     });
 }
 

@@ -21,7 +21,9 @@ export function classesDuring(
   sessions: readonly Session[],
   zone: string,
 ): { lost: Session[]; booked: Session[] } {
-  const due = sessions.filter(fallsIn(timeOff, zone)).filter(({ status }) => status === 'scheduled');
+  const due = sessions
+    .filter(fallsIn(timeOff, zone))
+    .filter(({ status }) => status === 'scheduled');
   return {
     lost: due.filter((session) => !isSettled(session)),
     booked: due.filter(({ bookingId }) => bookingId !== null),

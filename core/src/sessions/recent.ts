@@ -19,7 +19,11 @@ function likenessOf({ type, studioId, title, clientName, start, end }: Session):
  * Classes worth copying, one of each kind, nearest to now first. Before a studio is chosen one-offs
  * lead, since weekly classes are seldom entered twice. After it, those of the wanted type do.
  */
-export function recentClasses(sessions: readonly Session[], wanted: Wanted, now: Instant): Session[] {
+export function recentClasses(
+  sessions: readonly Session[],
+  wanted: Wanted,
+  now: Instant,
+): Session[] {
   const leads = ({ seriesId, type }: Session): boolean =>
     wanted.studioId === null ? seriesId === null : type === wanted.type;
   const ranked = sessions

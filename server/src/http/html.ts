@@ -31,7 +31,9 @@ export function sendPage(
             max-width: 26rem;
             margin: 4rem auto;
             padding: 0 1rem;
-            font: 1rem/1.5 system-ui, sans-serif;
+            font:
+              1rem/1.5 system-ui,
+              sans-serif;
             overflow-wrap: anywhere;
           }
           button {
@@ -50,7 +52,10 @@ export function sendPage(
         </style>
       </head>
       <body>
-        <main><h1>${title}</h1>${body}</main>
+        <main>
+          <h1>${title}</h1>
+          ${body}
+        </main>
       </body>
     </html>`;
   return reply.type('text/html; charset=utf-8').send(page.text);

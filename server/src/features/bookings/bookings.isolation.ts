@@ -39,11 +39,16 @@ export const open = [
 
 export const probes = {
   'GET /events': () => [['/events', undefined, 200]],
-  'POST /events': ({ event }) => [['/events', { ...WHEN, id: event.id, title: 'Mine', capacity: 1 }, 201]],
+  'POST /events': ({ event }) => [
+    ['/events', { ...WHEN, id: event.id, title: 'Mine', capacity: 1 }, 201],
+  ],
   'GET /events/:id': ({ event }) => [[`/events/${event.id}`]],
   'PATCH /events/:id': ({ event }) => [[`/events/${event.id}`, { title: 'Mine' }]],
   'POST /events/:id/cancel': ({ event }) => [[`/events/${event.id}/cancel`]],
-  'GET /bookings': ({ event }) => [['/bookings', undefined, 200], [`/bookings?eventId=${event.id}`]],
+  'GET /bookings': ({ event }) => [
+    ['/bookings', undefined, 200],
+    [`/bookings?eventId=${event.id}`],
+  ],
   'PATCH /bookings/:id': ({ booking }) => [[`/bookings/${booking.id}`, { checkedIn: true }]],
   'POST /bookings/:id/cancel': ({ booking }) => [[`/bookings/${booking.id}/cancel`]],
   'GET /followers': () => [['/followers', undefined, 200]],

@@ -1,7 +1,7 @@
 import type { Account } from '@classbook/core/account/account';
 import { ENDINGS, type Booking, type ClientBooking } from '@classbook/core/bookings/booking';
 import { publicNameOf } from '@classbook/core/bookings/profile';
-import { formatWhen, formatZoneTime, PRIVATE_SESSION } from '@classbook/core/bookings/wording';
+import { formatWhenInZone, PRIVATE_SESSION } from '@classbook/core/bookings/wording';
 import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
 import type { Scope } from '../../database/scope';
@@ -21,7 +21,9 @@ export function bookingLinkOf(parts: Parts, id: string, secret: string): string 
 }
 
 async function contextOf(scope: Scope, account: Account, { eventId }: Booking): Promise<Context> {
-  const { title, venue } = eventId ? await getEvent(scope, eventId) : { title: PRIVATE_SESSION, venue: '' };
+  const { title, venue } = eventId
+    ? await getEvent(scope, eventId)
+    : { title: PRIVATE_SESSION, venue: '' };
   const { handle, currency, timeZone } = account;
   return { title, venue, displayName: publicNameOf(account), handle, currency, timeZone };
 }
@@ -33,7 +35,7 @@ export async function getClientBooking(scope: Scope, id: string): Promise<Client
 
 function linesOf(parts: Parts, booking: ClientBooking, news: News): (string | false)[] {
   const { displayName, amount, payable, currency } = booking;
-  const when = `${formatWhen(booking, booking.timeZone)} (${formatZoneTime(booking.timeZone)})`;
+  const when = formatWhenInZone(booking, booking.timeZone);
   const facts = [booking.title, when, booking.venue].filter(Boolean).join('\n');
   const paid = toHundredths(amount) > 0 && formatMoney(amount, currency);
   switch (news.is) {
@@ -42,7 +44,8 @@ function linesOf(parts: Parts, booking: ClientBooking, news: News): (string | fa
         `You are booked with ${displayName}.`,
         facts,
         paid && `You paid ${paid} by card.`,
-        toHundredths(payable) > 0 && `${formatMoney(payable, currency)} is payable to ${displayName}.`,
+        toHundredths(payable) > 0 &&
+          `${formatMoney(payable, currency)} is payable to ${displayName}.`,
         `Your booking: ${bookingLinkOf(parts, booking.id, news.secret)}`,
       ];
     case 'changed':
@@ -57,7 +60,12 @@ function linesOf(parts: Parts, booking: ClientBooking, news: News): (string | fa
 }
 
 /** Mails the clients of one session or one event. Their typed names are left out: anyone can type one. */
-export async function tellClients(parts: Parts, scope: Scope, bookings: Booking[], news: News): Promise<void> {
+export async function tellClients(
+  parts: Parts,
+  scope: Scope,
+  bookings: Booking[],
+  news: News,
+): Promise<void> {
   if (!bookings[0]) return;
   const account = await getAccount(scope);
   const context = await contextOf(scope, account, bookings[0]);
@@ -71,7 +79,9 @@ export async function tellClients(parts: Parts, scope: Scope, bookings: Booking[
       replyTo: account.emailConfirmed ? account.email : undefined,
       senderName: context.displayName,
       subject: `${SUBJECTS[news.is]}: ${summary}`,
-      text: linesOf(parts, { ...booking, ...context }, news).filter(Boolean).join('\n\n'),
+      text: linesOf(parts, { ...booking, ...context }, news)
+        .filter(Boolean)
+        .join('\n\n'),
       ...(news.is !== 'cancelled' && {
         appointment: { id, start, end, summary, location: context.venue, sequence },
       }),

@@ -23,7 +23,10 @@ export async function addClientRoutes(app: App, parts: Parts): Promise<void> {
     '/bookings',
     {
       onRequest: limitedTo(parts, BOOKINGS),
-      schema: { body: bookingInputSchema, response: { 201: clientBookingSchema.extend(withSecret.shape) } },
+      schema: {
+        body: bookingInputSchema,
+        response: { 201: clientBookingSchema.extend(withSecret.shape) },
+      },
     },
     async ({ body, ip }, reply) => {
       await spend(parts, BOOKINGS_FOR_ADDRESS, body.clientEmail);
@@ -34,21 +37,31 @@ export async function addClientRoutes(app: App, parts: Parts): Promise<void> {
   const onRequest = limitedTo(parts, VISITS);
   app.get(
     '/bookings/:id',
-    { onRequest, schema: { params: idParams, querystring: withSecret, response: { 200: clientBookingSchema } } },
+    {
+      onRequest,
+      schema: { params: idParams, querystring: withSecret, response: { 200: clientBookingSchema } },
+    },
     ({ params, query }) => readOwnBooking(parts, { ...params, ...query }),
   );
   app.post(
     '/bookings/:id/pay',
-    { onRequest, schema: { params: idParams, body: withSecret, response: { 200: paymentResultSchema } } },
+    {
+      onRequest,
+      schema: { params: idParams, body: withSecret, response: { 200: paymentResultSchema } },
+    },
     ({ params, body }) => pay(parts, { ...params, ...body }),
   );
 
   await app.register(async (raw: App) => {
     // A signature covers the bytes as they were sent.
     takeBodiesAsBytes(raw);
-    raw.post(WEBHOOK_PATH, { schema: { response: { 204: noContent } } }, async ({ body, headers }, reply) => {
-      await hearWebhook(parts, { body: Buffer.isBuffer(body) ? body : Buffer.alloc(0), headers });
-      return reply.code(204).send();
-    });
+    raw.post(
+      WEBHOOK_PATH,
+      { schema: { response: { 204: noContent } } },
+      async ({ body, headers }, reply) => {
+        await hearWebhook(parts, { body: Buffer.isBuffer(body) ? body : Buffer.alloc(0), headers });
+        return reply.code(204).send();
+      },
+    );
   });
 }

@@ -28,7 +28,8 @@ export async function refundFutureBookings(parts: Parts, instructorId: string): 
     }
     // Calling off a lapsed hold too means that a payment which lands now is refunded.
     for (const { id, state } of await findUnsettledCharges(scope)) {
-      if (state === 'open') await updateBooking(scope, id, { status: 'cancelled', ending: 'calledOff' });
+      if (state === 'open')
+        await updateBooking(scope, id, { status: 'cancelled', ending: 'calledOff' });
     }
     const live = await findBookings(scope, { isLive: true });
     const ahead = live.filter(({ start, status }) => start > scope.now || status === 'pending');

@@ -38,8 +38,14 @@ export async function queueLetters(parts: Parts, scope: Scope, letters: Letter[]
   }
 }
 
-export async function dropLettersTo({ db, instructorId }: Scope, followerId: string): Promise<void> {
-  await db.deleteFrom('letters').where((row) => row.and({ instructorId, followerId })).execute();
+export async function dropLettersTo(
+  { db, instructorId }: Scope,
+  followerId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('letters')
+    .where((row) => row.and({ instructorId, followerId }))
+    .execute();
 }
 
 export function findLettersToClients({ db, instructorId }: Scope): Promise<Row[]> {
@@ -54,7 +60,9 @@ async function compose(parts: Parts, row: Row): Promise<Mail> {
   const headers = { ...mail.headers, 'Message-ID': messageId };
   if (!appointment) return { ...mail, headers };
   const { default: ical } = await import('ical-generator');
-  const content = Buffer.from(ical({ prodId: '//Classbook//Bookings//EN', events: [appointment] }).toString());
+  const content = Buffer.from(
+    ical({ prodId: '//Classbook//Bookings//EN', events: [appointment] }).toString(),
+  );
   const file = { filename: 'booking.ics', content, contentType: 'text/calendar' };
   return { ...mail, headers, attachments: [file] };
 }
@@ -68,7 +76,9 @@ function isWorthRetrying({ followerId, tries }: Row, error: unknown): boolean {
 /** Sends a letter unless another process has claimed it. */
 export async function sendLetter(parts: Parts, row: Row): Promise<void> {
   const { instructorId, id, tries } = row;
-  const update = parts.db.updateTable('letters').where((letter) => letter.and({ instructorId, id }));
+  const update = parts.db
+    .updateTable('letters')
+    .where((letter) => letter.and({ instructorId, id }));
   const claim = await update
     .set({ dueAt: addMinutes(parts.now(), CLAIM_MINUTES), tries: tries + 1 })
     .where('tries', '=', tries)
@@ -83,7 +93,10 @@ export async function sendLetter(parts: Parts, row: Row): Promise<void> {
       return;
     }
   }
-  await parts.db.deleteFrom('letters').where((letter) => letter.and({ instructorId, id })).execute();
+  await parts.db
+    .deleteFrom('letters')
+    .where((letter) => letter.and({ instructorId, id }))
+    .execute();
 }
 
 /** Clients come first. Followers wait until the instructor has confirmed her own address. */

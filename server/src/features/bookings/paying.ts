@@ -26,7 +26,11 @@ async function ownerOfLink(parts: Parts, { id, secret }: BookingLink): Promise<s
 }
 
 /** Stores the attempt before the processor hears of it. False when the held slot has been filled. */
-async function startCharge(parts: Parts, scope: Scope, { id, secret }: BookingLink): Promise<boolean> {
+async function startCharge(
+  parts: Parts,
+  scope: Scope,
+  { id, secret }: BookingLink,
+): Promise<boolean> {
   const booking = await getClientBooking(scope, id);
   if (booking.status !== 'pending' || (await findCharge(scope, id))) return true;
   if (!parts.processor) throw conflict('cards_off', CARDS_OFF);
@@ -44,14 +48,20 @@ async function startCharge(parts: Parts, scope: Scope, { id, secret }: BookingLi
     payee: { instructorId: scope.instructorId, paymentAccountId },
     returnUrl: bookingLinkOf(parts, id, secret),
   };
-  await insertCharge(scope, { id, request: JSON.stringify(request), dueAt: addMinutes(scope.now, 1) });
+  await insertCharge(scope, {
+    id,
+    request: JSON.stringify(request),
+    dueAt: addMinutes(scope.now, 1),
+  });
   return true;
 }
 
 export async function pay(parts: Parts, link: BookingLink): Promise<PaymentResult> {
   const { id } = link;
   const instructorId = await ownerOfLink(parts, link);
-  const isFree = await withLock(scopeOf(parts, instructorId), (scope) => startCharge(parts, scope, link));
+  const isFree = await withLock(scopeOf(parts, instructorId), (scope) =>
+    startCharge(parts, scope, link),
+  );
   if (!isFree) throw conflict('slot_gone', SLOT_GONE);
   await advanceCharge(parts, { instructorId, id }, 'now');
 
@@ -64,7 +74,9 @@ export async function pay(parts: Parts, link: BookingLink): Promise<PaymentResul
     throw conflict(code, ENDINGS[ending]);
   }
   const checkoutUrl = status === 'pending' && (await findCharge(scope, id))?.url;
-  return checkoutUrl ? { result: 'pending', checkoutUrl } : { result: 'pending', message: BEING_CHECKED };
+  return checkoutUrl
+    ? { result: 'pending', checkoutUrl }
+    : { result: 'pending', message: BEING_CHECKED };
 }
 
 /** Asks the processor first if a checkout is open, since a client may be back before its webhook. */
@@ -91,5 +103,5 @@ export async function hearWebhook(
   if (!charge) return;
   // Made due first, so that the reading is tried again if this one fails.
   await promptReading(scopeOf(parts, charge.instructorId), charge.id);
- await advanceCharge(parts, charge, 'now');
+  await advanceCharge(parts, charge, 'now');
 }

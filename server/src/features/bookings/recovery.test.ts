@@ -108,9 +108,7 @@ it('does not lose a payment that lands while its checkout is being cancelled', a
 
 it('gives up on an address that the mail server refuses for good', async () => {
   const bea = await publishedAt(server.url);
-  send.mockRejectedValue(
-    new MailFailure('refused', 'No such user'),
-  );
+  send.mockRejectedValue(new MailFailure('refused', 'No such user'));
   await bea.hold('2027-01-07 10:00');
   await runErrands(parts);
   expect((await rowsOf(server.db, bea.id)).letters).toEqual([]);

@@ -13,7 +13,10 @@ import { runErrandsAfterWrites, runErrandsUntilClosed } from './errands';
 import { callOff, setCheckedIn } from './outcomes';
 import { findBookings, getBooking } from './store';
 
-const bookingQuery = pageQuery.extend({ eventId: idSchema.optional(), kind: bookingKindSchema.optional() });
+const bookingQuery = pageQuery.extend({
+  eventId: idSchema.optional(),
+  kind: bookingKindSchema.optional(),
+});
 
 function addBookingRoutes(app: App, parts: Parts): void {
   app.get(
@@ -26,12 +29,20 @@ function addBookingRoutes(app: App, parts: Parts): void {
   );
 
   const one = { params: idParams, response: { 200: bookingSchema } };
-  app.patch('/bookings/:id', { schema: { ...one, body: bookingSchema.pick({ checkedIn: true }) } }, (request) =>
-    request.write((scope) => setCheckedIn(scope, request.params.id, request.body.checkedIn)),
+  app.patch(
+    '/bookings/:id',
+    { schema: { ...one, body: bookingSchema.pick({ checkedIn: true }) } },
+    (request) =>
+      request.write((scope) => setCheckedIn(scope, request.params.id, request.body.checkedIn)),
   );
   app.post(
     '/bookings/:id/cancel',
-    { schema: { ...one, description: 'Frees the place, tells the client and refunds any card payment.' } },
+    {
+      schema: {
+        ...one,
+        description: 'Frees the place, tells the client and refunds any card payment.',
+      },
+    },
     async (request) => {
       const { id } = request.params;
       await request.write(async (scope) => callOff(parts, scope, [await getBooking(scope, id)]));

@@ -8,7 +8,11 @@ export const BOOKINGS: Limit = { of: 'bookings', max: 100, minutes: 60 };
 export const FOLLOWS: Limit = { of: 'follows', max: 100, minutes: 60 };
 
 // Each of these can mail whatever address is typed.
-export const BOOKINGS_FOR_ADDRESS: Limit = { of: 'bookings for that address', max: 20, minutes: 60 };
+export const BOOKINGS_FOR_ADDRESS: Limit = {
+  of: 'bookings for that address',
+  max: 20,
+  minutes: 60,
+};
 export const FOLLOWS_FOR_ADDRESS: Limit = { of: 'follows for that address', max: 10, minutes: 60 };
 
 /** Counts a public request against its network address, and keeps the reply out of caches. */

@@ -11,8 +11,11 @@ export function addEventRoutes(app: App, parts: Parts): void {
     { schema: { querystring: pageQuery, response: { 200: pageSchema(eventSchema) } } },
     async ({ scope, query }) => pageOf(await findEvents(scope), query),
   );
-  app.post('/events', { schema: { body: eventInputSchema, response: { 201: eventSchema } } }, async (request, reply) =>
-    reply.code(201).send(await request.write((scope) => addEvent(parts, scope, request.body))),
+  app.post(
+    '/events',
+    { schema: { body: eventInputSchema, response: { 201: eventSchema } } },
+    async (request, reply) =>
+      reply.code(201).send(await request.write((scope) => addEvent(parts, scope, request.body))),
   );
   const one = { params: idParams, response: { 200: eventSchema } };
   app.get('/events/:id', { schema: one }, ({ scope, params }) => getEvent(scope, params.id));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@classbook/core/account/account';
 import { publicNameOf, shareLinkOf, type Following } from '@classbook/core/bookings/profile';
-import { formatPrice, formatWhen, formatZoneTime } from '@classbook/core/bookings/wording';
+import { formatPrice, formatWhenInZone } from '@classbook/core/bookings/wording';
 import type { TicketedEvent } from '@classbook/core/events/event';
 import { missing } from '@classbook/core/refusal';
 import { addMinutes } from '@classbook/core/time/days';
@@ -93,7 +93,7 @@ export async function announceEvent(
   event: TicketedEvent,
 ): Promise<void> {
   const name = publicNameOf(account);
-  const when = `${formatWhen(event, account.timeZone)} (${formatZoneTime(account.timeZone)})`;
+  const when = formatWhenInZone(event, account.timeZone);
   const facts = [event.title, when, event.venue, formatPrice(event, account.currency, name)];
   const text = [
     facts.filter(Boolean).join('\n'),

@@ -15,14 +15,20 @@ import { sendSharePage } from './sharePage';
 import { findPhoto } from './store';
 
 const byHandle = z.object({ handle: z.string() });
-const FOLLOW_ACTIONS = [['GET', 'read'], ['POST', 'confirm'], ['DELETE', 'end']] as const;
+const FOLLOW_ACTIONS = [
+  ['GET', 'read'],
+  ['POST', 'confirm'],
+  ['DELETE', 'end'],
+] as const;
 
 export function addPublicRoutes(app: App, parts: Parts): void {
   const onRequest = limitedTo(parts, VISITS);
   addAppLinks(app, parts);
 
-  app.get('/@:handle', { onRequest, schema: { hide: true, params: byHandle } }, ({ params }, reply) =>
-    sendSharePage(parts, params.handle, reply),
+  app.get(
+    '/@:handle',
+    { onRequest, schema: { hide: true, params: byHandle } },
+    ({ params }, reply) => sendSharePage(parts, params.handle, reply),
   );
   app.get(
     '/public/:handle',
@@ -46,7 +52,11 @@ export function addPublicRoutes(app: App, parts: Parts): void {
     '/public/:handle/follow',
     {
       onRequest: limitedTo(parts, FOLLOWS),
-      schema: { params: byHandle, body: z.object({ email: emailSchema }), response: { 202: z.object({}) } },
+      schema: {
+        params: byHandle,
+        body: z.object({ email: emailSchema }),
+        response: { 202: z.object({}) },
+      },
     },
     async ({ params, body }, reply) => {
       await spend(parts, FOLLOWS_FOR_ADDRESS, body.email);

@@ -20,7 +20,11 @@ export async function scopeOfProfile(parts: Parts, typedHandle: string): Promise
 }
 
 /** A visitor's write. It looks again under the lock, since she may just have unpublished. */
-export async function withProfileLock<Result>(parts: Parts, handle: string, work: (locked: Scope) => Promise<Result>): Promise<Result> {
+export async function withProfileLock<Result>(
+  parts: Parts,
+  handle: string,
+  work: (locked: Scope) => Promise<Result>,
+): Promise<Result> {
   return withLock(await scopeOfProfile(parts, handle), async (scope) => {
     if (!(await getAccount(scope)).published) throw missing('profile');
     return work(scope);
@@ -28,7 +32,11 @@ export async function withProfileLock<Result>(parts: Parts, handle: string, work
 }
 
 /** Names each field, so that one added to a record later stays private. */
-export async function composeProfile(parts: Parts, scope: Scope, account: Account): Promise<PublicProfile> {
+export async function composeProfile(
+  parts: Parts,
+  scope: Scope,
+  account: Account,
+): Promise<PublicProfile> {
   const { timeZone, clientsPayDirectly } = account;
   const offerOf = (item: Priced): Priced & { bookable: boolean } => ({
     price: item.price,
@@ -46,7 +54,10 @@ export async function composeProfile(parts: Parts, scope: Scope, account: Accoun
     currency: account.currency,
     timeZone,
     sendsMail: parts.mailer !== null,
-    session: { ...offerOf({ price: account.sessionPrice, clientsPayDirectly }), minutes: account.sessionMinutes },
+    session: {
+      ...offerOf({ price: account.sessionPrice, clientsPayDirectly }),
+      minutes: account.sessionMinutes,
+    },
     classes: await findPublicClasses(scope),
     events: events
       .filter(({ published, cancelled, start }) => published && !cancelled && start > scope.now)

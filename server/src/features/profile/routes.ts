@@ -35,7 +35,8 @@ export async function addProfileRoutes(app: App, parts: Parts): Promise<void> {
         response: { 200: publicProfileSchema },
       },
     },
-    async ({ scope, body }) => composeProfile(parts, scope, { ...(await getAccount(scope)), ...body }),
+    async ({ scope, body }) =>
+      composeProfile(parts, scope, { ...(await getAccount(scope)), ...body }),
   );
   app.get(
     '/followers',
@@ -44,7 +45,9 @@ export async function addProfileRoutes(app: App, parts: Parts): Promise<void> {
   );
 
   const response = { 200: accountSchema };
-  app.delete('/profile/photo', { schema: { response } }, (request) => request.write((scope) => setPhoto(scope, null)));
+  app.delete('/profile/photo', { schema: { response } }, (request) =>
+    request.write((scope) => setPhoto(scope, null)),
+  );
   await app.register(async (raw: App) => {
     takeBodiesAsBytes(raw);
     raw.post(

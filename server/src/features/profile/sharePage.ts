@@ -7,7 +7,11 @@ import { getAccount } from '../account/store';
 import { scopeOfProfile } from './reading';
 
 /** Gives link previews her name, bio and photo, and sends a browser on to the profile's screen. */
-export async function sendSharePage(parts: Parts, typedHandle: string, reply: FastifyReply): Promise<FastifyReply> {
+export async function sendSharePage(
+  parts: Parts,
+  typedHandle: string,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
   const scope = await scopeOfProfile(parts, typedHandle).catch((error: unknown) => {
     if (error instanceof Refusal) return null;
     throw error;
@@ -18,7 +22,8 @@ export async function sendSharePage(parts: Parts, typedHandle: string, reply: Fa
   }
   const account = await getAccount(scope);
   const [title, handle] = [publicNameOf(account), account.handle ?? ''];
-  const summary = Array.from(account.bio).slice(0, 200).join('') || 'Classes, events and private sessions.';
+  const summary =
+    Array.from(account.bio).slice(0, 200).join('') || 'Classes, events and private sessions.';
   const image = account.photoUrl
     ? html`<meta property="og:image" content="${parts.publicUrl() + account.photoUrl}" />`
     : '';

@@ -11,7 +11,11 @@ export async function ownerOfPublished(db: Db, handle: string): Promise<string |
 }
 
 export async function unpublish({ db, instructorId }: Scope): Promise<void> {
-  await db.updateTable('instructors').set({ published: 0 }).where('id', '=', instructorId).execute();
+  await db
+    .updateTable('instructors')
+    .set({ published: 0 })
+    .where('id', '=', instructorId)
+    .execute();
 }
 
 /** Selects only what the public may see, so that nothing else can slip into a reply. */
@@ -19,7 +23,9 @@ export function findPublicClasses({ db, instructorId, now }: Scope): Promise<Pub
   return db
     .selectFrom('sessions as s')
     .innerJoin('studios', (join) =>
-      join.onRef('studios.instructorId', '=', 's.instructorId').onRef('studios.id', '=', 's.studioId'),
+      join
+        .onRef('studios.instructorId', '=', 's.instructorId')
+        .onRef('studios.id', '=', 's.studioId'),
     )
     .select(['title', 'discipline', 'start', 'end', 'studios.name as studioName'])
     .where('s.instructorId', '=', instructorId)
@@ -33,15 +39,29 @@ export function findPublicClasses({ db, instructorId, now }: Scope): Promise<Pub
 }
 
 /** Each photo has a new address that cannot be guessed, so it can be cached and previewed. */
-export async function replacePhoto({ db, instructorId }: Scope, jpeg: Buffer | null): Promise<void> {
+export async function replacePhoto(
+  { db, instructorId }: Scope,
+  jpeg: Buffer | null,
+): Promise<void> {
   const id = randomUUID();
   await db.deleteFrom('photos').where('instructorId', '=', instructorId).execute();
-  if (jpeg) await db.insertInto('photos').values({ instructorId, id, base64: jpeg.toString('base64') }).execute();
+  if (jpeg)
+    await db
+      .insertInto('photos')
+      .values({ instructorId, id, base64: jpeg.toString('base64') })
+      .execute();
   const photoUrl = jpeg && `/photos/${id}`;
   await db.updateTable('instructors').set({ photoUrl }).where('id', '=', instructorId).execute();
 }
 
-export async function findPhoto(db: Db, by: { id: string } | { instructorId: string }): Promise<Buffer | undefined> {
-  const row = await db.selectFrom('photos').select('base64').where((photo) => photo.and(by)).executeTakeFirst();
+export async function findPhoto(
+  db: Db,
+  by: { id: string } | { instructorId: string },
+): Promise<Buffer | undefined> {
+  const row = await db
+    .selectFrom('photos')
+    .select('base64')
+    .where((photo) => photo.and(by))
+    .executeTakeFirst();
   return row && Buffer.from(row.base64, 'base64');
 }
