@@ -141,7 +141,14 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: ['**/*.web.{ts,tsx}', ...TESTS],
     rules: {
-      'no-restricted-syntax': ['error', ...SYNTAX_NOT_IN_HERMES],
+      'no-restricted-syntax': [
+        'error',
+        ...SYNTAX_NOT_IN_HERMES,
+        {
+          selector: 'ImportSpecifier[imported.name="Modal"]',
+          message: 'Use Layer, which is safe on iOS.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['window', 'document', 'localStorage', 'navigator', 'location'].map((name) => ({

@@ -1,5 +1,5 @@
 /** Libraries that ship JSX, TypeScript or ES modules alone, by the start of their names. */
-const NEEDS_BABEL = [
+const NEEDS_COMPILING = [
   'react-native',
   '@react-native',
   'expo',
@@ -11,15 +11,21 @@ const NEEDS_BABEL = [
   'uuid',
 ];
 
+const CODE = '\\.[jt]sx?$';
+
 function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    transform: {
+      ...preset.transform,
+      [CODE]: ['<rootDir>/src/testing/transformer.js', preset.transform[CODE][1]],
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, '<rootDir>/src/testing/nativeModules.ts'],
     transformIgnorePatterns: [
-      `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
+      `/node_modules/(?!${NEEDS_COMPILING.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
     moduleNameMapper: {

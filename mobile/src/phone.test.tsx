@@ -11,8 +11,8 @@ import { api } from './data/client/api';
 import { GRANT_KEY } from './data/client/grant';
 import { SERVER_URL } from './device/addresses';
 import { PATHS, TAB_PATHS } from './navigation/paths';
-import { goBack, launch, modals, openLink, untilLoaded } from './testing/phone';
-import { fill, press } from './testing/user';
+import { goBack, launch, openLink, untilLoaded } from './testing/phone';
+import { fill, modals, press } from './testing/user';
 
 // The tests are one story on one phone, each starting the app again.
 
@@ -33,6 +33,13 @@ function fileHolding(name, bytes) {
   return { assets: [{ uri: file.uri, name, size: bytes.length }] };
 }
 
+function lastMailed(pattern) {
+  return waitFor(async () => {
+    const mail = JSON.stringify(await api.get('/stand-in/mail'));
+    return [...mail.matchAll(pattern)].at(-1)[1];
+  });
+}
+
 /** What each route's path needs, from the sample instructor's records. */
 async function sampleLinks() {
   const first = async (list, params?) => (await api.get(list, params)).items[0];
@@ -51,7 +58,9 @@ async function sampleLinks() {
     ...client,
   });
   await api.post('/public/maya/follow', { email: client.clientEmail });
-  const [following] = /following\/[\w.-]+/.exec(JSON.stringify(await api.get('/stand-in/mail')));
+  await api.post('/auth/confirmation');
+  await api.post('/auth/confirmation/use', { token: await lastMailed(/token=([\w-]+)/g) });
+  const following = await lastMailed(/(following\/[\w-]+)/g);
   return {
     PublicProfile: '@maya',
     Book: 'book/maya',
@@ -115,11 +124,11 @@ it('draws each calendar view, and asks over the quick actions', async () => {
 
 it('asks before going back loses what was typed', async () => {
   await launchAt('studio-editor');
-  await fill('Name', 'Half typed');
+  await fill('Studio name', 'Half typed');
   await goBack();
   await heading('Discard your changes?');
   await (Platform.OS === 'ios' ? press('Keep editing') : goBack());
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half typed');
+  expect(screen.getByLabelText('Studio name')).toHaveDisplayValue('Half typed');
   await goBack();
   await press('Discard');
   await screen.findByRole('tab', { name: 'Home' });
@@ -127,6 +136,7 @@ it('asks before going back loses what was typed', async () => {
 
 it('leaves the avatar alone when photos are denied, and uploads one when allowed', async () => {
   await launchAt('profile');
+  await press('Edit', 'radio');
   jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValueOnce({ granted: false });
   await press('Add photo');
   await screen.findByText(/may not open your photos/);

@@ -4,7 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 process.env.EXPO_PUBLIC_API_URL = process.env[`STAND_IN_${Platform.OS}`];
 
-// React Navigation's stack uses it, and React Native warns of that at each start.
+// Deprecated, and the stack navigator reaches for it only because Jest hides the true version.
 Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
   value: undefined,
 });

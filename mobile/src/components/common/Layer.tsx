@@ -1,4 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-syntax -- The one place for it.
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 
 const SharesModal = createContext(false);
