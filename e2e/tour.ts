@@ -40,6 +40,7 @@ async function addOverdueInvoice(server, instructor, studioId, sessionIds) {
 }
 
 async function addClients(server, instructor) {
+  await instructor.confirmAddress();
   const host = await publish(server.url, instructor, { displayName: PERSON, bio: TITLE });
   const event = await host.addEvent({ title: TITLE, venue: STUDIO, price: '12345.67' });
   const client = { clientName: PERSON, clientEmail: EMAIL };

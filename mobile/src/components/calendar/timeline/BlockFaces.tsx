@@ -63,13 +63,9 @@ export function WideFace({
   const start = clockOf(session.start, zone);
   const times = `${start} – ${clockOf(session.end, zone)}`;
   // Beside other classes a long line would be cut short, and half a time or an amount misleads.
-  const [first, second] =
-    lanes === 1
-      ? [
-          [times, words.place],
-          [words.status, words.pending, words.price],
-        ]
-      : [[lanes === 2 ? times : start], [words.place]];
+  const first = lanes > 2 ? [start] : [times, words.place];
+  const second =
+    lanes > 2 ? [words.place] : [words.status, words.pending, lanes === 1 && words.price];
   const facts = [styles.facts, { color: look.words.color }];
   return (
     <>
