@@ -18,10 +18,13 @@ const LISTENERS = { tabPress: () => announce(null) };
 function useTabsAhead(): number {
   const [count, setCount] = useState(0);
   useEffect(() => {
-    if (count === NAMES.length) return;
     const fetched = fetchLaterParts();
-    const addOne = (): void => startTransition(() => setCount(count + 1));
-    const timer = setTimeout(() => void fetched.then(addOne), PAUSE_MS);
+    const timer = setTimeout(async () => {
+      const parts = await fetched;
+      // Last, the class editor's code is run, and with it that of every form.
+      if (count === NAMES.length) parts?.ClassEditor();
+      else if (parts) startTransition(() => setCount(count + 1));
+    }, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [count]);
   return count;

@@ -12,13 +12,15 @@ const useLater = create<{ data: Parts | undefined; problem: string | null }>(() 
   problem: null,
 }));
 
-export async function fetchLaterParts(): Promise<void> {
-  if (useLater.getState().data) return;
+/** Gives undefined if they cannot be had. */
+export async function fetchLaterParts(): Promise<Parts | undefined> {
+  if (useLater.getState().data) return useLater.getState().data;
   await loadLaterParts().then(
     (data) => useLater.setState({ data, problem: null }),
     () =>
       useLater.setState({ problem: 'This part of Classbook needs a connection the first time.' }),
   );
+  return useLater.getState().data;
 }
 
 const standIns = new Map<keyof Parts, ComponentType>();
