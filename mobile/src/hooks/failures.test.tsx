@@ -24,7 +24,7 @@ function RefusedForm({ showsField }) {
     <>
       {showsField && <Until control={form.control} />}
       <Text>At the foot: {form.formState.errors.root?.message}</Text>
-      <Button title="Save" onPress={submit} />
+      <Button title="Save" accessibilityLabel="Save" onPress={submit} />
     </>
   );
 }
