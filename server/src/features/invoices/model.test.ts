@@ -65,7 +65,9 @@ async function expectDeviceToKeepUp(instructor, device) {
   const tags = Object.fromEntries([...device].map(([month, { tag }]) => [month, tag]));
   const reply = await instructor.post('/sync', { edits: [], since: null, from: '2000-01', tags });
   for (const copy of reply.copies) device.set(copy.month, copy);
-  const held = reply.outline.months.flatMap((month) => unpackSessions(device.get(month).packed));
+  const held = reply.outline.months
+    .flatMap((month) => unpackSessions(device.get(month).packed))
+    .map((session) => ({ ...session, instructorId: instructor.id }));
   expect(held).toEqual((await instructor.get('/sessions')).items);
   expect((await instructor.get('/invoices/billable')).items).toEqual(held.filter(isBillable));
 }
