@@ -37,7 +37,7 @@ async function expectFigures(page) {
   await openTab(page, 'Earnings');
   await choose(page, 'Month');
   for (const name of ['Actual: £125.00', 'Forecast: £60.00', 'Paid: £50.00']) {
-    await expect(page.getByRole('group', { name })).toBeVisible();
+    await expect(button(page, name)).toBeVisible();
   }
 }
 
@@ -81,6 +81,7 @@ test('the main job runs on the real server, and is all there after it is killed'
     };
     await addClass(page, weekly, async () => {
       await choose(page, 'Weekly');
+      await choose(page, 'Until a date');
       await button(page, /^Until: /).click();
       await page.getByTestId('calendar.day_2026-03-25').click();
     });
@@ -100,9 +101,10 @@ test('the main job runs on the real server, and is all there after it is killed'
     await openTab(page, 'Invoices');
     await button(page, 'Invoice Studio A, 2 classes, £75.00').click();
     await button(page, 'Create draft').click();
+    await button(page, 'Send').click();
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      button(page, 'Send').click(),
+      button(page, 'Go on without').click(),
     ]);
     const pdf = new Uint8Array(await readFile(await download.path()));
     expect(await textOf(pdf)).toContain('£75.00');

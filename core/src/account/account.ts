@@ -28,8 +28,6 @@ export const accountFieldsSchema = z.object({
   taxYearStart: z
     .string()
     .refine((text) => daySchema.safeParse(`2001-${text}`).success, 'Give the day as MM-DD.'),
-  /** Last classes of series that really end, which the outlook does not carry on. */
-  finalClassIds: z.array(idSchema).max(500),
 
   invoicePrefix: line(12),
   nextInvoiceNo: z.int('Enter a whole number.').min(1).max(99_999_999),
@@ -76,7 +74,6 @@ export const NEW_ACCOUNT: AccountFields = {
   defaultRate: null,
   onboarded: false,
   taxYearStart: '04-06',
-  finalClassIds: [],
   invoicePrefix: 'INV-',
   nextInvoiceNo: 1,
   tradingName: '',

@@ -98,12 +98,20 @@ export function contestedFields<Item extends Identified>(
   });
 }
 
+export interface Merging<Item extends Identified> {
+  noun: string;
+  editable: readonly (keyof Item)[];
+  /** The stored record without whatever has moved on by itself, which is nobody's edit. */
+  asSeenBy?: (change: Change<Item>, stored: Item) => Item;
+}
+
 /** Applies a change to what is stored, or refuses it where that would lose someone else's edit. */
 export function mergeChange<Item extends Identified>(
-  stored: Item | undefined,
+  current: Item | undefined,
   change: Change<Item>,
-  kind: { noun: string; editable: readonly (keyof Item)[] },
+  kind: Merging<Item>,
 ): Item | null {
+  const stored = current && (kind.asSeenBy?.(change, current) ?? current);
   if (!stored && change.op === 'update') {
     throw conflict('deleted_elsewhere', `This ${kind.noun} was deleted on another device.`);
   }

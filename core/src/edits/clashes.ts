@@ -34,9 +34,10 @@ export interface Clashes {
 
 function clashOf<Item extends Identified>(
   change: Change<Item>,
-  theirs: Item | undefined,
-  { editable, bound }: Kind<Item>,
+  stored: Item | undefined,
+  { editable, bound, asSeenBy }: Kind<Item>,
 ): Clash<Item> | null {
+  const theirs = stored && (asSeenBy?.(change, stored) ?? stored);
   const sides = { seen: change.record, mine: applyChange(undefined, change) };
   if (!theirs) return change.op === 'update' ? { ...sides, theirs: null, fields: [] } : null;
   const contested = contestedFields(theirs, change, editable);

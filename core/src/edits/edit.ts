@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { sessionFieldsSchema, sessionSchema, type Session } from '../sessions/session';
 import { timeOffFieldsSchema, timeOffSchema, type TimeOff } from '../sessions/timeOff';
 import { studioFieldsSchema, studioSchema, type Studio } from '../studios/studio';
-import { invertChange, type Change, type Identified } from './change';
+import { invertChange, type Change, type Identified, type Merging } from './change';
 
 /** One action of the user's: its changes are applied together or not at all. */
 export interface Edit {
@@ -31,9 +31,7 @@ export const editSchema: z.ZodType<Edit> = z.object({
   sessions: changesSchema(sessionSchema, sessionFieldsSchema.partial()),
 });
 
-export interface Kind<Item> {
-  noun: string;
-  editable: readonly (keyof Item)[];
+export interface Kind<Item extends Identified> extends Merging<Item> {
   /** Fields that only make sense together, so that a clash on one is decided for them all. */
   bound: readonly (keyof Item)[][];
 }
@@ -57,6 +55,13 @@ export const SESSION_KIND: Kind<Session> = {
     ['rate', 'rateSource', 'headcount'],
     ['status', 'cancellationFee', 'timeOffId', 'paidDirectlyOn'],
   ],
+  // Estimates follow the latest headcounts, so one that has moved is no clash.
+  asSeenBy: (change, stored) => {
+    const { rate, rateSource } = change.record;
+    const isPricing = change.op !== 'update' || 'rate' in change.set || 'rateSource' in change.set;
+    const isGuess = rateSource === 'estimate' && stored.rateSource === 'estimate';
+    return isPricing && isGuess ? { ...stored, rate } : stored;
+  },
 };
 
 /** The edit that undoes another. A studio, once added, stays: studios are archived, never removed. */

@@ -25,7 +25,6 @@ const booksOf = (sessions, fields = {}) => ({
   studios: [STUDIO],
   timeOff: [],
   defaultRate: null,
-  finalClassIds: [],
   now: NOW,
   zone: LONDON,
   ...fields,
@@ -62,7 +61,7 @@ describe('the outlook', () => {
   });
 
   it.each([
-    ['she has said it ends', MONDAYS, { finalClassIds: [LAST.id] }],
+    ['she has said it ends', MONDAYS.with(-1, { ...LAST, isFinal: true }), {}],
     ['its studio is archived', MONDAYS, { studios: [{ ...STUDIO, archived: true }] }],
     ['it has missed a week', MONDAYS.filter(({ start }) => start < '2026-12-30'), {}],
     ['it is a weekly cover', MONDAYS.map((one) => ({ ...one, type: 'cover' })), {}],

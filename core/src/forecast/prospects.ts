@@ -21,8 +21,6 @@ export interface Books {
   studios: readonly Studio[];
   timeOff: readonly TimeOff[];
   defaultRate: Amount | null;
-  /** The last classes of series that she has said really end. */
-  finalClassIds: readonly string[];
   now: Instant;
   zone: string;
 }
@@ -56,9 +54,7 @@ export function prospectsOf(books: Books, monthsAhead: number = MONTHS_AHEAD): P
 
   const seen = habitsOf(sessions, timeOff, { today, zone });
   const regulars = regularsOf(sessions, now);
-  const continuing = regulars.filter(
-    ({ last }) => seen && isInUse(last.studioId) && !books.finalClassIds.includes(last.id),
-  );
+  const continuing = regulars.filter(({ last }) => seen && isInUse(last.studioId) && !last.isFinal);
   const { end } = spanOf(range, zone);
   return {
     timeOff,

@@ -28,7 +28,6 @@ export function checkMonth(books: Books, month: DayRange): Check | null {
       now,
       sessions: books.sessions.filter(({ start }) => start < now),
       studios: books.studios.map((studio) => ({ ...studio, archived: false })),
-      finalClassIds: [],
     },
     1,
   );

@@ -60,6 +60,8 @@ export const invoiceEventSchema = z.object({
   amount: totalSchema.nullable(),
   /** The address that it was e-mailed to; absent when it was shared. */
   to: z.string().optional(),
+  /** A copy address that the mail server turned down, though it took the e-mail itself. */
+  refusedCopy: z.string().optional(),
   /** The number of the invoice that credit came from or went to. */
   otherNumber: z.string().optional(),
   /** How an amendment differs from the revision before, a sentence each. */

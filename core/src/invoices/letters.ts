@@ -69,3 +69,11 @@ export function reminderLetter(invoice: Invoice): Letter {
     'If it is already on its way, thank you, and please ignore this message.',
   ]);
 }
+
+/** Says so if the copy of an invoice's latest e-mail did not go. */
+export function copyProblemOf({ number, history }: Invoice): string | undefined {
+  const address = history.filter(({ to }) => to !== undefined).at(-1)?.refusedCopy;
+  return (
+    address && `${number} was sent, but its copy to ${address} was refused. Check that address.`
+  );
+}

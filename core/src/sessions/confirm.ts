@@ -1,8 +1,17 @@
 import { update, type Change } from '../edits/change';
 import { MAX_CHANGES } from '../edits/edit';
+import type { Instant } from '../time/days';
 import type { PriceList } from './pricing';
 import { revised } from './revise';
-import type { Session } from './session';
+import { needsConfirming, type Session } from './session';
+
+/** Those that wait for a headcount come first, so that none has to be hunted for in a long list. */
+export function toConfirm(sessions: readonly Session[], now: Instant): Session[] {
+  const rankOf = ({ rateSource }: Session): number => (rateSource === 'estimate' ? 0 : 1);
+  return sessions
+    .filter((session) => needsConfirming(session, now))
+    .sort((a, b) => rankOf(a) - rankOf(b));
+}
 
 /**
  * Marks classes taught, with the headcounts given for them by id. One whose pay is still an

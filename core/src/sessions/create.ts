@@ -1,7 +1,15 @@
 import { deriveId } from '../ids';
 import { invalid } from '../refusal';
 import type { Amount } from '../money/amount';
-import { addDays, addMinutes, daysBetween, minutesBetween, weekdayOf, type Day } from '../time/days';
+import {
+  addDays,
+  addMinutes,
+  daysBetween,
+  minutesBetween,
+  weekdayOf,
+  type ClockMinutes,
+  type Day,
+} from '../time/days';
 import { formatLongDate, weekdayName } from '../time/format';
 import type { Span } from '../time/periods';
 import { instantAt, wallClockOf } from '../time/zones';
@@ -15,6 +23,7 @@ const UNTOUCHED = {
   cancellationFee: null,
   paidDirectlyOn: null,
   moved: false,
+  isFinal: false,
   timeOffId: null,
 } as const;
 
@@ -47,36 +56,44 @@ function countWeeks(firstDay: Day, untilDate: Day): number {
   return weeks;
 }
 
-function daysLater(session: Span & { timeZone: string }, days: number): Span {
+/** `clock` is the time that was asked for, which differs from its start if the clocks skip it. */
+type Timed = Span & { timeZone: string; clock?: ClockMinutes };
+
+function daysLater(session: Timed, days: number): Span {
   const { day, minutes } = wallClockOf(session.start, session.timeZone);
-  const start = instantAt(addDays(day, days), minutes, session.timeZone);
+  const start = instantAt(addDays(day, days), session.clock ?? minutes, session.timeZone);
   return { start, end: addMinutes(start, minutesBetween(session.start, session.end)) };
 }
 
 /** The same wall-clock start and length, some weeks on. */
-export function weeksLater(session: Span & { timeZone: string }, weeks: number): Span {
+export function weeksLater(session: Timed, weeks: number): Span {
   return daysLater(session, weeks * 7);
 }
 
 /** A fresh class in a series, some weeks after one of its others. */
-export function nextInSeries(model: Session, weeks: number, prices: PriceList): Session {
+export function nextInSeries(
+  model: Session,
+  weeks: number,
+  prices: PriceList,
+  clock?: ClockMinutes,
+): Session {
   const seriesIndex = (model.seriesIndex ?? 0) + weeks;
   const next = {
     ...model,
     ...UNTOUCHED,
     ...UNBILLED,
-    ...weeksLater(model, weeks),
+    ...weeksLater({ ...model, clock }, weeks),
     id: deriveId(model.seriesId ?? model.id, seriesIndex),
     seriesIndex,
   };
   return model.rateSource === 'typed' ? next : { ...next, ...priceOf(next, prices) };
 }
 
-type NewSession = SessionInput & { id: string; timeZone: string };
+type NewSession = SessionInput & Timed & { id: string };
 
 /** One class, or every class of a weekly series. The first has the input's id. */
 export function createSessions(
-  { repeat, rate, ...input }: NewSession,
+  { repeat, rate, clock, ...input }: NewSession,
   prices: PriceList,
 ): Session[] {
   const isSeries = repeat?.rule === 'weekly';
@@ -98,7 +115,7 @@ export function createSessions(
   if (!isSeries) return [first];
   const weeks = countWeeks(wallClockOf(first.start, first.timeZone).day, repeat.untilDate);
   return Array.from({ length: weeks }, (_, week) =>
-    week === 0 ? first : nextInSeries(first, week, prices),
+    week === 0 ? first : nextInSeries(first, week, prices, clock),
   );
 }
 

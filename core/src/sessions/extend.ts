@@ -4,6 +4,7 @@ import type { Edit } from '../edits/edit';
 import { deriveId } from '../ids';
 import { invalid } from '../refusal';
 import { addMinutes, minutesBetween, MINUTES_PER_DAY, type Instant } from '../time/days';
+import { wallClockOf } from '../time/zones';
 import { nextInSeries, weeksLater } from './create';
 import { aroundTimeOff } from './planTimeOff';
 import type { PriceList } from './pricing';
@@ -40,16 +41,24 @@ export function endingSeries(sessions: readonly Session[], now: Instant): Sessio
     .sort(byStart);
 }
 
+/** Those of them that she has not said are meant to end. */
+export function undecidedSeries(sessions: readonly Session[], now: Instant): Session[] {
+  return endingSeries(sessions, now).filter(({ isFinal }) => !isFinal);
+}
+
 function patternOf(session: Session): string {
-  const { type, studioId, title, rate, rateSource, start, end } = session;
-  return [type, studioId, title, rateSource === 'typed' && rate, minutesBetween(start, end)].join();
+  const { type, studioId, title, rate, rateSource, start, end, timeZone } = session;
+  const times = [wallClockOf(start, timeZone).minutes, minutesBetween(start, end)];
+  return [type, studioId, title, rateSource === 'typed' && rate, ...times].join();
 }
 
 /** The latest class that is no one-off: not moved, and like the one before it. */
 function usualOf(series: readonly Session[]): Session | undefined {
   const steady = inWeekOrder(series.filter(({ moved }) => !moved));
   const patterns = steady.map(patternOf);
-  return steady.filter((_, index) => patterns[index] === patterns[index - 1]).at(-1) ?? steady.at(-1);
+  return (
+    steady.filter((_, index) => patterns[index] === patterns[index - 1]).at(-1) ?? steady.at(-1)
+  );
 }
 
 interface Surroundings {
@@ -79,7 +88,11 @@ export function extensionOf(
     const seriesIndex = weekOf(next) - MAX_SERIES_LENGTH;
     return seriesIndex < 0 ? next : { ...next, seriesId: sequelId, seriesIndex };
   });
-  return aroundTimeOff(added.filter((next) => !isFilled(next, later)), timeOff, last.timeZone);
+  return aroundTimeOff(
+    added.filter((next) => !isFilled(next, later)),
+    timeOff,
+    last.timeZone,
+  );
 }
 
 export function planExtension(

@@ -77,3 +77,15 @@ export function priceOf(session: Priceable, prices: PriceList): Price | null {
     rateSource: isEstimate ? 'estimate' : 'rule',
   };
 }
+
+/** Those of these classes whose estimate is out of date, each at its new one. */
+export function reestimated(sessions: readonly Session[], prices: PriceList): Session[] {
+  const counted = countedIn(prices.history);
+  return sessions.flatMap((session) => {
+    // With no recent headcount to go by, the last estimate is still the best.
+    if (session.rateSource !== 'estimate' || !counted.has(String(session.studioId))) return [];
+    const price = priceOf(session, prices);
+    const isStale = price?.rateSource === 'estimate' && price.rate !== session.rate;
+    return isStale ? { ...session, ...price } : [];
+  });
+}

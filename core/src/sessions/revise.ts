@@ -3,6 +3,7 @@ import { addDays, addMinutes, daysBetween, minutesBetween } from '../time/days';
 import type { Span } from '../time/periods';
 import { instantAt, wallClockOf } from '../time/zones';
 import { requirePrice } from './create';
+import { lastOf } from './extend';
 import { priceOf, type PriceList } from './pricing';
 import { isSettled, type Session, type SessionPatch } from './session';
 
@@ -96,6 +97,11 @@ export function planUpdate(
   });
 }
 
+/** Deleting the rest of a series says that it is meant to end at whatever is left. */
 export function planRemoval(target: Session, reach: Reach): Change<Session>[] {
-  return reached(target, reach).map(remove);
+  const doomed = reached(target, reach);
+  const ids = new Set(doomed.map(({ id }) => id));
+  const last = lastOf(reach.series.filter(({ id }) => !ids.has(id)));
+  const isCutShort = doomed.some(({ isFinal }) => isFinal || reach.scope !== 'this');
+  return [...doomed.map(remove), ...(last && isCutShort ? update(last, { isFinal: true }) : [])];
 }

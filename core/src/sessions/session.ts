@@ -43,6 +43,8 @@ export const sessionFieldsSchema = detailsSchema.extend({
   seriesIndex: z.int().min(0).lt(MAX_SERIES_LENGTH).nullable(),
   /** Moved on its own, so that a change to the series' time leaves it where it is. */
   moved: z.boolean(),
+  /** Its series is meant to end here, so it is neither offered more weeks nor forecast to go on. */
+  isFinal: z.boolean(),
   /** The time off that cancelled it. */
   timeOffId: idSchema.nullable(),
 });

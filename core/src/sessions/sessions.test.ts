@@ -24,6 +24,13 @@ describe('a weekly series', () => {
     ]);
   });
 
+  it('is at 09:00 on the Sunday of the clock change too', () => {
+    expect(starts(sessionsFrom('2027-03-21 09:00', { until: '2027-03-28' }))).toEqual([
+      '2027-03-21T09:00:00.000Z',
+      '2027-03-28T08:00:00.000Z',
+    ]);
+  });
+
   it('stops at 104 classes and offers the last possible date', () => {
     expect(sessionsFrom('2027-01-04 09:00', { until: '2028-12-25' })).toHaveLength(104);
     expect(() => sessionsFrom('2027-01-04 09:00', { until: '2029-01-01' })).toThrow(
@@ -58,7 +65,9 @@ describe('a weekly series', () => {
     );
     expect(sumBy(edit(series, 0, { rate: '35.00' }, 'later'), valueOf)).toBe(33000);
     expect(sumBy(edit(series, 0, { rate: '35.00' }, 'later', true), valueOf)).toBe(35000);
-    expect(planRemoval(series[7], { scope: 'series', series })).toHaveLength(6);
+    expect(applyChanges(series, planRemoval(series[7], { scope: 'series', series }))).toEqual(
+      series.slice(0, 4).with(3, { ...series[3], isFinal: true }),
+    );
   });
 });
 

@@ -6,6 +6,7 @@ import { refresh } from './client/useRead';
 import { sendQueuedEdits } from './edits';
 import { absorbInvoice } from './invoices';
 import { refusalIn } from './problems';
+import { withdrawUndo } from './undo';
 
 const WENT_THROUGH = 'Your earlier attempt went through after all. Go back and check it first.';
 
@@ -36,6 +37,7 @@ export async function draftInvoice(id: string, plan: DraftPlan): Promise<Invoice
     sessionIds: plan.sessions.map((session) => session.id),
     differenceIds: plan.differences.map(({ sessionId }) => sessionId),
   };
+  withdrawUndo();
   await sendQueuedEdits();
   return changeInvoice(api.post('/invoices', input, id));
 }
@@ -45,6 +47,7 @@ export function changedElsewhere(error: unknown): boolean {
 }
 
 export async function amendInvoice(id: string, patch: InvoicePatch): Promise<Invoice> {
+  withdrawUndo();
   await sendQueuedEdits();
   return changeInvoice(api.patch(`/invoices/${id}`, patch));
 }

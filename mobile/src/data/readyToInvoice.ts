@@ -1,3 +1,4 @@
+import { totalOf } from '@classbook/core/invoices/lines';
 import { chargeFor, gatherUnbilled, type Unbilled } from '@classbook/core/invoices/ready';
 import type { Hundredths } from '@classbook/core/money/amount';
 import { isBillable } from '@classbook/core/sessions/session';
@@ -14,15 +15,16 @@ export interface ReadyToInvoice {
 
 export function useReadyToInvoice(): Loadable<ReadyToInvoice> {
   const { data: sessions, ...state } = useOutstanding();
+  const differences = useDifferences().data;
   const data = useMemo(() => {
     const billable = sessions?.filter(isBillable);
     return (
       billable && {
-        total: chargeFor(billable),
+        total: chargeFor(billable) + totalOf(differences ?? []),
         classCount: billable.length,
       }
     );
-  }, [sessions]);
+  }, [sessions, differences]);
   return { ...state, data };
 }
 

@@ -10,3 +10,8 @@ export async function saveUndoable(message: string, edit: Edit): Promise<void> {
   const undo = { label: 'Undo', run: () => saveEdit(`Undo: ${message}`, inverse) };
   announce({ message, action: idsIn(inverse).length > 0 ? undo : undefined });
 }
+
+/** For when classes go on an invoice, after which undoing an edit could only be refused or mislead. */
+export function withdrawUndo(): void {
+  announce(null);
+}

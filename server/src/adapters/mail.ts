@@ -12,7 +12,7 @@ export interface Mail {
 
 export interface Mailer {
   /** Resolves once the mail server has accepted the mail for its main recipient. */
-  send: (mail: Mail) => Promise<void>;
+  send: (mail: Mail) => Promise<{ refusedCopy?: string } | void>;
 }
 
 /**
@@ -70,6 +70,7 @@ export async function smtpMailer(
         .finally(() => transport.close());
       if (rejected?.includes(mail.to))
         throw new MailFailure('refused', 'Only the copy was accepted');
+      return rejected?.length ? { refusedCopy: mail.cc } : {};
     },
   };
 }

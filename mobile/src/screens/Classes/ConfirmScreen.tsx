@@ -1,10 +1,10 @@
 import { indexById } from '@classbook/core/collections';
 import { applyChange } from '@classbook/core/edits/change';
-import { planConfirmation } from '@classbook/core/sessions/confirm';
+import { planConfirmation, toConfirm } from '@classbook/core/sessions/confirm';
 import { NO_PRICES } from '@classbook/core/sessions/pricing';
 import { revised } from '@classbook/core/sessions/revise';
 import { describeWorth } from '@classbook/core/sessions/seriesWords';
-import { needsConfirming, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
 import { countClasses } from '@classbook/core/words';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -49,10 +49,7 @@ export function ConfirmScreen({ navigation }: ScreenProps<'Confirm'>): ReactElem
   }, [isFinished, navigation]);
 
   const studios = useMemo(() => indexById(prices.studios), [prices.studios]);
-  const waiting = useMemo(
-    () => (sessions ?? []).filter((session) => needsConfirming(session, now)),
-    [sessions, now],
-  );
+  const waiting = useMemo(() => toConfirm(sessions ?? [], now), [sessions, now]);
   const skipped = waiting.filter(({ id }) => unticked.includes(id));
   const ticked = waiting.filter(({ id }) => !unticked.includes(id));
   const changes = planConfirmation(ticked, headcounts, prices);

@@ -10,7 +10,7 @@ import { deviceZone, useNow, useToday } from '../../device/clock';
 import { allOf, type Loadable } from '../../loadable';
 
 export function useBooks(): Loadable<Books> {
-  const { defaultRate, finalClassIds } = useAccount();
+  const { defaultRate } = useAccount();
   const [now, zone] = [useNow(), deviceZone()];
   const { from } = periodOf('month', addMonths(useToday(), -MONTHS_BEHIND));
   const state = allOf({
@@ -20,11 +20,8 @@ export function useBooks(): Loadable<Books> {
   });
   const { sessions, studios, timeOff } = state.data ?? {};
   const data = useMemo(
-    () =>
-      sessions &&
-      studios &&
-      timeOff && { sessions, studios, timeOff, defaultRate, finalClassIds, now, zone },
-    [sessions, studios, timeOff, defaultRate, finalClassIds, now, zone],
+    () => sessions && studios && timeOff && { sessions, studios, timeOff, defaultRate, now, zone },
+    [sessions, studios, timeOff, defaultRate, now, zone],
   );
   return { ...state, data };
 }

@@ -1,5 +1,5 @@
 import { filterSessions } from '@classbook/core/calendar/filter';
-import { endingSeries } from '@classbook/core/sessions/extend';
+import { undecidedSeries } from '@classbook/core/sessions/extend';
 import type { Session } from '@classbook/core/sessions/session';
 import { formatShortDay } from '@classbook/core/time/format';
 import { dayOf } from '@classbook/core/time/zones';
@@ -20,7 +20,7 @@ export const EndingSeries = memo(function EndingSeries(): ReactElement {
   const { now, today, zone, studios } = lens;
   const ahead = useSessionsFrom(today).data;
   const ending = useMemo(
-    () => filterSessions(endingSeries(ahead ?? [], now), filter),
+    () => filterSessions(undecidedSeries(ahead ?? [], now), filter),
     [ahead, now, filter],
   );
   const [extended, setExtended] = useState<Session | null>(null);

@@ -70,6 +70,7 @@ function wordingFor(currency: string, studios: readonly Studio[]): Wording {
         coveredFor: ['Covering'],
         clientName: ['Client'],
         isPublic: ['Public', yesOrNo],
+        isFinal: ['Ends its series', yesOrNo],
         notes: ['Notes'],
       },
     },

@@ -17,7 +17,6 @@ export interface AccountTables {
     defaultRate: number | null;
     onboarded: Flag;
     taxYearStart: string;
-    finalClassIds: string;
     invoicePrefix: string;
     nextInvoiceNo: number;
     tradingName: string;
@@ -70,7 +69,6 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('defaultRate', 'bigint')
     .addColumn('onboarded', 'integer', required)
     .addColumn('taxYearStart', 'text', required)
-    .addColumn('finalClassIds', 'text', required)
     .addColumn('invoicePrefix', 'text', required)
     .addColumn('nextInvoiceNo', 'integer', required)
     .addColumn('tradingName', 'text', required)

@@ -22,7 +22,7 @@ import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { getAccount } from '../account/store';
 import { applyEdit } from '../edits/service';
-import { loadPriceList } from '../sessions/service';
+import { loadPriceList } from '../sessions/pricing';
 import { findSessions, saveSessions } from '../sessions/store';
 import { listHeadings } from './store';
 

@@ -11,6 +11,7 @@ import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { noteMovedSessions } from '../bookings/store';
 import { noteClassEdits } from '../invoices/editedClasses';
+import { refreshEstimates } from '../sessions/pricing';
 import { findSessions, saveSessions } from '../sessions/store';
 import { listStudios, saveStudio } from '../studios/store';
 import { deleteTimeOff, insertTimeOff, listTimeOff } from '../timeOff/store';
@@ -72,7 +73,8 @@ async function changeSessions(
   if (sessions.size > before.length) await checkQuota(scope, 'sessions');
   await noteClassEdits(scope, before, sessions);
   await noteMovedSessions(scope, before, sessions);
-  return [...before, ...sessions.values()].map(({ start }) => monthOf(start));
+  const repriced = await refreshEstimates(scope, before, [...sessions.values()]);
+  return [...before, ...sessions.values(), ...repriced].map(({ start }) => monthOf(start));
 }
 
 /**

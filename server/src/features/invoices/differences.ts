@@ -1,9 +1,11 @@
-import { indexById } from '@classbook/core/collections';
+import { groupBy, indexById, sumBy } from '@classbook/core/collections';
 import { differencesOf, type Difference } from '@classbook/core/invoices/classChanges';
 import type { InvoiceLine } from '@classbook/core/invoices/invoice';
-import { nameOfLine } from '@classbook/core/invoices/lines';
+import { chargeOf } from '@classbook/core/invoices/lines';
+import { toAmount, toHundredths } from '@classbook/core/money/amount';
 import { payerKeyOf } from '@classbook/core/invoices/payers';
 import { conflict } from '@classbook/core/refusal';
+import type { Session } from '@classbook/core/sessions/session';
 import type { Scope } from '../../database/scope';
 import { listStudios } from '../studios/store';
 import { findCorrections, findEditedClasses, forgetClassEdits } from './editedClasses';
@@ -36,20 +38,31 @@ export async function getDifferences(
   throw conflict('no_difference', 'A difference is already on an invoice, or no longer applies.');
 }
 
-/** Lets these lines' classes go, unless one would then be billed afresh on top of its difference. */
-export async function releaseLines(scope: Scope, lines: readonly InvoiceLine[]): Promise<void> {
-  if (lines.length === 0) return;
-  const byClass = new Map(lines.map((line) => [line.sessionId, line]));
-  for (const { sessionId, number } of await findCorrections(scope)) {
-    const line = byClass.get(sessionId);
-    if (!line) continue;
-    const message = `${number} has a difference for ${nameOfLine(line)}. Remove that line first.`;
-    throw conflict('has_difference', message);
-  }
-  await forgetClassEdits(
+/** Lets these lines' classes go. A difference billed for one on another invoice stands. */
+export function releaseLines(scope: Scope, lines: readonly InvoiceLine[]): Promise<void> {
+  return forgetClassEdits(
     scope,
     lines.flatMap(({ sessionId }) => sessionId ?? []),
   );
+}
+
+/**
+ * Those of these classes that have a difference on a live invoice, having been freed from their
+ * own. Each is given as it stood before, worth only what this payer has not been billed for it.
+ */
+export async function beforeDifferences(
+  scope: Scope,
+  sessions: readonly Session[],
+  studioId: string | null,
+): Promise<Session[]> {
+  const corrections = groupBy(await findCorrections(scope), ({ sessionId }) => sessionId);
+  return sessions.flatMap((session) => {
+    const own = corrections.get(session.id)?.filter((each) => each.studioId === studioId);
+    if (!own) return [];
+    const left = toHundredths(chargeOf(session)) - sumBy(own, ({ amount }) => amount);
+    const charged = session.status === 'cancelled' ? 'cancellationFee' : 'rate';
+    return { ...session, [charged]: toAmount(Math.max(0, left)) };
+  });
 }
 
 /** Adding or removing a difference line raises or lowers the flag on the paid invoice. */

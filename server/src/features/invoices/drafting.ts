@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { indexById } from '@classbook/core/collections';
 import { checkBillable, checkDates, checkLines } from '@classbook/core/invoices/checks';
 import type { InvoiceInput } from '@classbook/core/invoices/inputs';
 import type { InvoiceLine } from '@classbook/core/invoices/invoice';
@@ -10,7 +11,8 @@ import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
 import { lockCurrency } from '../account/store';
 import { findSessions } from '../sessions/store';
-import { getDifferences, noteDifferenceLines } from './differences';
+import { beforeDifferences, getDifferences, noteDifferenceLines } from './differences';
+import { noteBilledAs } from './editedClasses';
 import { saveChange } from './history';
 import { listClients } from './listing';
 import { takeNumber } from './numbers';
@@ -64,8 +66,10 @@ export async function draftInvoice(scope: Scope, input: InvoiceInput): Promise<s
   const client = studioId ? NO_CLIENT : await clientFor(scope, input, sessions);
   const payerKey = payerKeyOf({ studioId, payerName: client.clientName });
   const differences = await getDifferences(scope, input.differenceIds ?? [], payerKey);
+  const partBilled = await beforeDifferences(scope, sessions, studioId);
+  const unbilled = indexById([...sessions, ...partBilled]).values();
   const lines: InvoiceLine[] = [
-    ...sessions.map((session) => lineFor(session, account.timeZone)),
+    ...[...unbilled].map((session) => lineFor(session, account.timeZone)),
     ...differences.map(({ sessionId, description, amount }) => ({
       ...NO_CLASS,
       correctsSessionId: sessionId,
@@ -101,5 +105,9 @@ export async function draftInvoice(scope: Scope, input: InvoiceInput): Promise<s
   await saveChange(scope, draft, { kind: 'drafted' });
   await checkQuota(scope, 'invoices');
   await noteDifferenceLines(scope, lines);
+  await noteBilledAs(
+    scope,
+    partBilled.map((session) => ({ ...session, invoiceId: id })),
+  );
   return id;
 }

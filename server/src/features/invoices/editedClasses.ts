@@ -43,12 +43,21 @@ export async function noteClassEdits(
   before: readonly Session[],
   after: ReadonlyMap<string, Session>,
 ): Promise<void> {
-  const { db, instructorId } = scope;
-  const rows = before.flatMap((was) => {
-    const now = after.get(was.id);
-    if (!was.invoiceId || (now && billsAlike(was, now))) return [];
-    return { instructorId, sessionId: was.id, invoiceId: was.invoiceId, was: JSON.stringify(was) };
+  const edited = before.filter((was) => {
+    const now = was.invoiceId && after.get(was.id);
+    return was.invoiceId && !(now && billsAlike(was, now));
   });
+  await noteBilledAs(scope, edited);
+}
+
+/** Keeps how these classes stand on their invoices, from which their differences are worked out. */
+export async function noteBilledAs(scope: Scope, sessions: readonly Session[]): Promise<void> {
+  const { db, instructorId } = scope;
+  const rows = sessions.flatMap((was) =>
+    was.invoiceId
+      ? { instructorId, sessionId: was.id, invoiceId: was.invoiceId, was: JSON.stringify(was) }
+      : [],
+  );
   for (const chunk of inChunks(rows, IDS_PER_STATEMENT)) {
     await db
       .insertInto('editedClasses')

@@ -3,7 +3,10 @@ import { conflict } from '@classbook/core/refusal';
 import type { Scope } from '../../database/scope';
 import { saveInvoice, type StoredInvoice } from './store';
 
-export type Happening = Pick<InvoiceEvent, 'kind' | 'to' | 'otherNumber' | 'changes'> &
+export type Happening = Pick<
+  InvoiceEvent,
+  'kind' | 'to' | 'refusedCopy' | 'otherNumber' | 'changes'
+> &
   Partial<Pick<InvoiceEvent, 'amount'>>;
 
 // Voiding stays possible past it, and a mail that has gone is always recorded.

@@ -55,6 +55,12 @@ describe('drafting', () => {
     ]);
   });
 
+  it('goes on from a raised number, and past a discarded draft', async () => {
+    await ann.patch('/account', { nextInvoiceNo: 7 });
+    expect((await discard(await draft())).body.number).toBe('INV-0007');
+    expect((await draft()).number).toBe('INV-0008');
+  });
+
   it('never gives a number twice', async () => {
     await ann.patch('/account', { invoicePrefix: 'A1' });
     expect((await discard(await draft())).body).toMatchObject({ number: 'A10001', status: 'void' });
@@ -65,11 +71,12 @@ describe('drafting', () => {
 
 describe('sending', () => {
   it('dates an invoice from its first sending', async () => {
+    await server.setClock('2027-03-31 12:00');
     const invoice = await draft();
-    await server.setClock('2027-01-08 12:00');
-    const fixed = { issueDate: '2027-01-08', dueDate: '2027-01-22', revision: 1, status: 'sent' };
+    await server.setClock('2027-04-05 12:00');
+    const fixed = { issueDate: '2027-04-05', dueDate: '2027-04-19', revision: 1, status: 'sent' };
     expect(await send(invoice)).toMatchObject(fixed);
-    await server.setClock('2027-01-10 12:00');
+    await server.setClock('2027-04-08 12:00');
     expect(await send(invoice)).toMatchObject(fixed);
   });
 
@@ -80,6 +87,17 @@ describe('sending', () => {
     expect(await idsAt('/invoices?status=overdue')).toEqual([]);
     await server.setClock('2027-01-14 00:00');
     expect(await idsAt('/invoices?status=overdue')).toEqual([invoice.id]);
+    expect((await reload(invoice)).overdue).toBe(true);
+  });
+
+  it('is not overdue until midnight at home, also in summer time', async () => {
+    await server.setClock('2027-03-31 12:00');
+    const draftInMarch = await draft();
+    await server.setClock('2027-06-01 12:00');
+    const invoice = await send(draftInMarch);
+    await server.setClock('2027-06-15 23:59');
+    expect((await reload(invoice)).overdue).toBe(false);
+    await server.setClock('2027-06-16 00:00');
     expect((await reload(invoice)).overdue).toBe(true);
   });
 

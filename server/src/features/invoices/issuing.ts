@@ -5,7 +5,7 @@ import { toAmount } from '@classbook/core/money/amount';
 import { conflict } from '@classbook/core/refusal';
 import type { Scope } from '../../database/scope';
 import { noteDifferenceLines, releaseLines } from './differences';
-import { saveChange } from './history';
+import { saveChange, type Happening } from './history';
 import { checkNotMailing } from './mailStore';
 import { contextOf, latestRevision } from './reading';
 import { insertRevision } from './revisionStore';
@@ -47,21 +47,25 @@ async function freeze(
 export async function markSent(
   scope: Scope,
   id: string,
-  { purpose, revision, to }: { purpose: Purpose; revision: Revision; to?: string },
+  {
+    purpose,
+    revision,
+    ...way
+  }: { purpose: Purpose; revision: Revision } & Pick<Happening, 'to' | 'refusedCopy'>,
 ): Promise<void> {
   const stored = await getStoredInvoice(scope, id);
   const invoice = {
     ...stored,
     sentRevision: revision.revision,
-    clientEmail: stored.studioId ? '' : (to ?? stored.clientEmail),
+    clientEmail: stored.studioId ? '' : (way.to ?? stored.clientEmail),
   };
   if (purpose === 'remind') {
-    return saveChange(scope, { ...invoice, remindedAt: scope.now }, { kind: 'reminded', to });
+    return saveChange(scope, { ...invoice, remindedAt: scope.now }, { kind: 'reminded', ...way });
   }
-  if (invoice.status !== 'draft') return saveChange(scope, invoice, { kind: 'resent', to });
+  if (invoice.status !== 'draft') return saveChange(scope, invoice, { kind: 'resent', ...way });
   const issued = await freeze(scope, invoice, revision);
   const status = statusFor(issued.total, 0);
-  await saveChange(scope, { ...issued, status, sentAt: scope.now }, { kind: 'sent', to });
+  await saveChange(scope, { ...issued, status, sentAt: scope.now }, { kind: 'sent', ...way });
 }
 
 /** Frees its classes and turns what was paid into credit. Its number is never used again. */

@@ -125,6 +125,15 @@ it('is not sent when only the copy address is accepted', async () => {
   expect((await books.reload(invoice)).status).toBe('draft');
 });
 
+it('is sent, and says so, when only the copy address is refused', async () => {
+  await books.ann.patch(`/studios/${books.studioId}`, { copyEmail: 'boss@example.test' });
+  steps.recipient = (done, address) => (address.startsWith('boss') ? answer(550) : accept)(done);
+  const { history } = (await email('a')).body;
+  expect(history.at(-1)).toMatchObject({ kind: 'sent', refusedCopy: 'boss@example.test' });
+  steps.recipient = accept;
+  expect((await email('b')).body.history.at(-1).refusedCopy).toBeUndefined();
+});
+
 it('never repeats a mail that was handed over but not confirmed', async () => {
   steps.data = () => smtp.connections.forEach((connection) => connection.close());
   expect((await email('a')).body.code).toBe('mail_uncertain');

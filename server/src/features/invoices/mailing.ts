@@ -105,13 +105,15 @@ export async function mailInvoice(parts: Parts, request: MailRequest): Promise<I
 
   const { invoice, revision, mail } = prepared;
   let content: Buffer;
+  let refusedCopy: string | undefined;
   try {
     await spend(parts, INVOICE_MAILS, scope.instructorId);
     content = await drawAsItStands(scope, invoice, revision, { isLeaving: true });
     const file = { filename: invoiceFileName(invoice), content, contentType: 'application/pdf' };
-    await mailer.send({ ...mail, attachments: [file] }).catch((error: unknown) => {
+    const accepted = await mailer.send({ ...mail, attachments: [file] }).catch((error: unknown) => {
       throw error instanceof MailFailure ? error : new MailFailure('failed', error);
     });
+    refusedCopy = accepted?.refusedCopy;
   } catch (error) {
     const mayHaveGone = error instanceof MailFailure && error.outcome === 'uncertain';
     await (mayHaveGone ? abandonClaim : dropClaim)(scope, key);
@@ -119,7 +121,7 @@ export async function mailInvoice(parts: Parts, request: MailRequest): Promise<I
   }
   return write(async (locked) => {
     await dropClaim(locked, key);
-    await markSent(locked, id, { purpose, revision, to: mail.to });
+    await markSent(locked, id, { purpose, revision, to: mail.to, refusedCopy });
     if (invoice.status === 'draft')
       await keepPdf(locked, { invoiceId: id, revision: 1, pdf: content });
     return getInvoice(locked, id);

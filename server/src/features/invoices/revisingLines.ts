@@ -5,9 +5,14 @@ import type { LineInput } from '@classbook/core/invoices/inputs';
 import type { InvoiceLine } from '@classbook/core/invoices/invoice';
 import { inDateOrder, lineFor } from '@classbook/core/invoices/lines';
 import type { Scope } from '../../database/scope';
-import { getDifferences, noteDifferenceLines, releaseLines } from './differences';
+import {
+  beforeDifferences,
+  getDifferences,
+  noteDifferenceLines,
+  releaseLines,
+} from './differences';
 import { getBillable, NO_CLASS } from './drafting';
-import { forgetClassEdits } from './editedClasses';
+import { noteBilledAs, forgetClassEdits } from './editedClasses';
 import { findClassChanges, type Context } from './reading';
 import type { StoredInvoice } from './store';
 
@@ -81,5 +86,10 @@ export async function reviseLines(
   await releaseLines(scope, removed);
   await forgetClassEdits(scope, answered);
   await noteDifferenceLines(scope, [...removed, ...lines]);
+  const partBilled = await beforeDifferences(scope, [...sessions.values()], invoice.studioId);
+  await noteBilledAs(
+    scope,
+    partBilled.map((session) => ({ ...session, invoiceId: invoice.id })),
+  );
   return inDateOrder(lines);
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { add, changedFields } from '@classbook/core/edits/change';
 import { conflict } from '@classbook/core/refusal';
 import { createSessions } from '@classbook/core/sessions/create';
-import { ESTIMATE_HISTORY_DAYS, type PriceList } from '@classbook/core/sessions/pricing';
 import { planRemoval, planUpdate, type Reach } from '@classbook/core/sessions/revise';
 import type {
   Session,
@@ -10,25 +9,12 @@ import type {
   SessionInput,
   SessionPatch,
 } from '@classbook/core/sessions/session';
-import { addMinutes, MINUTES_PER_DAY } from '@classbook/core/time/days';
 import type { Scope } from '../../database/scope';
 import { getAccount } from '../account/store';
 import { applyEdit } from '../edits/service';
-import { getStudio, listStudios } from '../studios/store';
+import { getStudio } from '../studios/store';
+import { loadPriceList } from './pricing';
 import { findSessions, getSession } from './store';
-
-export async function loadPriceList(scope: Scope): Promise<PriceList> {
-  const studios = await listStudios(scope);
-  const paysPerHead = studios.some(({ payRules }) =>
-    payRules.some(({ kind }) => kind === 'perHead'),
-  );
-  const start = addMinutes(scope.now, -ESTIMATE_HISTORY_DAYS * MINUTES_PER_DAY);
-  return {
-    studios,
-    defaultRate: (await getAccount(scope)).defaultRate,
-    history: paysPerHead ? await findSessions(scope, { start, end: scope.now }) : [],
-  };
-}
 
 export async function addSessions(scope: Scope, input: SessionInput): Promise<Session[]> {
   if (input.studioId) await getStudio(scope, input.studioId);
@@ -41,8 +27,12 @@ export async function addSessions(scope: Scope, input: SessionInput): Promise<Se
 
 type Extent = Omit<Reach, 'series'>;
 
-async function reachOf(scope: Scope, { seriesId }: Session, extent: Extent): Promise<Reach> {
-  const needsSeries = seriesId !== null && extent.scope !== 'this';
+async function reachOf(
+  scope: Scope,
+  { seriesId, isFinal }: Session,
+  extent: Extent,
+): Promise<Reach> {
+  const needsSeries = seriesId !== null && (extent.scope !== 'this' || isFinal);
   return { ...extent, series: needsSeries ? await findSessions(scope, { seriesId }) : [] };
 }
 

@@ -18,7 +18,7 @@ import { dayOf, instantAt } from '@classbook/core/time/zones';
 import type { Scope } from '../../database/scope';
 import { getAccount } from '../account/store';
 import { applyEdit } from '../edits/service';
-import { loadPriceList } from '../sessions/service';
+import { loadPriceList } from '../sessions/pricing';
 import { findSessions } from '../sessions/store';
 import { getStudio, listStudios } from './store';
 

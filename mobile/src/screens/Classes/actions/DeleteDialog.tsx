@@ -1,7 +1,7 @@
 import { sumBy } from '@classbook/core/collections';
 import { valueOf } from '@classbook/core/earnings/classValue';
 import { formatMoney } from '@classbook/core/money/currency';
-import { inScope, planRemoval, type Scope } from '@classbook/core/sessions/revise';
+import { inScope, planRemoval, reached, type Scope } from '@classbook/core/sessions/revise';
 import { isSettled, type Session } from '@classbook/core/sessions/session';
 import { countClasses, countOf } from '@classbook/core/words';
 import { useState, type ReactElement } from 'react';
@@ -34,7 +34,7 @@ export function DeleteDialog({ session, ...closing }: Props): ReactElement {
   const { series, problem } = useSeries(session);
   const reach = { scope, series: series ?? [], includeSettled };
   const changes = planRemoval(session, reach);
-  const doomed = changes.map(({ record }) => record);
+  const doomed = reached(session, reach);
   const settled = scope === 'this' ? 0 : inScope(session, reach).filter(isSettled).length;
   const worth = formatMoney(sumBy(doomed, valueOf), currency);
 

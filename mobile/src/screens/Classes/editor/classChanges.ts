@@ -9,7 +9,11 @@ import {
 import { aroundTimeOff } from '@classbook/core/sessions/planTimeOff';
 import type { PriceList } from '@classbook/core/sessions/pricing';
 import { planUpdate } from '@classbook/core/sessions/revise';
-import { MAX_SERIES_LENGTH, type Session, type SessionInput } from '@classbook/core/sessions/session';
+import {
+  MAX_SERIES_LENGTH,
+  type Session,
+  type SessionInput,
+} from '@classbook/core/sessions/session';
 import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import {
   addDays,
@@ -95,7 +99,8 @@ export function planNewClass(
     return createSessions({ ...input, status, headcount }, prices).map(add);
   }
   const repeat = { weekdays: weekdaysOf(entry), untilDate: untilDateOf(entry) };
-  return aroundTimeOff(createOnWeekdays(input, repeat, prices), timeOff, timeZone).map(add);
+  const series = createOnWeekdays({ ...input, clock: entry.start }, repeat, prices);
+  return aroundTimeOff(series, timeOff, timeZone).map(add);
 }
 
 export function planEditedClass(

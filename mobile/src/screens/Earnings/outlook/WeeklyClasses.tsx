@@ -1,3 +1,4 @@
+import { update } from '@classbook/core/edits/change';
 import type { Books, Prospects } from '@classbook/core/forecast/prospects';
 import { worthAMonth } from '@classbook/core/forecast/regulars';
 import { endingSeries, planExtension } from '@classbook/core/sessions/extend';
@@ -12,7 +13,6 @@ import { ProblemText } from '../../../components/common/ProblemText';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { Text } from '../../../components/common/Text';
 import { sourceOf } from '../../../components/earnings/measures';
-import { updateAccount } from '../../../data/account';
 import { saveUndoable } from '../../../data/undo';
 import { useAction } from '../../../hooks/useAction';
 import { space } from '../../../theme/metrics';
@@ -29,9 +29,9 @@ interface Props {
 function EndingRow({ last, books, prospects }: Props & { last: Session }): ReactElement {
   const money = useMoney();
   const { run, problem } = useAction();
-  const { sessions, studios, timeOff, finalClassIds, now, zone } = books;
+  const { sessions, studios, timeOff, now, zone } = books;
   const { name, colour } = sourceOf(last.studioId, studios);
-  const isFinal = finalClassIds.includes(last.id);
+  const { isFinal } = last;
   const facts = [
     last.clientName || name,
     `${last.start > now ? 'ends' : 'ended'} ${formatShortDay(dayOf(last.start, zone))}`,
@@ -50,11 +50,8 @@ function EndingRow({ last, books, prospects }: Props & { last: Session }): React
   }
 
   function toggleFinal(): Promise<void> {
-    // Those that no longer end a running series are dropped, so that the list stays short.
-    const others = prospects.regulars
-      .map((regular) => regular.last.id)
-      .filter((id) => id !== last.id && finalClassIds.includes(id));
-    return updateAccount({ finalClassIds: isFinal ? others : [...others, last.id] });
+    const message = `${last.title} ${isFinal ? 'counted in' : 'left out of'} the outlook`;
+    return saveUndoable(message, { sessions: update(last, { isFinal: !isFinal }) });
   }
 
   return (

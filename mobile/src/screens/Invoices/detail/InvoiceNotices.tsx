@@ -1,4 +1,5 @@
 import type { Invoice } from '@classbook/core/invoices/invoice';
+import { copyProblemOf } from '@classbook/core/invoices/letters';
 import { canAmend, isOpen } from '@classbook/core/invoices/status';
 import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
@@ -35,14 +36,19 @@ function ClassChanges({ invoice, run }: Omit<Props, 'onRemind'>): ReactElement {
   if (unnamed > 0) sentences.push(`And ${unnamed} more.`);
   const carriesOver =
     !canAmend(status) && classChanges.some(({ difference }) => toHundredths(difference) !== 0);
-  if (carriesOver) sentences.push('This one is paid, so the difference goes on their next invoice.');
+  if (carriesOver)
+    sentences.push('This one is paid, so the difference goes on their next invoice.');
   return (
     <Callout
       title={`${countClasses(classChanges.length)} changed since`}
       sentences={sentences}
       actions={
         <>
-          <Button kind="text" label="Keep as billed" onPress={() => void run(() => keepAsBilled(id))} />
+          <Button
+            kind="text"
+            label="Keep as billed"
+            onPress={() => void run(() => keepAsBilled(id))}
+          />
           {canAmend(status) && (
             <Button
               kind="solid"
@@ -72,12 +78,14 @@ export function InvoiceNotices({ invoice, run, onRemind }: Props): ReactElement 
   const reminded = remindedAt ? ` Reminded on ${formatDayMonth(dayOf(remindedAt, timeZone))}.` : '';
   const payerHas = `They have ${formatMoney(payerCredit, currency)} of credit`;
   const hasCredit = toHundredths(payerCredit) > 0;
+  const copyProblem = copyProblemOf(invoice);
   return (
     <>
       {invoice.classChanges.length > 0 && <ClassChanges invoice={invoice} run={run} />}
       {invoice.hasUnsentRevision && (
         <Notice message="Amended since you last sent it. Resend it so that they have the changes." />
       )}
+      {copyProblem && <Notice message={copyProblem} />}
       {invoice.overdue && (
         <Notice
           message={`${countOf(daysBetween(invoice.dueDate, today), 'day')} overdue.${reminded}`}
@@ -96,7 +104,9 @@ export function InvoiceNotices({ invoice, run, onRemind }: Props): ReactElement 
       {toHundredths(credit) > 0 && (
         <Callout
           title={`${formatMoney(credit, currency)} of credit`}
-          sentences={['They paid this before it was voided. Apply it from their next invoice, or pay it back.']}
+          sentences={[
+            'They paid this before it was voided. Apply it from their next invoice, or pay it back.',
+          ]}
           actions={<Button kind="solid" label="Mark refunded" onPress={() => setRefunding(true)} />}
         />
       )}

@@ -1,7 +1,9 @@
 import type { Invoice, InvoiceSummary } from '@classbook/core/invoices/invoice';
+import { copyProblemOf } from '@classbook/core/invoices/letters';
 import { useState, type ReactElement } from 'react';
 import { reloadInvoice } from '../../../data/invoices';
 import { dispatch, mayHaveGone } from '../../../data/invoiceSending';
+import { announce } from '../../../hooks/announcements';
 import { useAction } from '../../../hooks/useAction';
 import { useFirstSend } from '../sending/useFirstSend';
 import { useSharing } from '../sending/useSharing';
@@ -53,7 +55,8 @@ export function useSendAll(drafts: InvoiceSummary[]): SendAll {
   async function mailOne({ invoice, ...letter }: Envelope): Promise<void> {
     if (!letter.to) throw new Error('It has no e-mail address. Share it instead.');
     try {
-      await dispatch('send', invoice, { via: 'email', ...letter });
+      const message = copyProblemOf(await dispatch('send', invoice, { via: 'email', ...letter }));
+      if (message) announce({ message });
     } catch (error) {
       // It goes a second time only if she ticks it again.
       if (mayHaveGone(error)) ticks.set([invoice.id], false);

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { AmountLine } from '../../../components/invoices/AmountLine';
 import { Ledger } from '../../../components/invoices/Ledger';
 import { reversePayment } from '../../../data/payments';
+import { announce } from '../../../hooks/announcements';
 
 const TITLES = { payment: 'Payment', credit: 'Credit applied', refund: 'Refund' };
 
@@ -14,7 +15,9 @@ function effectOfReversing({ kind }: Payment, { status }: Invoice): string {
   if (status === 'void') {
     return kind === 'refund' ? 'will be their credit again' : 'will come off this invoice’s credit';
   }
-  return kind === 'credit' ? 'will be owed again, and go back to their credit' : 'will be owed again';
+  return kind === 'credit'
+    ? 'will be owed again, and go back to their credit'
+    : 'will be owed again';
 }
 
 export function PaymentList({ invoice }: { invoice: Invoice }): ReactElement {
@@ -47,7 +50,10 @@ export function PaymentList({ invoice }: { invoice: Invoice }): ReactElement {
           title={`Reverse this ${mistake.kind}?`}
           consequence={`${amountOf(mistake)} ${effectOfReversing(mistake, invoice)}. It stays in the history, marked as reversed.`}
           confirmLabel="Reverse it"
-          onConfirm={() => reversePayment(mistake.id)}
+          onConfirm={async () => {
+            await reversePayment(mistake.id);
+            announce({ message: `${amountOf(mistake)} reversed` });
+          }}
           onClose={() => setMistake(null)}
         />
       )}

@@ -1,6 +1,11 @@
 import { sendInputSchema } from '@classbook/core/invoices/inputs';
 import type { Invoice } from '@classbook/core/invoices/invoice';
-import { invoiceFileName, invoiceLetter, reminderLetter } from '@classbook/core/invoices/letters';
+import {
+  copyProblemOf,
+  invoiceFileName,
+  invoiceLetter,
+  reminderLetter,
+} from '@classbook/core/invoices/letters';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -42,11 +47,12 @@ export function LetterDialog({ purpose, invoice, shareInvoice, onClose }: Props)
   const { control } = form;
   const { submit: mail } = useFormSave(
     form,
-    async (letter) => void (await dispatch(purpose, invoice, { via: 'email', ...letter })),
-    ({ to }) => {
-      announce({ message: `${isReminder ? 'Reminder' : invoice.number} e-mailed to ${to}` });
-      onClose();
+    async (letter) => {
+      const sent = await dispatch(purpose, invoice, { via: 'email', ...letter });
+      const message = `${isReminder ? 'Reminder' : invoice.number} e-mailed to ${letter.to}`;
+      announce({ message: copyProblemOf(sent) ?? message });
     },
+    onClose,
   );
   const [isSharing, setSharing] = useState(false);
 
