@@ -45,6 +45,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           style={styles.fill}
+          tabIndex={0}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

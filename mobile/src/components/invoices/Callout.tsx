@@ -14,12 +14,15 @@ interface Props {
 
 /** A notice with more to say, or more to choose from, than fits on a strip. */
 export function Callout({ title, sentences, actions, children }: Props): ReactElement {
-  const { owed } = useTheme().colours;
+  const { caution } = useTheme().colours;
   return (
     <View
       role="group"
       aria-label={title}
-      style={[styles.box, { backgroundColor: tint(owed, 0.1), borderColor: tint(owed, 0.35) }]}
+      style={[
+        styles.box,
+        { backgroundColor: tint(caution, 0.11), borderColor: tint(caution, 0.4) },
+      ]}
     >
       <Text variant="heading">{title}</Text>
       {sentences.map((sentence, index) => (

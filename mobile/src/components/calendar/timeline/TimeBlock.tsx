@@ -1,5 +1,6 @@
 import type { Piece } from '@classbook/core/calendar/pieces';
 import type { Session } from '@classbook/core/sessions/session';
+import type { Day } from '@classbook/core/time/days';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '../../../theme/metrics';
@@ -18,11 +19,12 @@ interface Props {
   grid: Grid;
   lens: Lens;
   onOpen: (session: Session) => void;
+  onOpenDay: (day: Day) => void;
   onHold: (session: Session) => void;
 }
 
 export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
-  const { piece, grid, lens, onOpen, onHold } = props;
+  const { piece, grid, lens, onOpen, onOpenDay, onHold } = props;
   const { session } = piece;
   const look = blockLook(session, lens, useTheme());
   const isNarrow = grid.days.length > 1;
@@ -31,6 +33,8 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
   const height = frame.height - 1;
   const slop = Math.max(TOUCH_TARGET - height, 0) / 2;
   const { Face, style } = SHAPES[isNarrow ? (piece.lanes > 1 ? 'slim' : 'narrow') : 'wide'];
+  // Too thin to aim at, so the whole group does what the date above it does.
+  const opensDay = isNarrow && piece.lanes > 2;
   return (
     <Pressable
       testID="class-block"
@@ -39,7 +43,8 @@ export const TimeBlock = memo(function TimeBlock(props: Props): ReactElement {
       accessibilityActions={QUICK_ACTIONS}
       onAccessibilityAction={() => onHold(session)}
       hitSlop={{ top: slop, bottom: slop }}
-      onPress={() => onOpen(session)}
+      tabIndex={opensDay ? -1 : 0}
+      onPress={() => (opensDay ? onOpenDay(piece.day) : onOpen(session))}
       onLongPress={leaveToGesture}
       delayLongPress={HOLD_MS}
       style={({ pressed }) => [

@@ -1,6 +1,6 @@
 import { offsetOf } from '@classbook/core/calendar/hours';
 import type { Piece } from '@classbook/core/calendar/pieces';
-import type { ClockMinutes } from '@classbook/core/time/days';
+import type { ClockMinutes, Day } from '@classbook/core/time/days';
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -24,7 +24,7 @@ interface Props {
   lens: Lens;
   /** The time at the top when it is first shown. */
   opensAt: ClockMinutes;
-  actions: TimelineActions;
+  actions: TimelineActions & { onOpenDay: (day: Day) => void };
 }
 
 /** Classes on ruled hours, in one column or seven. */
@@ -65,6 +65,7 @@ export function Timeline({ grid, pieces, lens, opensAt, actions }: Props): React
               grid={grid}
               lens={lens}
               onOpen={actions.onOpen}
+              onOpenDay={actions.onOpenDay}
               onHold={actions.onHold}
             />
           ))}
