@@ -1,8 +1,7 @@
 import type { Kind, Measure } from '@classbook/core/earnings/earnings';
 import type { InvoiceFilter } from '@classbook/core/invoices/invoice';
 import type { Day } from '@classbook/core/time/days';
-import type { DayRange } from '@classbook/core/time/periods';
-import type { PeriodKind } from '@classbook/core/time/periods';
+import type { DayRange, PeriodKind } from '@classbook/core/time/periods';
 import {
   useNavigation,
   type NavigatorScreenParams,

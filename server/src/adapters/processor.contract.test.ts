@@ -7,7 +7,7 @@ import { loadProcessor } from './processor';
  * What the server relies on from a card processor. It runs against the stand-in's, or against the
  * module that TEST_PAYMENT_PROCESSOR names: see docs/card-payments.md.
  */
-const { TEST_PAYMENT_PROCESSOR } = process.env;
+const TEST_PAYMENT_PROCESSOR = process.env.TEST_PAYMENT_PROCESSOR;
 const processor = TEST_PAYMENT_PROCESSOR
   ? await loadProcessor(TEST_PAYMENT_PROCESSOR)
   : Object.assign(
