@@ -3,6 +3,7 @@ import { planDraft, type DraftPlan, type Unbilled } from '@classbook/core/invoic
 import type { Session } from '@classbook/core/sessions/session';
 import { periodOf, type DayRange } from '@classbook/core/time/periods';
 import { dayOf } from '@classbook/core/time/zones';
+import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../../../data/account';
 import { useHomeToday } from '../../../data/invoices';
@@ -42,9 +43,10 @@ export function useDraftChoices(payers: Unbilled[], startingKey?: string): Draft
   const { timeZone } = useAccount();
   const today = useHomeToday();
   const ready = payers.filter(({ billable, differences }) => billable[0] ?? differences[0]);
+  const onlyKey = ready.length === 1 ? ready[0]?.key : undefined;
   const form = useForm<Choices>({
     defaultValues: {
-      payerKey: startingKey ?? (ready.length === 1 ? ready[0]?.key : ''),
+      payerKey: startingKey ?? onlyKey ?? '',
       clientName: '',
       dates: 'everything',
       from: lastMonthOf(today).from,
@@ -56,6 +58,11 @@ export function useDraftChoices(payers: Unbilled[], startingKey?: string): Draft
     name: ['payerKey', 'dates', 'from', 'to'],
   });
   const ticks = useTicks();
+
+  // The form opens on the device's copy, and the classes may come with the next sync.
+  useEffect(() => {
+    if (payerKey === '' && onlyKey) form.setValue('payerKey', onlyKey);
+  }, [form, payerKey, onlyKey]);
 
   const payer = payers.find(({ key }) => key === payerKey);
   const range = {

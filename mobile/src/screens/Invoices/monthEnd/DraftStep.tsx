@@ -58,16 +58,17 @@ export function DraftStep(props: Props): ReactElement {
   const colourOf = usePayerColour();
   const today = useHomeToday();
   const lastDay = lastMonthOf(today).to;
-  const [stopsAtLastMonth, setStopsAtLastMonth] = useState(() =>
-    endsWithLastMonth(props.payers, today, timeZone),
-  );
+  const [chosenStop, setChosenStop] = useState<boolean>();
   const ticks = useTicks();
   const { progress, runEach } = useBatch();
   const [problem, setProblem] = useState<string>();
   // Each draft takes its classes off the list, which has to stand still until all are made.
   const [frozen, setFrozen] = useState<Unbilled[] | null>(null);
+  const payers = frozen ?? props.payers;
+  // Until she chooses, it follows the classes, which a sync may still bring.
+  const stopsAtLastMonth = chosenStop ?? endsWithLastMonth(payers, today, timeZone);
   const { plans, unconfirmed, later, unnamed } = planMonthEnd(
-    frozen ?? props.payers,
+    payers,
     stopsAtLastMonth ? lastDay : null,
     timeZone,
   );
@@ -125,7 +126,7 @@ export function DraftStep(props: Props): ReactElement {
           { value: true, label: `Up to ${formatDayMonth(lastDay)}` },
           { value: false, label: 'Up to today' },
         ]}
-        onChange={setStopsAtLastMonth}
+        onChange={setChosenStop}
       />
       {props.draftCount > 0 && !frozen && (
         <Notice
