@@ -98,9 +98,18 @@ export default defineConfig(
     [OTHER_SIDE, ban(['kysely'], 'Routes hold no SQL: put it in the feature’s store.')],
   ),
   forbid(['mobile/**/*.{ts,tsx}'], APP_WIDE),
-  forbid(['mobile/src/screens/**'], [...APP_WIDE, RAW_DATA, {
- regex: '^(\\.\\./)+[A-Z]\\w+/\\w+/', caseSensitive: true,
- message: 'An area’s subfolders are its own. Import only the files at its top.' }]),
+  forbid(
+    ['mobile/src/screens/**'],
+    [
+      ...APP_WIDE,
+      RAW_DATA,
+      {
+        regex: '^(\\.\\./)+[A-Z]\\w+/\\w+/',
+        caseSensitive: true,
+        message: 'An area’s subfolders are its own. Import only the files at its top.',
+      },
+    ],
+  ),
   forbid(
     ['mobile/src/components/**'],
     [

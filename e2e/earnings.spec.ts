@@ -200,7 +200,11 @@ test('the outlook is a tap from Home, and works offline with series and what-ifs
   await expect.poll(async () => (await february()).forecast.total).toBe('130.00');
 });
 
-test('extending from the outlook skips a week that already has a class', async ({ page, instructor, open }) => {
+test('extending from the outlook skips a week that already has a class', async ({
+  page,
+  instructor,
+  open,
+}) => {
   const { id: studioId } = await instructor.addStudio();
   await instructor.addClasses('2026-12-07 09:00', { studioId, until: '2027-01-18' });
   await instructor.addClass('2027-02-01 09:00', { studioId });

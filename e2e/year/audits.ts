@@ -106,7 +106,7 @@ export async function auditPdf(pdf, invoice) {
 }
 
 /** The rows of a CSV file whose cells hold no line breaks, by heading. */
-export function rowsOf(file) {
+function rowsOf(file) {
   const lines = Buffer.from(file).toString().trim().split(/\r?\n/);
   const [headings, ...rows] = lines.map((line) => line.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/));
   return rows.map((cells) => Object.fromEntries(headings.map((name, at) => [name, cells[at]])));

@@ -40,11 +40,7 @@ export interface Habits {
 }
 
 /** The days on which she is away from a studio. Null asks for those away from everywhere. */
-export function daysOff(
-  range: DayRange,
-  timeOff: readonly TimeOff[],
-  studioId: string | null,
-): number {
+function daysOff(range: DayRange, timeOff: readonly TimeOff[], studioId: string | null): number {
   const relevant = timeOff.filter(
     ({ from, to, studioIds }) =>
       from <= range.to && to >= range.from && (studioIds?.includes(studioId ?? '') ?? true),

@@ -10,7 +10,7 @@ import { dayOf } from '../time/zones';
 import { habitsOf, type Habits } from './habits';
 import { carryOn, regularsOf, type Regular } from './regulars';
 
-export const MONTHS_AHEAD = 12;
+const MONTHS_AHEAD = 12;
 /** How far back an outlook and its check on itself look. */
 export const MONTHS_BEHIND = 11;
 

@@ -20,7 +20,7 @@ export interface Check {
  * What the outlook would have said of a month on the 15th of the month before, beside what it came
  * to. When a class was entered is not recorded, so it is shown no class after that day.
  */
-export function checkMonth(books: Books, month: DayRange): Check | null {
+function checkMonth(books: Books, month: DayRange): Check | null {
   const now = instantAt(addDays(addMonths(month.from, -1), 14), 0, books.zone);
   const prospects = prospectsOf(
     {

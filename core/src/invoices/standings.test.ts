@@ -23,7 +23,12 @@ const invoices = [
 
 it('lists those with something to invoice or to pay, and counts no draft as owed', () => {
   const studios = ['Aerial', 'Barre', 'Settled'].map((name) => aStudio({ id: name, name }));
-  const taught = { ...aSession('2027-03-10 09:00'), status: 'taught', studioId: 'Aerial', rate: '45.00' };
+  const taught = {
+    ...aSession('2027-03-10 09:00'),
+    status: 'taught',
+    studioId: 'Aerial',
+    rate: '45.00',
+  };
   expect(standingsOf(invoices, gatherUnbilled(studios, [taught], []))).toMatchObject([
     { payerName: 'Aerial', ready: 4500, classCount: 1, owed: 0 },
     { payerName: 'Barre', ready: 0, owed: 4250, overdue: 1250 },

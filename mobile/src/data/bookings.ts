@@ -5,7 +5,9 @@ import { refresh, useRead } from './client/useRead';
 
 type BookingFilter = { eventId: string } | { kind: 'session' };
 
-export function readOfBookings(filter: BookingFilter): [key: unknown[], fetch: () => Promise<Booking[]>] {
+export function readOfBookings(
+  filter: BookingFilter,
+): [key: unknown[], fetch: () => Promise<Booking[]>] {
   return [['bookings', filter], () => api.getAll<Booking>('/bookings', filter)];
 }
 

@@ -1,4 +1,9 @@
-import { isUpcoming, type EventFields, type EventPatch, type TicketedEvent } from '@classbook/core/events/event';
+import {
+  isUpcoming,
+  type EventFields,
+  type EventPatch,
+  type TicketedEvent,
+} from '@classbook/core/events/event';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { readOfBookings, refreshingAfter } from './bookings';
@@ -16,7 +21,11 @@ export async function keepEvents(): Promise<void> {
   const now = new Date().toISOString();
   const events = await prefetch(KEY, fetchEvents, isCurrent);
   const next = events.filter((event) => isUpcoming(event, now) && event.confirmed > 0);
-  await Promise.all(next.slice(0, LISTS_KEPT).map(({ id }) => prefetch(...readOfBookings({ eventId: id }), isCurrent)));
+  await Promise.all(
+    next
+      .slice(0, LISTS_KEPT)
+      .map(({ id }) => prefetch(...readOfBookings({ eventId: id }), isCurrent)),
+  );
 }
 
 /** Every event, by start. */

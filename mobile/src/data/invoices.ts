@@ -28,7 +28,8 @@ const CLOSED_KEPT = 30;
 const CLOSED_CLASSES_KEPT = 100;
 const FETCHED_AT_ONCE = 4;
 
-const fetchList = (): Promise<InvoiceSummary[]> => api.getAll('/invoices', { limit: MAX_PAGE_SIZE });
+const fetchList = (): Promise<InvoiceSummary[]> =>
+  api.getAll('/invoices', { limit: MAX_PAGE_SIZE });
 const fetchDifferences = (): Promise<Difference[]> => api.getAll('/invoices/differences');
 const fetchInvoice = (id: string): Promise<Invoice> => api.get(`/invoices/${id}`);
 
@@ -106,7 +107,10 @@ export async function keepInvoices(): Promise<void> {
   const closed = list.filter(
     ({ status, classCount }) => !canAmend(status) && classCount <= CLOSED_CLASSES_KEPT,
   );
-  const wanted = [...list.filter(({ status }) => canAmend(status)), ...closed.slice(0, CLOSED_KEPT)];
+  const wanted = [
+    ...list.filter(({ status }) => canAmend(status)),
+    ...closed.slice(0, CLOSED_KEPT),
+  ];
   for (const batch of inChunks(wanted, FETCHED_AT_ONCE)) {
     await Promise.all(
       batch.map((summary) =>

@@ -16,7 +16,14 @@ interface Props {
 }
 
 /** An editor's pinned footer, which says when a save has failed even if the cause is out of view. */
-export function FormActions({ saveLabel, errors, busy, onSave, onCancel, summary }: Props): ReactElement {
+export function FormActions({
+  saveLabel,
+  errors,
+  busy,
+  onSave,
+  onCancel,
+  summary,
+}: Props): ReactElement {
   const hasErrors = Object.keys(errors).length > 0;
   const problem = errors.root?.message ?? (hasErrors && 'Not saved. Check what is marked in red.');
   return (
@@ -25,7 +32,9 @@ export function FormActions({ saveLabel, errors, busy, onSave, onCancel, summary
         <Text variant="caption" tone="destructive" role="alert">
           {problem}
         </Text>
-      ) : summary}
+      ) : (
+        summary
+      )}
       <View style={styles.buttons}>
         <Button label="Cancel" kind="text" onPress={onCancel} />
         <Button label={saveLabel} kind="main" grow busy={busy} onPress={onSave} />

@@ -14,7 +14,10 @@ interface Props<Value> {
 /** One choice a line, for labels too long for segments. */
 export function RadioList<Value>({ label, value, options, onChange }: Props<Value>): ReactElement {
   const { colours } = useTheme();
-  const [on, off] = [{ borderWidth: 7, borderColor: colours.accent }, { borderColor: colours.faint }];
+  const [on, off] = [
+    { borderWidth: 7, borderColor: colours.accent },
+    { borderColor: colours.faint },
+  ];
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map((option) => (

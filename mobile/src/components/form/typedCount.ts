@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 /** Reads a typed whole number and holds it to some rules. Blank is null, never zero. */
-export function optionalTypedCount(rules: z.ZodType<number, number>): z.ZodType<number | null, string> {
+export function optionalTypedCount(
+  rules: z.ZodType<number, number>,
+): z.ZodType<number | null, string> {
   return z
     .string()
     .transform((text) => text.normalize('NFKC').trim())

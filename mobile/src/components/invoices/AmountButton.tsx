@@ -6,8 +6,6 @@ import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 
-
-
 interface Props {
   label: string;
   amount: string;

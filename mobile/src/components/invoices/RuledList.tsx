@@ -5,7 +5,13 @@ import { useTheme } from '../../theme/useTheme';
 import { Card } from '../common/Card';
 
 /** A card with a rule between its children. */
-export function RuledList({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function RuledList({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
   const { colours } = useTheme();
   const rule = { borderTopWidth: 1, borderColor: colours.outline };
   return (

@@ -18,9 +18,13 @@ function statusOf(booking: Booking): { label: string; tone: CapsuleTone } {
     case 'pending':
       return { label: 'Paying', tone: 'owed' };
     case 'confirmed':
-      return needsCard(priceOfBooking(booking)) ? { label: 'Paid', tone: 'paid' } : { label: 'Booked', tone: 'accent' };
+      return needsCard(priceOfBooking(booking))
+        ? { label: 'Paid', tone: 'paid' }
+        : { label: 'Booked', tone: 'accent' };
     case 'refunded':
-      return booking.awaitsProcessor ? { label: 'Refunding', tone: 'owed' } : { label: 'Refunded', tone: 'neutral' };
+      return booking.awaitsProcessor
+        ? { label: 'Refunding', tone: 'owed' }
+        : { label: 'Refunded', tone: 'neutral' };
     case 'cancelled':
       return { label: 'Cancelled', tone: 'neutral' };
   }
@@ -32,7 +36,9 @@ export function isWorthListing({ status, ending }: Booking): boolean {
 }
 
 export function howTheyHear(canMail: boolean): string {
-  return canMail ? 'They are told by e-mail.' : 'This server sends no e-mail, so tell them yourself.';
+  return canMail
+    ? 'They are told by e-mail.'
+    : 'This server sends no e-mail, so tell them yourself.';
 }
 
 interface Props {
@@ -61,13 +67,20 @@ export function BookingCard({ booking, children }: Props): ReactElement {
           </Text>
           <Capsule {...statusOf(booking)} />
         </View>
-        {booking.kind === 'session' && <Text tone="secondary">{formatWhen(booking, timeZone, uses24Hours)}</Text>}
+        {booking.kind === 'session' && (
+          <Text tone="secondary">{formatWhen(booking, timeZone, uses24Hours)}</Text>
+        )}
         <Text selectable variant="caption" tone="secondary">
           {booking.clientEmail} · {formatPrice(price, currency, 'you')}
         </Text>
         {booking.status === 'confirmed' && (
-          <View style={[styles.row, styles.actions]}><View style={styles.wide}>{children}</View>
-            <Button kind="text" label={isPaid ? 'Refund' : 'Cancel'} onPress={() => setAsking(true)} />
+          <View style={[styles.row, styles.actions]}>
+            <View style={styles.wide}>{children}</View>
+            <Button
+              kind="text"
+              label={isPaid ? 'Refund' : 'Cancel'}
+              onPress={() => setAsking(true)}
+            />
           </View>
         )}
       </Card>
@@ -88,5 +101,5 @@ const styles = StyleSheet.create({
   card: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wide: { flex: 1 },
- actions: { marginRight: -space.md, marginBottom: -space.md },
+  actions: { marginRight: -space.md, marginBottom: -space.md },
 });

@@ -3,7 +3,11 @@ import { Notice } from '../../components/common/Notice';
 import { useProfileSetup } from '../../data/profile';
 
 /** For something priced by card: says why it cannot be booked, if this server takes none. */
-export function CardsOffNotice({ onPayDirectly }: { onPayDirectly: () => void }): ReactElement | null {
+export function CardsOffNotice({
+  onPayDirectly,
+}: {
+  onPayDirectly: () => void;
+}): ReactElement | null {
   if (useProfileSetup().data?.takesCards !== false) return null;
   return (
     <Notice

@@ -17,7 +17,13 @@ export function PriceFields<Values extends FieldValues & { clientsPayDirectly: b
   const isPriced = /[1-9]/.test(useWatch({ control, name }));
   return (
     <>
-      <AmountField control={control} name={name} label={label} currency={currency} hint="0 makes it free." />
+      <AmountField
+        control={control}
+        name={name}
+        label={label}
+        currency={currency}
+        hint="0 makes it free."
+      />
       {isPriced && (
         <SwitchField
           control={control}

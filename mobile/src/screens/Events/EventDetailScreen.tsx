@@ -36,7 +36,10 @@ function EventDetail({ event }: { event: TicketedEvent }): ReactElement {
     { label: 'About', value: event.description },
     { label: 'Venue', value: event.venue },
     { label: 'Ticket', value: formatPrice(event, account.currency, 'you') },
-    { label: 'Seats left', value: isAhead && `${seatsLeft}${held > 0 ? `, and ${held} being paid for` : ''}` },
+    {
+      label: 'Seats left',
+      value: isAhead && `${seatsLeft}${held > 0 ? `, and ${held} being paid for` : ''}`,
+    },
     { label: 'Income', value: formatMoney(event.income, account.currency) },
   ];
 
@@ -45,10 +48,24 @@ function EventDetail({ event }: { event: TicketedEvent }): ReactElement {
       title="Event"
       onBack={navigation.goBack}
       onRefresh={refreshBookings}
-      actions={!event.cancelled && <IconButton icon="edit" label="Edit event" onPress={() => navigation.navigate('EventEditor', { id })} />}
+      actions={
+        !event.cancelled && (
+          <IconButton
+            icon="edit"
+            label="Edit event"
+            onPress={() => navigation.navigate('EventEditor', { id })}
+          />
+        )
+      }
       footer={
-        isAhead && !event.published && (
-          <Button grow label="Publish" busy={busy} onPress={() => void run(() => updateEvent(id, { published: true }))} />
+        isAhead &&
+        !event.published && (
+          <Button
+            grow
+            label="Publish"
+            busy={busy}
+            onPress={() => void run(() => updateEvent(id, { published: true }))}
+          />
         )
       }
     >
@@ -61,11 +78,15 @@ function EventDetail({ event }: { event: TicketedEvent }): ReactElement {
         />
       )}
       {isAhead && needsCard(event) && (
-        <CardsOffNotice onPayDirectly={() => void run(() => updateEvent(id, { clientsPayDirectly: true }))} />
+        <CardsOffNotice
+          onPayDirectly={() => void run(() => updateEvent(id, { clientsPayDirectly: true }))}
+        />
       )}
       <FactTable facts={facts.filter(({ value }) => value)} />
       <Loaded state={attendees}>{(bookings) => <Attendees bookings={bookings} />}</Loaded>
-      {!event.cancelled && <Button kind="danger" label="Cancel event" onPress={() => setAsking(true)} />}
+      {!event.cancelled && (
+        <Button kind="danger" label="Cancel event" onPress={() => setAsking(true)} />
+      )}
       {isAsking && (
         <ConsequenceDialog
           title="Cancel this event?"

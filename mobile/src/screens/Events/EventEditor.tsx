@@ -29,13 +29,18 @@ export function EventEditor({ existing }: { existing?: TicketedEvent }): ReactEl
     id: existing?.id ?? newId(),
     opened: existing ? valuesOf(existing, timeZone) : BLANK_EVENT,
   }));
-  const schema = useMemo(() => eventFormSchema({ currency, decimalMark }, timeZone), [currency, timeZone]);
+  const schema = useMemo(
+    () => eventFormSchema({ currency, decimalMark }, timeZone),
+    [currency, timeZone],
+  );
   const form = useForm({ resolver: zodResolver(schema), defaultValues: opened });
   const { control, formState } = form;
 
   // Only what she changed is sent, so that another device's changes stay.
   const save = (fields: EventFields): Promise<void> =>
-    existing ? updateEvent(id, changedFields(schema.safeParse(opened).data ?? existing, fields)) : addEvent(id, fields);
+    existing
+      ? updateEvent(id, changedFields(schema.safeParse(opened).data ?? existing, fields))
+      : addEvent(id, fields);
   const { submit, isSaved } = useFormSave(form, save, () =>
     existing ? navigation.goBack() : navigation.replace('EventDetail', { id }),
   );
@@ -71,7 +76,13 @@ export function EventEditor({ existing }: { existing?: TicketedEvent }): ReactEl
           <TimeField control={control} name="start" label="Start" placeholder="" />
         </FieldPair>
         <FieldPair>
-          <DateField control={control} name="lastDay" label="Last day" placeholder="Same day" clearLabel="Same day" />
+          <DateField
+            control={control}
+            name="lastDay"
+            label="Last day"
+            placeholder="Same day"
+            clearLabel="Same day"
+          />
           <TimeField control={control} name="end" label="End" placeholder="" />
         </FieldPair>
       </FormSection>

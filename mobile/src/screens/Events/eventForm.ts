@@ -9,7 +9,8 @@ import { optionalTypedCount } from '../../components/form/typedCount';
 import { uses24Hours } from '../../device/locale';
 
 /** The editor's fields as typed. A blank last day means that it ends on the day it starts. */
-export type EventValues = Omit<EventFields, 'capacity'> & Record<'capacity' | 'day' | 'lastDay', string>;
+export type EventValues = Omit<EventFields, 'capacity'> &
+  Record<'capacity' | 'day' | 'lastDay', string>;
 
 export const BLANK_EVENT: EventValues = {
   title: '',
@@ -25,14 +26,19 @@ export const BLANK_EVENT: EventValues = {
   published: false,
 };
 
-export function eventFormSchema(style: AmountStyle, zone: string): z.ZodType<EventFields, EventValues> {
+export function eventFormSchema(
+  style: AmountStyle,
+  zone: string,
+): z.ZodType<EventFields, EventValues> {
   return eventFieldsSchema
     .extend({
       day: z.string().min(1, 'Choose a date.').pipe(daySchema),
       lastDay: z.string(),
       start: typedClock,
       end: typedClock,
-      capacity: optionalTypedCount(eventFieldsSchema.shape.capacity).pipe(z.number('Enter the number of seats.')),
+      capacity: optionalTypedCount(eventFieldsSchema.shape.capacity).pipe(
+        z.number('Enter the number of seats.'),
+      ),
       price: typedAmount(style),
     })
     .transform(({ day, lastDay, start, end, ...fields }) => ({
@@ -40,7 +46,10 @@ export function eventFormSchema(style: AmountStyle, zone: string): z.ZodType<Eve
       start: instantAt(day, start, zone),
       end: instantAt(lastDay || day, end, zone),
     }))
-    .refine(({ start, end }) => end > start, { error: 'The end must be after the start.', path: ['end'] });
+    .refine(({ start, end }) => end > start, {
+      error: 'The end must be after the start.',
+      path: ['end'],
+    });
 }
 
 export function valuesOf(event: EventFields, zone: string): EventValues {

@@ -18,11 +18,21 @@ import type { ProfileControl } from './profileForm';
 const DAYS = WEEKDAYS.map((label, index) => ({ value: String(index), label }));
 
 /** Starts from the last row, a day later, since most weeks repeat the same hours. */
-function AddHours({ control, onAdd }: { control: ProfileControl; onAdd: (row: { weekday: string; from: string; to: string }) => void }): ReactElement {
+function AddHours({
+  control,
+  onAdd,
+}: {
+  control: ProfileControl;
+  onAdd: (row: { weekday: string; from: string; to: string }) => void;
+}): ReactElement {
   const last = useWatch({ control, name: 'availability' }).at(-1);
   const next = last
     ? { ...last, weekday: String((Number(last.weekday) + 1) % 7) }
-    : { weekday: '0', from: formatClock(9 * 60, uses24Hours), to: formatClock(12 * 60, uses24Hours) };
+    : {
+        weekday: '0',
+        from: formatClock(9 * 60, uses24Hours),
+        to: formatClock(12 * 60, uses24Hours),
+      };
   return <Button kind="outlined" label="Add hours" onPress={() => onAdd(next)} />;
 }
 
@@ -32,13 +42,19 @@ export function HoursSection({ control }: { control: ProfileControl }): ReactEle
   return (
     <FormSection title="Weekly hours">
       <Text variant="caption" tone="secondary">
-        When clients may book you, in {formatZoneTime(timeZone)}. Your classes, events and time off are left out.
+        When clients may book you, in {formatZoneTime(timeZone)}. Your classes, events and time off
+        are left out.
       </Text>
       {fields.map(({ id }, index) => (
         <View key={id} role="group" aria-label={`Hours ${index + 1}`} style={styles.stretch}>
           <View style={styles.row}>
             <View style={styles.day}>
-              <ChoiceField control={control} name={`availability.${index}.weekday`} label="Day" options={DAYS} />
+              <ChoiceField
+                control={control}
+                name={`availability.${index}.weekday`}
+                label="Day"
+                options={DAYS}
+              />
             </View>
             <IconButton icon="delete" label="Remove these hours" onPress={() => remove(index)} />
           </View>

@@ -26,12 +26,26 @@ export function PhotoField(): ReactElement {
     <>
       <View style={styles.row}>
         <Avatar name={publicNameOf(account)} photoUrl={photoUrl} />
-        <Button grow kind="outlined" label={photoUrl ? 'Change' : 'Add photo'} busy={busy} onPress={() => void run(choose)} />
-        {photoUrl ? <IconButton icon="delete" label="Remove photo" onPress={() => void run(() => setPhoto(null))} /> : null}
+        <Button
+          grow
+          kind="outlined"
+          label={photoUrl ? 'Change' : 'Add photo'}
+          busy={busy}
+          onPress={() => void run(choose)}
+        />
+        {photoUrl ? (
+          <IconButton
+            icon="delete"
+            label="Remove photo"
+            onPress={() => void run(() => setPhoto(null))}
+          />
+        ) : null}
       </View>
       <ProblemText problem={problem} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: space.md } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

@@ -45,7 +45,11 @@ function ProfileEditor({ saved, onSaved }: Props): ReactElement {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: valuesOf(saved) });
   const { errors, isDirty, isSubmitting } = form.formState;
   // Only what she changed is sent, so that another device's changes stay.
-  const { submit, isSaved } = useFormSave(form, (entry) => updateAccount(changedFields(saved, entry)), onSaved);
+  const { submit, isSaved } = useFormSave(
+    form,
+    (entry) => updateAccount(changedFields(saved, entry)),
+    onSaved,
+  );
 
   const showPreview = form.handleSubmit(
     async (entry) => {
@@ -54,7 +58,8 @@ function ProfileEditor({ saved, onSaved }: Props): ReactElement {
       // Not waited for, or the Save button would seem to be at work.
       void previewProfile(entry).then(
         (data) => setPreview({ data, problem: null }),
-        (error: unknown) => setPreview({ data: undefined, problem: describeProblem(error).message }),
+        (error: unknown) =>
+          setPreview({ data: undefined, problem: describeProblem(error).message }),
       );
     },
     () => setPanel('edit'),
@@ -72,14 +77,27 @@ function ProfileEditor({ saved, onSaved }: Props): ReactElement {
       onBack={navigation.goBack}
       footer={
         (panel === 'edit' || isDirty) && (
-          <FormActions saveLabel="Save profile" errors={errors} busy={isSubmitting} onSave={save} onCancel={navigation.goBack} />
+          <FormActions
+            saveLabel="Save profile"
+            errors={errors}
+            busy={isSubmitting}
+            onSave={save}
+            onCancel={navigation.goBack}
+          />
         )
       }
     >
-      <Segments label="Show" value={panel} options={PANELS} onChange={(next) => (next === 'preview' ? void showPreview() : setPanel(next))} />
+      <Segments
+        label="Show"
+        value={panel}
+        options={PANELS}
+        onChange={(next) => (next === 'preview' ? void showPreview() : setPanel(next))}
+      />
       {panel === 'edit' && <ProfileFields control={form.control} />}
       {panel === 'preview' && (
-        <Loaded state={{ ...preview, retry: () => showPreview() }}>{(profile) => <ProfileView profile={profile} />}</Loaded>
+        <Loaded state={{ ...preview, retry: () => showPreview() }}>
+          {(profile) => <ProfileView profile={profile} />}
+        </Loaded>
       )}
       {panel === 'share' && <SharePanel onEdit={() => setPanel('edit')} />}
       <DiscardGuard isDirty={isDirty && !isSaved} />
@@ -88,7 +106,10 @@ function ProfileEditor({ saved, onSaved }: Props): ReactElement {
 }
 
 export function ProfileEditorScreen(): ReactElement {
-  const [{ saved, saves }, setLatest] = useState<{ saved: ProfileEntry; saves: number }>({ saved: useAccount(), saves: 0 });
+  const [{ saved, saves }, setLatest] = useState<{ saved: ProfileEntry; saves: number }>({
+    saved: useAccount(),
+    saves: 0,
+  });
 
   function startAfresh(entry: ProfileEntry): void {
     announce({ message: 'Profile saved' });

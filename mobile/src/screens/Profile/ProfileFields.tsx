@@ -20,16 +20,32 @@ export function ProfileFields({ control }: { control: ProfileControl }): ReactEl
           autoCorrect={false}
           hint="3 to 30 letters, digits or hyphens. Changing it breaks links you have shared."
         />
-        <SwitchField control={control} name="published" label="Published" hint="Anyone with your link can see your profile and book." />
+        <SwitchField
+          control={control}
+          name="published"
+          label="Published"
+          hint="Anyone with your link can see your profile and book."
+        />
       </FormSection>
       <FormSection title="About you">
         <PhotoField />
         <TextField control={control} name="displayName" label="Name" autoCapitalize="words" />
         <TextField control={control} name="bio" label="Bio" multiline />
-        <TextField control={control} name="disciplines" label="Disciplines" autoCapitalize="words" hint="With commas between: Reformer, Mat Pilates." />
+        <TextField
+          control={control}
+          name="disciplines"
+          label="Disciplines"
+          autoCapitalize="words"
+          hint="With commas between: Reformer, Mat Pilates."
+        />
       </FormSection>
       <FormSection title="Private sessions">
-        <TextField control={control} name="sessionMinutes" label="Length in minutes" inputMode="numeric" />
+        <TextField
+          control={control}
+          name="sessionMinutes"
+          label="Length in minutes"
+          inputMode="numeric"
+        />
         <PriceFields control={control} name="sessionPrice" label="Session price" />
       </FormSection>
       <HoursSection control={control} />

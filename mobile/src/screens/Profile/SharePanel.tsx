@@ -20,7 +20,8 @@ const sayCopied = (): void => announce({ message: 'Link copied' });
 
 function LinkCard({ link }: { link: string }): ReactElement {
   const { run, problem } = useAction();
-  const share = (): Promise<unknown> => shareLink(link).then((way) => way === 'copied' && sayCopied());
+  const share = (): Promise<unknown> =>
+    shareLink(link).then((way) => way === 'copied' && sayCopied());
   return (
     <Card style={styles.card}>
       <View role="img" aria-label="QR code of your link" style={styles.code}>
@@ -30,7 +31,11 @@ function LinkCard({ link }: { link: string }): ReactElement {
         {link}
       </Text>
       <Button label="Share link" onPress={() => void run(share)} />
-      <Button kind="outlined" label="Copy link" onPress={() => void run(() => copyText(link).then(sayCopied))} />
+      <Button
+        kind="outlined"
+        label="Copy link"
+        onPress={() => void run(() => copyText(link).then(sayCopied))}
+      />
       <ProblemText problem={problem} />
     </Card>
   );
@@ -49,12 +54,21 @@ export function SharePanel({ onEdit }: { onEdit: () => void }): ReactElement {
       />
     );
   }
-  return <Loaded state={setup}>{({ publicUrl }) => <LinkCard link={shareLinkOf(publicUrl, handle)} />}</Loaded>;
+  return (
+    <Loaded state={setup}>
+      {({ publicUrl }) => <LinkCard link={shareLinkOf(publicUrl, handle)} />}
+    </Loaded>
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
   // Scanners need a white margin, in dark mode too.
-  code: { alignSelf: 'center', padding: space.xl, borderRadius: radius.button, backgroundColor: 'white' },
+  code: {
+    alignSelf: 'center',
+    padding: space.xl,
+    borderRadius: radius.button,
+    backgroundColor: 'white',
+  },
   link: { textAlign: 'center' },
 });

@@ -1,4 +1,8 @@
-import { accountFieldsSchema, availabilitySchema, type AccountFields } from '@classbook/core/account/account';
+import {
+  accountFieldsSchema,
+  availabilitySchema,
+  type AccountFields,
+} from '@classbook/core/account/account';
 import { typedHandleSchema } from '@classbook/core/bookings/booking';
 import { typedAmount, type AmountStyle } from '@classbook/core/money/typedAmount';
 import { MINUTES_PER_DAY } from '@classbook/core/time/days';
@@ -54,7 +58,11 @@ export function profileFormSchema(style: AmountStyle): z.ZodType<ProfileEntry, P
     .superRefine(({ availability, sessionMinutes }, context) => {
       availability.forEach(({ from, to }, index) => {
         if (to <= from || to - from >= sessionMinutes) return;
-        context.addIssue({ code: 'custom', message: 'Too short for one session.', path: ['availability', index, 'to'] });
+        context.addIssue({
+          code: 'custom',
+          message: 'Too short for one session.',
+          path: ['availability', index, 'to'],
+        });
       });
     });
 }

@@ -9,7 +9,13 @@ import { useTheme } from '../../theme/useTheme';
 const SIDE = 72;
 
 /** Her photo, over the initials that show when there is none or it cannot be loaded. */
-export function Avatar({ name, photoUrl }: { name: string; photoUrl: string | null }): ReactElement {
+export function Avatar({
+  name,
+  photoUrl,
+}: {
+  name: string;
+  photoUrl: string | null;
+}): ReactElement {
   const { colours } = useTheme();
   return (
     <View style={[styles.disc, { backgroundColor: colours.accent }]}>
@@ -17,12 +23,23 @@ export function Avatar({ name, photoUrl }: { name: string; photoUrl: string | nu
         {initialsOf(name.replace(/^@/, ''))}
       </Text>
       {photoUrl ? (
-        <Image source={SERVER_URL + photoUrl} accessibilityLabel="Profile photo" style={StyleSheet.absoluteFill} />
+        <Image
+          source={SERVER_URL + photoUrl}
+          accessibilityLabel="Profile photo"
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { width: SIDE, height: SIDE, borderRadius: SIDE / 2, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  disc: {
+    width: SIDE,
+    height: SIDE,
+    borderRadius: SIDE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -15,12 +15,19 @@ interface Offer {
   event: PublicEvent | undefined;
 }
 
-function obstacleTo({ profile, event }: Offer, isTicket: boolean): { title: string; hint?: string } | null {
+function obstacleTo(
+  { profile, event }: Offer,
+  isTicket: boolean,
+): { title: string; hint?: string } | null {
   if (isTicket && !event) return { title: 'This event is no longer on sale' };
   if (event?.soldOut) return { title: SOLD_OUT };
-  if (!(event ?? profile.session).bookable) return { title: 'Not open for booking', hint: CARDS_OFF };
+  if (!(event ?? profile.session).bookable)
+    return { title: 'Not open for booking', hint: CARDS_OFF };
   if (isTicket || profile.slots.length > 0) return null;
-  return { title: 'No free times', hint: `${profile.displayName} has none in the next ${BOOKABLE_DAYS / 7} weeks.` };
+  return {
+    title: 'No free times',
+    hint: `${profile.displayName} has none in the next ${BOOKABLE_DAYS / 7} weeks.`,
+  };
 }
 
 export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactElement {
@@ -29,7 +36,10 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactEle
   const title = eventId ? 'Book a seat' : 'Book a session';
   const toProfile = (): void => navigation.popTo('PublicProfile', { at: `@${handle}` });
 
-  const offer = state.data && { profile: state.data, event: state.data.events.find(({ id }) => id === eventId) };
+  const offer = state.data && {
+    profile: state.data,
+    event: state.data.events.find(({ id }) => id === eventId),
+  };
   const obstacle = offer && obstacleTo(offer, Boolean(eventId));
   // Once open, the form stays with what was typed in it. Sending it gives any later refusal.
   const [opened, setOpened] = useState<Offer | null>(null);
@@ -37,7 +47,14 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactEle
 
   if (opened) {
     const event = offer?.event ?? opened.event;
-    return <BookingForm title={title} profile={state.data ?? opened.profile} event={event} onBack={toProfile} />;
+    return (
+      <BookingForm
+        title={title}
+        profile={state.data ?? opened.profile}
+        event={event}
+        onBack={toProfile}
+      />
+    );
   }
   return (
     <Screen title={title} onBack={toProfile}>

@@ -1,5 +1,10 @@
 import type { ClientBooking } from '@classbook/core/bookings/booking';
-import { formatPrice, formatWhen, formatZoneTime, priceOfBooking } from '@classbook/core/bookings/wording';
+import {
+  formatPrice,
+  formatWhen,
+  formatZoneTime,
+  priceOfBooking,
+} from '@classbook/core/bookings/wording';
 import { formatMoney } from '@classbook/core/money/currency';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,13 +22,19 @@ import { stateOf } from './bookingState';
 import { rememberClient } from './lastClient';
 import { Visited } from './Visited';
 
-const GONE = { title: 'This booking was not found', hint: 'Open the whole link from your confirmation.' };
+const GONE = {
+  title: 'This booking was not found',
+  hint: 'Open the whole link from your confirmation.',
+};
 
 function factsOf(booking: ClientBooking): Fact[] {
   const { timeZone, displayName } = booking;
   return [
     { label: 'What', value: `${booking.title} with ${displayName}` },
-    { label: 'When', value: `${formatWhen(booking, timeZone, uses24Hours)}\n${formatZoneTime(timeZone)}` },
+    {
+      label: 'When',
+      value: `${formatWhen(booking, timeZone, uses24Hours)}\n${formatZoneTime(timeZone)}`,
+    },
     { label: 'Where', value: booking.venue },
     { label: 'Price', value: formatPrice(priceOfBooking(booking), booking.currency, displayName) },
     { label: 'For', value: `${booking.clientName}\n${booking.clientEmail}` },
@@ -31,12 +42,17 @@ function factsOf(booking: ClientBooking): Fact[] {
 }
 
 /** A client's own booking: its payment, its confirmation, and whatever became of it. */
-export function ClientBookingScreen({ route, navigation }: ScreenProps<'ClientBooking'>): ReactElement {
+export function ClientBookingScreen({
+  route,
+  navigation,
+}: ScreenProps<'ClientBooking'>): ReactElement {
   const state = useOwnBooking(route.params);
   const payment = useAction();
   const booking = state.data;
   const handle = booking?.handle;
-  const toProfile = handle ? () => navigation.popTo('PublicProfile', { at: `@${handle}` }) : undefined;
+  const toProfile = handle
+    ? () => navigation.popTo('PublicProfile', { at: `@${handle}` })
+    : undefined;
 
   async function payNow(): Promise<void> {
     const { checkoutUrl } = await pay(route.params);
@@ -46,8 +62,12 @@ export function ClientBookingScreen({ route, navigation }: ScreenProps<'ClientBo
   function actionFor(shown: ClientBooking): ReactElement | undefined {
     const { next } = stateOf(shown);
     if (next === 'pay') {
-      const label = shown.awaitsProcessor ? 'Return to checkout' : `Pay ${formatMoney(shown.amount, shown.currency)}`;
-      return <Button grow label={label} busy={payment.busy} onPress={() => void payment.run(payNow)} />;
+      const label = shown.awaitsProcessor
+        ? 'Return to checkout'
+        : `Pay ${formatMoney(shown.amount, shown.currency)}`;
+      return (
+        <Button grow label={label} busy={payment.busy} onPress={() => void payment.run(payNow)} />
+      );
     }
     if (!handle || !toProfile) return undefined;
     if (!next) return <Button grow kind="outlined" label="Back to profile" onPress={toProfile} />;
@@ -66,7 +86,11 @@ export function ClientBookingScreen({ route, navigation }: ScreenProps<'ClientBo
             <View role="status">
               <EmptyState {...stateOf(shown)} />
             </View>
-            {shown.status !== 'confirmed' && <ProblemText problem={payment.problem !== stateOf(shown).hint ? payment.problem : null} />}
+            {shown.status !== 'confirmed' && (
+              <ProblemText
+                problem={payment.problem !== stateOf(shown).hint ? payment.problem : null}
+              />
+            )}
             <FactTable facts={factsOf(shown)} />
           </>
         )}

@@ -8,7 +8,10 @@ import { FollowDialog } from './FollowDialog';
 import { ProfileView } from './ProfileView';
 import { PROFILE_GONE, Visited } from './Visited';
 
-export function PublicProfileScreen({ route, navigation }: ScreenProps<'PublicProfile'>): ReactElement {
+export function PublicProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'PublicProfile'>): ReactElement {
   const handle = route.params.at.slice(1);
   const state = usePublicProfile(handle);
   const [isFollowOpen, setFollowOpen] = useState(false);
@@ -23,7 +26,11 @@ export function PublicProfileScreen({ route, navigation }: ScreenProps<'PublicPr
         state.data && (
           <>
             <Button kind="outlined" label="Follow" onPress={() => setFollowOpen(true)} />
-            <Button grow label="Book session" onPress={() => navigation.navigate('Book', { handle })} />
+            <Button
+              grow
+              label="Book session"
+              onPress={() => navigation.navigate('Book', { handle })}
+            />
           </>
         )
       }
@@ -31,8 +38,15 @@ export function PublicProfileScreen({ route, navigation }: ScreenProps<'PublicPr
       <Visited state={state} gone={PROFILE_GONE}>
         {(profile) => (
           <>
-            <ProfileView profile={profile} onBook={(eventId) => navigation.navigate('Book', { handle, eventId })} />
-            <FollowDialog profile={profile} visible={isFollowOpen} onClose={() => setFollowOpen(false)} />
+            <ProfileView
+              profile={profile}
+              onBook={(eventId) => navigation.navigate('Book', { handle, eventId })}
+            />
+            <FollowDialog
+              profile={profile}
+              visible={isFollowOpen}
+              onClose={() => setFollowOpen(false)}
+            />
           </>
         )}
       </Visited>

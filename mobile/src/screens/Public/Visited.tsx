@@ -22,7 +22,9 @@ export function Visited<Data>({ state, gone, children }: Props<Data>): ReactElem
   if (data === undefined) return <Loaded state={state}>{() => null}</Loaded>;
   return (
     <>
-      {problem !== null && <Notice message={problem} action={{ label: 'Retry', onPress: () => void state.retry() }} />}
+      {problem !== null && (
+        <Notice message={problem} action={{ label: 'Retry', onPress: () => void state.retry() }} />
+      )}
       {data === null ? <EmptyState icon="link" {...gone} /> : children(data)}
     </>
   );

@@ -58,13 +58,17 @@ type Sometimes = Record<'cancel' | 'fee' | 'headcount' | 'payment' | 'extend', C
 export function actionsOn(session: Session, now: Instant): Always & Sometimes {
   const { id, status, seriesId, start, bookingId, cancellationFee } = session;
   const isCancelled = status === 'cancelled';
-  const obstacle = bookingId ? 'A client booked this. Cancel it, so that they are told.' : undefined;
+  const obstacle = bookingId
+    ? 'A client booked this. Cancel it, so that they are told.'
+    : undefined;
   return {
     status: statusStep(session, now),
     edit: { label: 'Edit class', icon: 'edit', opens: { id } },
     duplicate: { label: 'Duplicate', icon: 'copy', opens: { copyOf: id } },
     remove: { label: 'Delete class', icon: 'delete', asks: 'delete', obstacle },
-    cancel: isCancelled ? null : { label: 'Cancel class', icon: 'cancel', asks: bookingId ? 'unbook' : 'cancel' },
+    cancel: isCancelled
+      ? null
+      : { label: 'Cancel class', icon: 'cancel', asks: bookingId ? 'unbook' : 'cancel' },
     fee: isCancelled
       ? { label: cancellationFee ? 'Change the fee' : 'Add a fee', icon: 'money', asks: 'cancel' }
       : null,

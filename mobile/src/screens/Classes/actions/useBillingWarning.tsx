@@ -25,7 +25,9 @@ export function useBillingWarning(sessions: readonly Session[]): BillingWarning 
       <>
         {id !== undefined && (
           <>
-            <Notice message={`${subject} on an invoice. The invoice will not change until you amend it.`} />
+            <Notice
+              message={`${subject} on an invoice. The invoice will not change until you amend it.`}
+            />
             <TickRow label={amendLabel} checked={willAmend} onChange={setWillAmend} />
           </>
         )}

@@ -49,7 +49,13 @@ export function ClassDetail({ session, studio, state }: Props): ReactElement {
       onRefresh={state.retry}
       actions={<IconButton icon="edit" label={edit.label} onPress={() => take(edit)} />}
       footer={
-        <StatusActions status={status} cancel={cancel} busy={busy} problem={problem} onTake={take} />
+        <StatusActions
+          status={status}
+          cancel={cancel}
+          busy={busy}
+          problem={problem}
+          onTake={take}
+        />
       }
     >
       <Loaded state={state}>{() => <ClassHeading session={session} studio={studio} />}</Loaded>

@@ -17,7 +17,10 @@ export function InvoiceNotice({ session }: { session: Session }): ReactElement |
   return (
     <Notice
       message={`Invoiced at ${formatMoney(invoicedAmount, currency)}, but worth ${formatMoney(worth, currency)} now.`}
-      action={{ label: 'Amend', onPress: () => navigate('AmendInvoice', { id: invoiceId, start: 'classes' }) }}
+      action={{
+        label: 'Amend',
+        onPress: () => navigate('AmendInvoice', { id: invoiceId, start: 'classes' }),
+      }}
     />
   );
 }

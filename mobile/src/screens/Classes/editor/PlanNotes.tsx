@@ -20,7 +20,8 @@ function describeClashes([first, ...rest]: Clash[], studios: readonly Studio[]):
     studios.find(({ id }) => id === other.studioId),
   );
   const way = other.start < session.start ? 'from' : 'to';
-  const trouble = gap === null ? 'Clashes with' : `${gap === 0 ? 'No time' : `Only ${gap} min`} to get ${way}`;
+  const trouble =
+    gap === null ? 'Clashes with' : `${gap === 0 ? 'No time' : `Only ${gap} min`} to get ${way}`;
   const more = rest.length > 0 ? `, and ${countOf(rest.length, 'more time')}` : '';
   return `${trouble} ${other.title} (${where}) on ${whenOf(other.start, session.timeZone)}${more}.`;
 }

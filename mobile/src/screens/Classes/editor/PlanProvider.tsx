@@ -44,7 +44,10 @@ interface Inputs {
 }
 
 /** Nothing while the form would be refused: saving gives the reason. */
-function plannedBy(entry: ClassEntry, { session, series = [], prices, timeOff }: Inputs): Session[] {
+function plannedBy(
+  entry: ClassEntry,
+  { session, series = [], prices, timeOff }: Inputs,
+): Session[] {
   try {
     const planned = session
       ? applyChanges(

@@ -48,9 +48,11 @@ export function RateField({ form: { control }, session, prices }: Props): ReactE
       currency={currency}
       placeholder={price?.rate}
       hint={
-        session?.bookedAmount ? `On top of the ${formatMoney(session.bookedAmount, currency)} paid online.` : price
-          ? `Leave blank to use ${kind}${formatMoney(price.rate, currency)}.`
-          : 'What you are paid for this class.'
+        session?.bookedAmount
+          ? `On top of the ${formatMoney(session.bookedAmount, currency)} paid online.`
+          : price
+            ? `Leave blank to use ${kind}${formatMoney(price.rate, currency)}.`
+            : 'What you are paid for this class.'
       }
     />
   );

@@ -38,7 +38,13 @@ export function RepeatFields({ form }: { form: ClassFormHandle }): ReactElement 
           />
           <SegmentsField control={control} name="ends" label="Runs" options={ENDINGS} />
           {ends === 'afterWeeks' ? (
-            <TextField control={control} name="weeks" label="Weeks" inputMode="numeric" selectTextOnFocus />
+            <TextField
+              control={control}
+              name="weeks"
+              label="Weeks"
+              inputMode="numeric"
+              selectTextOnFocus
+            />
           ) : (
             <DateField control={control} name="untilDate" label="Until" opensAt={day} />
           )}

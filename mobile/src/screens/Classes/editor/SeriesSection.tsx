@@ -19,7 +19,11 @@ interface Props {
 }
 
 /** How far through its series an edit reaches. */
-export function SeriesSection({ form: { control }, session, series = [session] }: Props): ReactElement {
+export function SeriesSection({
+  form: { control },
+  session,
+  series = [session],
+}: Props): ReactElement {
   const [scope, includeSettled] = useWatch({ control, name: ['scope', 'includeSettled'] });
   const leftAlone = `They stay as they are${isSettled(session) ? ', this one included' : ''}.`;
   return (

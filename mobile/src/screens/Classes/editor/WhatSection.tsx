@@ -51,7 +51,15 @@ export function WhatSection({ isBlank, ...props }: Props & { isBlank: boolean })
         autoCapitalize="words"
         selectTextOnFocus={isBlank}
       />
-      {person && <TextField key={person.name} control={control} autoCapitalize="words" maxLength={120} {...person} />}
+      {person && (
+        <TextField
+          key={person.name}
+          control={control}
+          autoCapitalize="words"
+          maxLength={120}
+          {...person}
+        />
+      )}
     </FormSection>
   );
 }

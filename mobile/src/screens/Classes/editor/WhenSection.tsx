@@ -70,7 +70,12 @@ export function WhenSection({ form, isNew }: Props): ReactElement {
 
   return (
     <FormSection title="When">
-      <DateField control={control} name="day" label="Date" format={(day) => formatPeriod('day', day)} />
+      <DateField
+        control={control}
+        name="day"
+        label="Date"
+        format={(day) => formatPeriod('day', day)}
+      />
       <FieldPair>
         <TimeField control={control} name="start" label="Start" onEdit={keepLength} />
         <TimeField control={control} name="end" label="End" onEdit={freeEnd} />

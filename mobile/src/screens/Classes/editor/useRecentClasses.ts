@@ -29,7 +29,8 @@ interface Loan {
   likeness: string;
 }
 
-const likenessOf = ({ type, studioId, title }: ClassValues): string => [type, studioId, title].join();
+const likenessOf = ({ type, studioId, title }: ClassValues): string =>
+  [type, studioId, title].join();
 
 /** The start stays where she put it, and so does an end that she typed. */
 function timesLike(session: Session, values: ClassValues): Partial<ClassValues> {
@@ -42,8 +43,14 @@ function timesLike(session: Session, values: ClassValues): Partial<ClassValues> 
 
 export function useRecentClasses(form: ClassFormHandle, studios: readonly Studio[]): RecentClasses {
   const [today, now] = [useToday(), useNow()];
-  const [type, studioId, title] = useWatch({ control: form.control, name: ['type', 'studioId', 'title'] });
-  const { data } = useSessions({ from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) });
+  const [type, studioId, title] = useWatch({
+    control: form.control,
+    name: ['type', 'studioId', 'title'],
+  });
+  const { data } = useSessions({
+    from: addDays(today, -DAYS_BACK),
+    to: addDays(today, DAYS_AHEAD),
+  });
   const [taken, setTaken] = useState<Session | null>(null);
   const model = taken?.title === title ? taken : null;
   const loan = useRef<Loan | null>(null);
@@ -71,7 +78,8 @@ export function useRecentClasses(form: ClassFormHandle, studios: readonly Studio
     fillIn(form, { ...filled, ...timesLike(session, values) });
     if (values.rate === '' || values.rate === loan.current?.rate) {
       // A rate from a pay rule is left blank, so that today's rule gives it.
-      const rate = session.rateSource === 'typed' && session.type === values.type ? session.rate : '';
+      const rate =
+        session.rateSource === 'typed' && session.type === values.type ? session.rate : '';
       loan.current = { rate, likeness: likenessOf(values) };
       fillIn(form, { rate });
     }

@@ -39,8 +39,12 @@ export function AmendForm({ invoice, followsClasses }: Props): ReactElement {
   async function save(details: Details): Promise<void> {
     const baseVersion = isContested ? undefined : invoice.version;
     try {
-      const saved = await amendInvoice(invoice.id, { ...patchFor(invoice, details, lines), baseVersion });
-      if (!isDraft && saved.revision === invoice.revision) announce({ message: 'Nothing was changed' });
+      const saved = await amendInvoice(invoice.id, {
+        ...patchFor(invoice, details, lines),
+        baseVersion,
+      });
+      if (!isDraft && saved.revision === invoice.revision)
+        announce({ message: 'Nothing was changed' });
     } catch (error) {
       if (changedElsewhere(error)) setContested(true);
       throw error;
@@ -60,7 +64,12 @@ export function AmendForm({ invoice, followsClasses }: Props): ReactElement {
         amount: formatMoney(total, invoice.currency),
       }}
     >
-      <Button grow label={isContested ? 'Save mine anyway' : 'Save changes'} busy={isSubmitting} onPress={() => void submit()} />
+      <Button
+        grow
+        label={isContested ? 'Save mine anyway' : 'Save changes'}
+        busy={isSubmitting}
+        onPress={() => void submit()}
+      />
     </ActionFooter>
   );
 

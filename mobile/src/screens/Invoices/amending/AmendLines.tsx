@@ -45,7 +45,12 @@ export function AmendLines({ invoice, lines, onChange }: Props): ReactElement {
   }
 
   function add(isDiscount: boolean): void {
-    const line = { ...NO_CLASS, id: newId(), description: isDiscount ? 'Discount' : '', amount: '' };
+    const line = {
+      ...NO_CLASS,
+      id: newId(),
+      description: isDiscount ? 'Discount' : '',
+      amount: '',
+    };
     setTask({ line, isDiscount });
   }
 
@@ -53,7 +58,8 @@ export function AmendLines({ invoice, lines, onChange }: Props): ReactElement {
     const words = wordsFor(line, currency);
     const was = before.get(line.id);
     if (was === line) return words;
-    const change = was?.amount === line.amount ? 'Changed' : was && `Was ${formatMoney(was.amount, currency)}`;
+    const change =
+      was?.amount === line.amount ? 'Changed' : was && `Was ${formatMoney(was.amount, currency)}`;
     const detail = [words.detail, change ?? 'New'].filter(Boolean).join(' · ');
     return { ...words, detail, detailTone: 'accentText' };
   }
@@ -68,7 +74,12 @@ export function AmendLines({ invoice, lines, onChange }: Props): ReactElement {
   return (
     <>
       {(isLong || text !== '') && <SearchBox label="Find a line" value={text} onChange={setText} />}
-      <Ledger title="Lines" detail={countOf(lines.length, 'line')} items={shown} first={SEARCHABLE_LINES}>
+      <Ledger
+        title="Lines"
+        detail={countOf(lines.length, 'line')}
+        items={shown}
+        first={SEARCHABLE_LINES}
+      >
         {(line) => (
           <PressableLine
             key={line.id}

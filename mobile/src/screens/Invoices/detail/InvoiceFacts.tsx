@@ -30,7 +30,10 @@ function Facts({ invoice }: { invoice: Invoice }): ReactElement {
           const { id, sessionId } = line;
           const words = wordsFor(line, invoice.currency);
           const change = changes.get(sessionId ?? '');
-          const flag = change && { detail: `${words.detail} · since ${change}`, detailTone: 'owed' as const };
+          const flag = change && {
+            detail: `${words.detail} · since ${change}`,
+            detailTone: 'owed' as const,
+          };
           return sessionId === null || change === 'deleted' ? (
             <AmountLine key={id} {...words} {...flag} />
           ) : (

@@ -14,7 +14,10 @@ export function Revisions({ invoice, onOpen }: Props): ReactElement | null {
   if (invoice.revision === 1) return null;
   const amendments = invoice.history.filter(({ kind }) => kind === 'amended');
   const changesIn = new Map(amendments.map(({ revision, changes }) => [revision, changes]));
-  const newestFirst = Array.from({ length: invoice.revision }, (_, back) => invoice.revision - back);
+  const newestFirst = Array.from(
+    { length: invoice.revision },
+    (_, back) => invoice.revision - back,
+  );
   return (
     <Ledger title="Revisions" items={newestFirst}>
       {(revision) => (

@@ -33,7 +33,12 @@ export function useSharing(): Sharing {
         actions={
           <>
             <Button kind="text" label="Later" onPress={close} />
-            <Button kind="solid" label="Try again" busy={busy} onPress={() => void handOver(stranded)} />
+            <Button
+              kind="solid"
+              label="Try again"
+              busy={busy}
+              onPress={() => void handOver(stranded)}
+            />
           </>
         }
       >
