@@ -1,6 +1,6 @@
 import { clientOf, lastLinkTo, PASSWORD } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
-import { field, press } from './controls';
+import { field, press, shown } from './controls';
 import { expect, test } from './fixtures';
 
 const EMAIL = 'maya@example.test';
@@ -58,9 +58,9 @@ test('acceptance 1: a new account has an empty schedule and 0.00 on Home', async
     await expect(page.getByLabel(`Step ${step} of 4`)).toBeVisible();
     await press(page, 'Skip');
   }
-  await expect(page.getByText('£0.00', { exact: true }).first()).toBeVisible();
+  await expect(shown(page, /^£0\.00$/).first()).toBeVisible();
   await page.getByRole('tab', { name: 'Schedule' }).click();
-  await expect(page.getByText('Add your first class').last()).toBeVisible();
+  await expect(shown(page, 'Add your first class')).toBeVisible();
 });
 
 test('a wrong password says so and keeps what was typed', async ({ page, server }) => {

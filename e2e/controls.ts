@@ -15,3 +15,7 @@ export const shown: Find = (scope, words) => scope.getByText(words).filter({ vis
 export const press = (scope: Page | Locator, name: string | RegExp) => button(scope, name).click();
 
 export const pickDay = (page: Page, day: string) => page.getByTestId(`calendar.day_${day}`).click();
+
+/** As when she comes back from another app, which starts a sync. */
+export const returnToApp = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { clientOf } from '../server/src/testing/client';
 import { expectAccessible, tapsTo } from './checks';
-import { press, radio, tab } from './controls';
+import { press, radio, shown, tab } from './controls';
 import { expect, test } from './fixtures';
 import { classesOf, sendInvoice } from './stored';
 
@@ -21,7 +21,7 @@ test('acceptance 1 and 3: a new account earns 0.00, and tomorrow’s class is fo
   await expect(buttonWith(page, 'Enter your timetable')).toBeVisible();
   await expectAccessible(page);
   await tab(page, 'Schedule').click();
-  await expect(page.getByText('Add your first class')).toBeVisible();
+  await expect(shown(page, 'Add your first class')).toBeVisible();
 
   const studio = await instructor.addStudio();
   await instructor.addClass('2027-01-07 18:00', { studioId: studio.id, rate: '40.00' });
@@ -33,7 +33,7 @@ test('acceptance 1 and 3: a new account earns 0.00, and tomorrow’s class is fo
 
   await buttonWith(page, 'Outlook').click();
   await expect(buttonWith(page, 'Scheduled in February: £0.00')).toBeVisible();
-  await expect(page.getByText('too little history')).toBeVisible();
+  await expect(shown(page, 'too little history')).toBeVisible();
 });
 
 test('Earnings splits any period, and each figure opens what is behind it', async ({
@@ -69,12 +69,12 @@ test('Earnings splits any period, and each figure opens what is behind it', asyn
   ]) {
     await expect(buttonWith(page, name)).toBeVisible();
   }
-  await expect(page.getByText('Up £20.00 (40%) on this point last week')).toBeVisible();
+  await expect(shown(page, 'Up £20.00 (40%) on this point last week')).toBeVisible();
   await expectAccessible(page);
 
   await buttonWith(page, 'Paid: £20.00').click();
   await expect(buttonWith(page, /^Mat,/)).toBeVisible();
-  await expect(page.getByText('£20.00 of it is paid')).toBeVisible();
+  await expect(shown(page, '£20.00 of it is paid')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Back');
 
@@ -135,7 +135,7 @@ test('Home leads to what needs attention, and rolls over at midnight on Sunday',
   ).toBeVisible();
   await expect(buttonWith(page, 'Next 7 days: £45.00, 1 class')).toBeVisible();
   await expect(buttonWith(page, /^Barre/)).toBeVisible();
-  await expect(page.getByText('1 class needs confirming')).toBeVisible();
+  await expect(shown(page, '1 class needs confirming')).toBeVisible();
   await expectAccessible(page);
 
   await buttonWith(page, /^INV-0001/).click();
@@ -161,7 +161,7 @@ test('the outlook is a tap from Home, and works offline with series and what-ifs
   const { id: studioId } = await instructor.addStudio();
   await instructor.addClasses('2026-06-01 09:00', { studioId, until: '2027-01-18' });
   await open();
-  await expect(page.getByText('1 weekly class ends soon')).toBeVisible();
+  await expect(shown(page, '1 weekly class ends soon')).toBeVisible();
 
   const taps = await tapsTo(page, async () => {
     await buttonWith(page, 'Outlook').click();

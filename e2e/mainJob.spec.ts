@@ -93,7 +93,7 @@ test('the main job runs on the real server, and is all there after it is killed'
       rate: '45',
     });
     await addClass(page, { type: 'Private', title: 'One to one', start: '11', rate: '50' });
-    await expect(page.getByTestId('class-block')).toHaveCount(5);
+    await expect(page.getByTestId('class-block').filter({ visible: true })).toHaveCount(5);
 
     await openTab(page, 'Home');
     await button(page, /^Confirm/).click();

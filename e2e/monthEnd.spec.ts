@@ -1,5 +1,5 @@
 import { expectAccessible, tapsTo } from './checks';
-import { field, press, radio } from './controls';
+import { field, press, radio, returnToApp, shown } from './controls';
 import { expect, test } from './fixtures';
 import { alertOf, downloadWith, figure, mailFrom } from './invoicing';
 
@@ -91,9 +91,9 @@ test('Month end and New invoice take in classes that sync after they open', asyn
   const { id: studioId } = await instructor.addStudio();
   async function openBeforeSync(path, emptyWords, day) {
     await open(path);
-    await expect(page.getByText(emptyWords).last()).toBeVisible();
+    await expect(shown(page, emptyWords).first()).toBeVisible();
     await instructor.addClass(day, { studioId, status: 'taught' });
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await returnToApp(page);
   }
 
   await openBeforeSync('month-end', 'Nothing to invoice', '2026-12-14 09:00');

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { clientOf, PASSWORD } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
-import { button, press, shown, tab } from './controls';
+import { button, press, returnToApp, shown, tab } from './controls';
 import { expect, test } from './fixtures';
 import { classesOf } from './stored';
 
@@ -10,8 +10,6 @@ const status = (page) => page.getByRole('region', { name: 'Sync status' });
 const setFaults = (server, faults) => clientOf(server.url).put('/stand-in/faults', faults);
 const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage).join());
 const isInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
-const returnToApp = (page) =>
-  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 async function fillClass(page, title) {
   await press(page, 'Add class');

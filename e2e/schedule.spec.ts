@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { at } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
-import { button, press } from './controls';
+import { button, press, returnToApp, shown } from './controls';
 import { expect, test } from './fixtures';
 
 const shownExactly = (page, text) =>
@@ -86,6 +86,24 @@ test('the four views share one selected day, total their period and follow the l
   await expect(button(page, /^Today, Wednesday 6 January/)).toHaveAttribute('aria-pressed', 'true');
 });
 
+test('a view that was drawn out of sight opens on the classes as they are now', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  await instructor.addClass('2027-01-07 19:00', { title: 'Late Flow', rate: '30.00' });
+  await open('schedule?day=2027-01-07');
+  await expect(page.getByTestId('timeline')).toHaveCount(2);
+
+  await instructor.addClass('2027-01-07 05:30', { title: 'Sunrise', rate: '30.00' });
+  await returnToApp(page);
+  await expect(page.getByTestId('timeline').getByLabel(/^Sunrise/)).toHaveCount(2);
+  await showView(page, 'Day');
+  await expect(button(page, /^Sunrise, 05:30/)).toBeInViewport({ ratio: 1 });
+  await showView(page, 'Year');
+  await expect(button(page, /^January 2027, 2 classes/)).toBeVisible();
+});
+
 test('weeks hold on a Sunday, through week 53 and across a clock change', async ({
   page,
   server,
@@ -155,7 +173,7 @@ test('the timeline shows overlaps, midnight and each state, and adds where it is
   const [done, unconfirmed] = [button(page, /^Done, /), button(page, /^Open, /)];
   await expect(done).toContainText(/^✓.*Taught/);
   await expect(unconfirmed).toContainText(/!P.*Needs confirming/);
-  await expect(page.getByText('Dropped')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(shown(page, 'Dropped')).toHaveCSS('text-decoration-line', 'line-through');
   const [left, right] = [await boxOf(done), await boxOf(unconfirmed)];
   expect(left.x + left.width).toBeLessThanOrEqual(right.x);
 
@@ -263,9 +281,7 @@ test.describe('abroad, with reduced motion', () => {
     await page.keyboard.press('Escape');
 
     await press(page, 'Next');
-    const shift = await page
-      .getByTestId('slide-in')
-      .evaluate((view) => view.getBoundingClientRect().x);
+    const shift = await drawn(page, 'slide-in').evaluate((view) => view.getBoundingClientRect().x);
     expect(shift).toBe(0);
 
     await press(page, 'Previous');

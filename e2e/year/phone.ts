@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { returnToApp } from '../controls';
 import { expect } from '../fixtures';
 import { Ledger } from './ledger';
 
@@ -52,7 +53,7 @@ export function phoneOf(page, server) {
     async wake(when) {
       await server.setClock(when);
       ledger.now = when;
-      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await returnToApp(page);
     },
     /** Turns the open date picker to a day's month, and taps the day. */
     async pickDay(day) {

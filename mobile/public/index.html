@@ -9,18 +9,15 @@
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <style>
-      html,
-      body,
-      #root {
-        height: 100%;
-      }
       body {
         overflow: hidden;
         background: #f7f7fa;
       }
+      /* Were the body as tall as the app, the navigator would rewrite a style sheet for each screen. */
       #root {
+        position: fixed;
+        inset: 0;
         display: flex;
-        flex: 1;
       }
       /* As on a phone, a tap or a hold on a control selects no text. */
       button,

@@ -1,18 +1,21 @@
 import type { Booking } from '@classbook/core/bookings/booking';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
-import { refresh, useRead } from './client/useRead';
+import { prefetch, refresh, useRead, type Read } from './client/useRead';
 
 type BookingFilter = { eventId: string } | { kind: 'session' };
 
-export function readOfBookings(
-  filter: BookingFilter,
-): [key: unknown[], fetch: () => Promise<Booking[]>] {
+export function readOfBookings(filter: BookingFilter): Read<Booking[]> {
   return [['bookings', filter], () => api.getAll<Booking>('/bookings', filter)];
 }
 
 export function useBookings(filter: BookingFilter): Loadable<Booking[]> {
   return useRead(...readOfBookings(filter));
+}
+
+export async function keepSessionBookings(): Promise<void> {
+  // Never taken as current, since a hold lapses with no write to say so.
+  await prefetch(...readOfBookings({ kind: 'session' }), () => false);
 }
 
 export function refreshBookings(): Promise<void> {

@@ -1,6 +1,8 @@
 import type { Account } from '@classbook/core/account/account';
 import { dayOf } from '@classbook/core/time/zones';
 import { deviceZone } from '../device/clock';
+import { keepSessionBookings } from './bookings';
+import { keepFeed } from './calendars';
 import {
   KEPT_KEY,
   keptReads,
@@ -15,10 +17,18 @@ import { prefetchedBy } from './client/useRead';
 import { keepEarnings } from './earnings';
 import { keepEvents } from './events';
 import { keepInvoices } from './invoices';
+import { keepProfile } from './profile';
 import { replica } from './replica/current';
 
 /** Each prefetches the reads that its screens need offline. */
-const KEEPERS: (() => Promise<void>)[] = [keepInvoices, keepEarnings, keepEvents];
+const KEEPERS: (() => Promise<void>)[] = [
+  keepInvoices,
+  keepEarnings,
+  keepEvents,
+  keepSessionBookings,
+  keepProfile,
+  keepFeed,
+];
 
 /** Changes whenever a read other than the schedule may have. Invoices fall overdue by the day. */
 function stampOfBooks(): string {
@@ -31,10 +41,10 @@ function stampOfBooks(): string {
   ].join();
 }
 
-/** Brings the kept lists into memory, so that their screens open with no wait. */
-export async function readKeptLists(): Promise<void> {
+/** Brings the kept reads into memory, so that their screens open with no wait. */
+export async function readKept(): Promise<void> {
   for (const [hash, isList] of Object.entries(keptReads()?.reads ?? {})) {
-    if (!isList || (await readCached(JSON.parse(hash) as unknown[])) !== undefined) continue;
+    if ((await readCached(JSON.parse(hash) as unknown[])) !== undefined || !isList) continue;
     // It gave way to an edit on a full device, so the next sync fetches it again.
     queryClient.setQueryData<Kept>(ownKey(KEPT_KEY), (kept) => kept && { ...kept, stamp: '' });
   }
@@ -45,7 +55,7 @@ async function readBooksAgain(): Promise<void> {
   while (accountId && accountId === currentAccountId()) {
     const [stamp, readAt] = [stampOfBooks(), replica().view().head?.booksChangedAt];
     if (stamp === keptReads()?.stamp) return;
-    await readKeptLists();
+    await readKept();
     // A first fetch cannot be restarted, and may be from before the change, so it ends first.
     await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
     await queryClient.invalidateQueries();

@@ -10,7 +10,7 @@ import type { DayRange } from '@classbook/core/time/periods';
 import type { PickedFile } from '../device/pickFile';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
-import { refresh, useRead } from './client/useRead';
+import { prefetchOnce, refresh, useRead, type Read } from './client/useRead';
 import { sendQueuedEdits } from './edits';
 
 /** Queued edits go first, since the server compares with her classes and studios as they stand. */
@@ -36,8 +36,14 @@ export function undoImport({ ids }: ImportResult): Promise<UndoneImport> {
   return changeClasses('/calendar/import/undo', { ids });
 }
 
+const FEED: Read<FeedStatus> = [['calendarFeed'], () => api.get('/calendar/feed')];
+
 export function useFeed(): Loadable<FeedStatus> {
-  return useRead(['calendarFeed'], () => api.get<FeedStatus>('/calendar/feed'));
+  return useRead(...FEED);
+}
+
+export async function keepFeed(): Promise<void> {
+  await prefetchOnce(...FEED);
 }
 
 /** Gives the new link, which the server cannot show again. Any earlier one stops working. */

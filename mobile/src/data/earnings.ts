@@ -15,7 +15,7 @@ import { shareFile } from '../device/shareFile';
 import type { Loadable } from '../loadable';
 import { useAccount } from './account';
 import { api } from './client/api';
-import { prefetch, useRead } from './client/useRead';
+import { prefetch, useRead, type Read } from './client/useRead';
 import { sendQueuedEdits, useChangesSinceBooks } from './edits';
 import { useStudios } from './studios';
 
@@ -25,11 +25,7 @@ function useQueued(): Queued {
   return useMemo(() => ({ changes, studios: studios ?? [] }), [changes, studios]);
 }
 
-/** The key and the fetch of a list of entries. */
-function readOf<Entry>(
-  name: 'extras' | 'receipts',
-  { from, to }: DayRange,
-): [unknown[], () => Promise<Entry[]>] {
+function readOf<Entry>(name: 'extras' | 'receipts', { from, to }: DayRange): Read<Entry[]> {
   const timeZone = deviceZone();
   return [
     ['earnings', name, from, to, timeZone],

@@ -3,14 +3,21 @@ import type { Follower, ProfileSetup, PublicProfile } from '@classbook/core/book
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { ownKey, storeInCache } from './client/cache';
-import { useRead } from './client/useRead';
+import { prefetchOnce, useRead, type Read } from './client/useRead';
+
+const SETUP: Read<ProfileSetup> = [['profile', 'setup'], () => api.get('/profile/setup')];
+const FOLLOWERS: Read<Follower[]> = [['profile', 'followers'], () => api.getAll('/followers')];
 
 export function useProfileSetup(): Loadable<ProfileSetup> {
-  return useRead(['profile', 'setup'], () => api.get<ProfileSetup>('/profile/setup'));
+  return useRead(...SETUP);
 }
 
 export function useFollowers(): Loadable<Follower[]> {
-  return useRead(['profile', 'followers'], () => api.getAll<Follower>('/followers'));
+  return useRead(...FOLLOWERS);
+}
+
+export async function keepProfile(): Promise<void> {
+  await Promise.all([prefetchOnce(...SETUP), prefetchOnce(...FOLLOWERS)]);
 }
 
 export function previewProfile(patch: AccountPatch): Promise<PublicProfile> {

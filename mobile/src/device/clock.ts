@@ -19,15 +19,29 @@ export function currentDay(): Day {
   return dayOf(thisMinute(), zone);
 }
 
-function watchClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, 5000);
+const watchers = new Set<() => void>();
+let stopTicking: (() => void) | undefined;
+
+function startTicking(): () => void {
+  const tick = (): void => watchers.forEach((onTick) => onTick());
+  const timer = setInterval(tick, 5000);
   const returns = AppState.addEventListener('change', () => {
     zone = readZone();
-    onTick();
+    tick();
   });
   return () => {
     clearInterval(timer);
     returns.remove();
+  };
+}
+
+/** One timer serves every watcher, so that all figures roll over in one drawing. */
+function watchClock(onTick: () => void): () => void {
+  if (watchers.size === 0) stopTicking = startTicking();
+  watchers.add(onTick);
+  return () => {
+    watchers.delete(onTick);
+    if (watchers.size === 0) stopTicking?.();
   };
 }
 

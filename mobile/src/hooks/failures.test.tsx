@@ -1,7 +1,7 @@
 import { invalid } from '@classbook/core/refusal';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { useController, useForm } from 'react-hook-form';
-import { Button, Text } from 'react-native';
+import { Pressable, Text } from 'react-native';
 import { api } from '../data/client/api';
 import { useGrantStore } from '../data/client/grant';
 import { press } from '../testing/user';
@@ -24,7 +24,7 @@ function RefusedForm({ showsField }) {
     <>
       {showsField && <Until control={form.control} />}
       <Text>At the foot: {form.formState.errors.root?.message}</Text>
-      <Button title="Save" accessibilityLabel="Save" onPress={submit} />
+      <Pressable role="button" aria-label="Save" onPress={submit} />
     </>
   );
 }

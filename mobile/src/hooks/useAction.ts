@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useReport } from './useReport';
 
 export interface Action {
@@ -17,7 +17,8 @@ export function useAction(): Action {
   async function run(work: () => Promise<unknown>): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setBusy(true);
+    // Work that ends at once, such as a save on the device, then shows no spinner.
+    startTransition(() => setBusy(true));
     setProblem(null);
     try {
       await work();
@@ -27,7 +28,7 @@ export function useAction(): Action {
       return false;
     } finally {
       isRunning.current = false;
-      setBusy(false);
+      startTransition(() => setBusy(false));
     }
   }
 

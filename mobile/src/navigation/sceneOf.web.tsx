@@ -28,6 +28,11 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
     return () => cancelAnimationFrame(shown);
   }, [isInFront]);
 
+  useEffect(() => {
+    // A caret left by a closed field has the browser search the hidden screens on every change.
+    if (!document.activeElement?.matches('input, textarea')) getSelection()?.removeAllRanges();
+  }, [isInFront]);
+
   return (
     <div style={NO_BOX} onFocus={({ target }) => remember(target)}>
       <Offstage isHidden={!isInFront}>{children}</Offstage>

@@ -7,14 +7,15 @@ import { Pager } from './Pager';
 interface Props {
   kind: PeriodKind;
   selected: Day;
+  isShown: boolean;
   onSelect: (day: Day) => void;
   /** Draws the period that holds a day. Memoise it, so that paging to it draws nothing again. */
   Page: ComponentType<{ day: Day }>;
 }
 
-/** The selected period at once, and those beside it when the motion has ended. */
-export function PeriodPages({ kind, selected, onSelect, Page }: Props): ReactElement {
-  const settled = useSettled(selected);
+/** The selected period at once, and those beside it once it is shown and has stopped moving. */
+export function PeriodPages({ kind, selected, isShown, onSelect, Page }: Props): ReactElement {
+  const settled = useSettled(isShown ? selected : null);
   const shown = periodNumber(kind, selected);
   const dayOn = (page: number): Day | null => {
     if (page === shown) return selected;

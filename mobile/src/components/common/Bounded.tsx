@@ -2,7 +2,7 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 import { Button } from './Button';
 
 const STEP = 100;
-const SCREENFUL = 8;
+const SCREENFUL = 6;
 
 interface Props<Item> {
   items: readonly Item[];

@@ -47,7 +47,7 @@ import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { createElement, type ReactElement } from 'react';
+import { createElement, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
@@ -117,8 +117,13 @@ interface Props {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({ name, size = 22, colour, weight = 'regular' }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  colour,
+  weight = 'regular',
+}: Props): ReactElement {
   const { colours } = useTheme();
   const look = { size, color: colour ?? colours.accentText, weight };
   return <View aria-hidden>{createElement(GLYPHS[name](), look)}</View>;
-}
+});

@@ -1,12 +1,11 @@
-import { useEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
+import type { OffstageProps } from './offstageProps';
 
 /** Waits for a burst of changes to end. */
 const LAY_OUT_AFTER_MS = 50;
 
-interface Props {
-  isHidden: boolean;
+interface Props extends OffstageProps {
   style?: CSSProperties;
-  children: ReactNode;
 }
 
 /**

@@ -4,6 +4,7 @@ import { ChoiceSheet, type Choice } from './ChoiceSheet';
 import { ColourDot } from './ColourDot';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoField } from './memoField';
 import { PickerButton } from './PickerButton';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
@@ -15,7 +16,7 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, P
   onChoose?: (value: string) => void;
 }
 
-export function ChoiceField<Values extends FieldValues, Parsed>({
+export const ChoiceField = memoField(function ChoiceField<Values extends FieldValues, Parsed>({
   control,
   name,
   label,
@@ -64,4 +65,4 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
       )}
     </FieldFrame>
   );
-}
+});

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Swatch } from '../common/Swatch';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoField } from './memoField';
 
-export function ColourField<Values extends FieldValues, Parsed>({
+export const ColourField = memoField(function ColourField<Values extends FieldValues, Parsed>({
   control,
   name,
   label,
@@ -30,7 +31,7 @@ export function ColourField<Values extends FieldValues, Parsed>({
       </View>
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -8,6 +8,7 @@ import { Dialog } from '../common/Dialog';
 import { DayCalendar } from './DayCalendar';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoField } from './memoField';
 import { PickerButton } from './PickerButton';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
@@ -21,7 +22,7 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, P
 }
 
 /** Holds a Day, or '' for none. */
-export function DateField<Values extends FieldValues, Parsed>({
+export const DateField = memoField(function DateField<Values extends FieldValues, Parsed>({
   control,
   name,
   label,
@@ -72,4 +73,4 @@ export function DateField<Values extends FieldValues, Parsed>({
       )}
     </FieldFrame>
   );
-}
+});

@@ -83,11 +83,15 @@ function WeekdayNames(): ReactElement {
 }
 
 export function DayCalendar(props: DayCalendarProps): ReactElement {
-  const [shown, setShown] = useState(props.opensAt);
+  const [first] = useState(props.opensAt);
+  const [pagedTo, pageTo] = useState<Day>();
+  const shown = pagedTo ?? first;
   const grid = useMemo(
     () => (
       <Calendar
-        initialDate={shown}
+        current={first}
+        // Given from the start, it would have the month drawn twice.
+        initialDate={pagedTo}
         firstDay={1}
         hideExtraDays={false}
         customHeader={WeekdayNames}
@@ -96,14 +100,14 @@ export function DayCalendar(props: DayCalendarProps): ReactElement {
         theme={BARE}
       />
     ),
-    [shown],
+    [first, pagedTo],
   );
   return (
     <View>
       <PeriodPager
         title={formatPeriod('month', shown)}
-        onPrevious={() => setShown(addMonths(shown, -1))}
-        onNext={() => setShown(addMonths(shown, 1))}
+        onPrevious={() => pageTo(addMonths(shown, -1))}
+        onNext={() => pageTo(addMonths(shown, 1))}
       />
       <ChoiceContext value={props}>{grid}</ChoiceContext>
     </View>

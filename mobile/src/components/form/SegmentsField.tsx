@@ -3,12 +3,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Segments } from '../common/Segments';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoField } from './memoField';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   options: readonly { value: string; label: string }[];
 }
 
-export function SegmentsField<Values extends FieldValues, Parsed>({
+export const SegmentsField = memoField(function SegmentsField<Values extends FieldValues, Parsed>({
   control,
   name,
   label,
@@ -26,4 +27,4 @@ export function SegmentsField<Values extends FieldValues, Parsed>({
       />
     </FieldFrame>
   );
-}
+});

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { SwitchRow } from '../common/SwitchRow';
 import type { FieldProps } from './fieldProps';
+import { memoField } from './memoField';
 
-export function SwitchField<Values extends FieldValues, Parsed>({
+export const SwitchField = memoField(function SwitchField<Values extends FieldValues, Parsed>({
   control,
   name,
   label,
@@ -19,4 +20,4 @@ export function SwitchField<Values extends FieldValues, Parsed>({
       onChange={field.onChange}
     />
   );
-}
+});

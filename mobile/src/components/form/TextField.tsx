@@ -5,6 +5,7 @@ import { space, TOUCH_TARGET } from '../../theme/metrics';
 import { Text } from '../common/Text';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoField } from './memoField';
 import { Input, type InputProps } from './Input';
 
 const PREFIX_LETTER_WIDTH = 11;
@@ -23,7 +24,7 @@ export type TextFieldProps<Values extends FieldValues, Parsed> = FieldProps<Valu
     onEdit?: (text: string) => void;
   };
 
-export function TextField<Values extends FieldValues, Parsed>({
+export const TextField = memoField(function TextField<Values extends FieldValues, Parsed>({
   control,
   name,
   label,
@@ -76,7 +77,7 @@ export function TextField<Values extends FieldValues, Parsed>({
       </View>
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   affix: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { tint } from '../../theme/contrast';
 import { PRESSED_OPACITY, radius, space, TAB_BAR_HEIGHT, tabBarReach } from '../../theme/metrics';
@@ -17,6 +17,48 @@ const ICONS: Record<string, IconName> = {
   More: 'more',
 };
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  isActive: boolean;
+}
+
+const Tab = memo(function Tab({ routeKey, name, isActive, navigation }: TabProps): ReactElement {
+  const { colours } = useTheme();
+  const tone = isActive ? 'accentText' : 'faint';
+  function open(): void {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isActive && !event.defaultPrevented) navigation.navigate(name);
+  }
+  return (
+    <Pressable
+      role="tab"
+      aria-label={name}
+      aria-selected={isActive}
+      onPress={open}
+      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+    >
+      <View style={styles.capsule}>
+        {isActive && <GradientFill opacity={0.2} />}
+        <Icon
+          name={ICONS[name] ?? 'more'}
+          colour={colours[tone]}
+          weight={isActive ? 'duotone' : 'regular'}
+        />
+      </View>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
+        {name}
+      </Text>
+    </Pressable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colours, isDark } = useTheme();
   const bottom = tabBarReach(insets.bottom) - TAB_BAR_HEIGHT;
@@ -30,46 +72,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           { backgroundColor: tint(isDark ? colours.raised : colours.card, 0.9) },
         ]}
       >
-        {state.routes.map(({ key, name }, index) => {
-          const isActive = index === state.index;
-          const tone = isActive ? 'accentText' : 'faint';
-          const open = (): void => {
-            const event = navigation.emit({
-              type: 'tabPress',
-              target: key,
-              canPreventDefault: true,
-            });
-            if (!isActive && !event.defaultPrevented) navigation.navigate(name);
-          };
-          return (
-            <Pressable
-              key={key}
-              role="tab"
-              aria-label={name}
-              aria-selected={isActive}
-              onPress={open}
-              style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
-            >
-              <View style={styles.capsule}>
-                {isActive && <GradientFill opacity={0.2} />}
-                <Icon
-                  name={ICONS[name] ?? 'more'}
-                  colour={colours[tone]}
-                  weight={isActive ? 'duotone' : 'regular'}
-                />
-              </View>
-              <Text
-                variant="label"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
-                style={styles.label}
-              >
-                {name}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            routeKey={key}
+            name={name}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

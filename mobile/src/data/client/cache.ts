@@ -1,3 +1,4 @@
+import { isSame } from '@classbook/core/edits/change';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
@@ -152,5 +153,7 @@ export async function rewriteCached<Data>(
   rewrite: (data: Data) => Data,
 ): Promise<void> {
   const data = await readCached<Data>(key);
-  if (data !== undefined) await storeInCache(key, rewrite(data));
+  if (data === undefined) return;
+  const rewritten = rewrite(data);
+  if (!isSame(data, rewritten)) await storeInCache(key, rewritten);
 }

@@ -5,6 +5,8 @@ import { loadProblemOf } from '../problems';
 import { catchUp } from '../replica/syncing';
 import { ownKey, queryClient, readCached, type Kept } from './cache';
 
+export type Read<Data> = [key: readonly unknown[], fetch: () => Promise<Data>];
+
 /** Cached data at once, from memory or disk, then the server's. */
 export function useRead<Data>(key: readonly unknown[], fetch: () => Promise<Data>): Loadable<Data> {
   const { data, error, refetch } = useQuery({ queryKey: ownKey(key), queryFn: fetch });
@@ -41,6 +43,11 @@ export async function prefetch<Data>(
   // A list that a screen has fetched again since the books changed is not fetched twice.
   const staleTime = isCurrent ? 0 : 30_000;
   return queryClient.fetchQuery({ queryKey, queryFn: fetch, staleTime });
+}
+
+/** For a read that its screen fetches again on opening, and that needs only a copy to open on. */
+export function prefetchOnce<Data>(...read: Read<Data>): Promise<Data> {
+  return prefetch(...read, () => true);
 }
 
 /** The reads that some work prefetches. */

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { keepAppOnDevice } from '../../device/releases';
 import { readSecret } from '../../device/secrets';
 import { watchOtherTabs } from '../../device/tabs';
-import { catchUpBooks, readKeptLists } from '../books';
+import { catchUpBooks, readKept } from '../books';
 import { useConnection } from '../client/api';
 import { SCHEDULE_PREFIX } from '../client/disk';
 import { currentAccountId, GRANT_KEY, useGrantStore } from '../client/grant';
@@ -20,7 +20,8 @@ import {
 } from '../replica/syncing';
 import { OUTBOX_PREFIX } from './outbox';
 
-/** Leaves the start to the first screen. */
+/** These two leave the start to the first screen. */
+const FIRST_SYNC_AFTER_MS = 200;
 const WARM_UP_AFTER_MS = 800;
 /** Long enough for the tab that made an edit to send it first. */
 const OTHER_TAB_MS = 2000;
@@ -29,7 +30,7 @@ let warmUpTimer: ReturnType<typeof setTimeout> | undefined;
 /** Unpacks the months held, one at a time between frames, so that no screen waits for one. */
 async function warmUp(): Promise<void> {
   const { view, read } = replica();
-  await Promise.all([read(view().months), readKeptLists()]);
+  await Promise.all([read(view().months), readKept()]);
   const months = Object.keys(view().head?.held ?? {}).sort();
   (function unpackNext(): void {
     const month = months.pop();
@@ -44,7 +45,9 @@ function onGrant(): void {
   stopSyncing();
   if (!currentAccountId()) return;
   keepAppOnDevice();
-  void startAfresh();
+  resetBackOff();
+  // With a copy on the device, the first screen is drawn from it before anything is asked.
+  syncIn(replica().view().head ? FIRST_SYNC_AFTER_MS : 0);
   warmUpTimer = setTimeout(() => void warmUp(), WARM_UP_AFTER_MS);
 }
 

@@ -2,43 +2,57 @@ import type { Month } from '@classbook/core/edits/months';
 import type { Session } from '@classbook/core/sessions/session';
 import { NavigationContext } from '@react-navigation/native';
 import {
-  startTransition,
   useCallback,
   useContext,
   useEffect,
   useMemo,
   useReducer,
+  useRef,
   useSyncExternalStore,
 } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { SightContext } from '../../hooks/sight';
 import type { Loadable } from '../../loadable';
 import { loadProblemOf } from '../problems';
 import { replica } from './current';
+import { cancelRedraw, redrawWhenIdle } from './idleRedraws';
 import { catchUp, useSyncState } from './syncing';
 import type { View } from './view';
 
 /**
- * A part of the schedule, which renders again only when that part changes. A screen that is out of
- * sight hears of changes when it comes back.
+ * A part of the schedule, which renders again only when that part changes. What is out of sight
+ * catches up when the app is idle, or at the latest as it comes back.
  */
 export function useView<Part>(select: (view: View) => Part): Part {
   const screen = useContext(NavigationContext);
+  const sight = useContext(SightContext);
   const source = replica();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const isBehind = useRef<() => boolean>(() => false);
+
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const stopHearingChanges = source.subscribe(
-        () => screen?.isFocused() !== false && onChange(),
-      );
-      const stopHearingFocus = screen?.addListener('focus', onChange);
-      return () => {
-        stopHearingChanges();
-        stopHearingFocus?.();
-      };
+      const catchUpUnseen = (): void => void (isBehind.current() && redraw());
+      const hear = (): void =>
+        screen?.isFocused() !== false && sight.getState()
+          ? onChange()
+          : redrawWhenIdle(catchUpUnseen);
+      const stops = [
+        source.subscribe(hear),
+        sight.subscribe((isShown) => isShown && onChange()),
+        screen?.addListener('focus', hear),
+        () => cancelRedraw(catchUpUnseen),
+      ];
+      return () => stops.forEach((stop) => stop?.());
     },
-    [source, screen],
+    [source, screen, sight],
   );
   const selectStably = useShallow(select);
-  return useSyncExternalStore(subscribe, () => selectStably(source.view()));
+  const part = useSyncExternalStore(subscribe, () => selectStably(source.view()));
+  useEffect(() => {
+    isBehind.current = () => selectStably(source.view()) !== part;
+  });
+  return part;
 }
 
 /** Keeps the previous list for as long as it has the same items. */
@@ -64,17 +78,10 @@ export function useMonths(monthsOf: (view: View) => readonly Month[]): Loadable<
   );
   const isComplete = sessions !== undefined;
 
-  // A screen drawn ahead is out of sight, and would otherwise wait for its months until it is opened.
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
-
   useEffect(() => replica().watch(months), [months]);
   useEffect(() => {
     if (isComplete) return;
-    void (isLacking
-      ? catchUp()
-      : replica()
-          .read(months)
-          .then(() => startTransition(redraw)));
+    void (isLacking ? catchUp() : replica().read(months));
   }, [months, isComplete, isLacking]);
   return useSynced(sessions, isLacking);
 }

@@ -4,7 +4,7 @@ import type { Studio } from '@classbook/core/studios/studio';
 import { formatDuration } from '@classbook/core/time/format';
 import type { DayRange } from '@classbook/core/time/periods';
 import { countClasses } from '@classbook/core/words';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EdgeRow } from '../../components/common/EdgeRow';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -27,6 +27,8 @@ import { usePeriod } from './usePeriod';
 const HELP =
   'Each studio’s classes in the period, both taught and still ahead. A cancellation costs the ' +
   'class’s rate less any fee. Classes that your own time off cancelled are counted apart.';
+
+const STUDIOS_IN_VIEW = 3;
 
 function factsOf(insight: StudioInsight, money: Money): [string, string][] {
   const { share, minutes, classCount, perHour, covers, cancellations, timeOff } = insight;
@@ -54,11 +56,12 @@ function Insights({ range, sessions, studios }: Props): ReactNode {
   const { navigate } = useNavigate();
   const money = useMoney();
   const insights = insightsOf(sessions, useNow());
+  const drawn = useDeferredValue(Infinity, STUDIOS_IN_VIEW);
   if (insights.length === 0) {
     const hint = 'Try another period, or add a class.';
     return <EmptyState icon="studio" title="No classes to compare" hint={hint} />;
   }
-  return insights.map((insight) => {
+  return insights.slice(0, drawn).map((insight) => {
     const { studioId, income, share } = insight;
     const { name, colour } = sourceOf(studioId, studios);
     const facts = factsOf(insight, money);

@@ -2,29 +2,23 @@ import type { Studio } from '@classbook/core/studios/studio';
 import { instantAt } from '@classbook/core/time/zones';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SlideIn } from '../../animations/SlideIn';
 import { useSettled } from '../../animations/useSettled';
 import { Legend } from '../../components/calendar/Legend';
-import { PeriodPages } from '../../components/calendar/PeriodPages';
 import { AddButton } from '../../components/common/AddButton';
 import { useHasSessions } from '../../data/hasSessions';
+import { useWasVisited } from '../../hooks/useWasVisited';
 import { useNavigate } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { CalendarContext, type CalendarActions } from './calendarContext';
+import { CalendarView } from './CalendarView';
 import { ClassActions, type ClassActionsHandle } from './ClassActions';
 import { FirstClassCard } from './FirstClass';
-import { DayPage } from './pages/DayPage';
-import { MonthPage } from './pages/MonthPage';
-import { WeekPage } from './pages/WeekPage';
-import { WeekStrip } from './pages/WeekStrip';
-import { YearPage } from './pages/YearPage';
 import { PeriodBar } from './PeriodBar';
 import { useLens } from './useLens';
 import { VIEWS, type Moves, type Place } from './usePlace';
 import { ViewSwitch } from './ViewSwitch';
 import { ZoneBanner } from './ZoneBanner';
 
-const PAGES = { day: DayPage, week: WeekPage, month: MonthPage, year: YearPage };
 const SteadyAddButton = memo(AddButton);
 
 interface Props {
@@ -40,11 +34,6 @@ export function CalendarBody({ studios, place, moves }: Props): ReactElement {
   const lens = useLens(studios, filter);
   const { today, zone, now } = lens;
   const isNew = useHasSessions() === false;
-  // The view just left is hidden at once and taken down later, when nobody is waiting.
-  const settledKind = useSettled(kind);
-  const mounted = VIEWS.map(({ value }) => value).filter(
-    (view) => view === kind || view === settledKind,
-  );
 
   const actions = useMemo<CalendarActions>(
     () => ({
@@ -64,6 +53,9 @@ export function CalendarBody({ studios, place, moves }: Props): ReactElement {
     () => ({ lens, filter, actions, isNew }),
     [lens, filter, actions, isNew],
   );
+  const current = useMemo(() => ({ calendar, selected }), [calendar, selected]);
+  // The other three views follow when nobody is waiting, so that switching to one draws nothing.
+  const settled = useSettled(useWasVisited() ? current : null);
   const addClass = useCallback(() => actions.onAddOn(moves.selected()), [actions, moves]);
 
   return (
@@ -76,28 +68,23 @@ export function CalendarBody({ studios, place, moves }: Props): ReactElement {
       ) : (
         <Legend studios={studios} filter={filter} onChange={moves.filterBy} />
       )}
-      {kind === 'day' && <WeekStrip selected={selected} />}
-      <SlideIn arrival={arrival}>
-        {mounted.map((view) => (
-          <View key={view} style={view === kind ? styles.shown : styles.leaving}>
-            <PeriodPages
-              kind={view}
-              selected={selected}
-              onSelect={moves.select}
-              Page={PAGES[view]}
-            />
-          </View>
-        ))}
-      </SlideIn>
+      <View style={styles.views}>
+        {VIEWS.map(({ value }) =>
+          value === kind ? (
+            <CalendarView key={value} kind={value} isShown {...current} arrival={arrival} />
+          ) : (
+            settled && <CalendarView key={value} kind={value} isShown={false} {...settled} />
+          ),
+        )}
+      </View>
       {isNew && kind !== 'month' && <FirstClassCard />}
       <SteadyAddButton label="Add class" onPress={addClass} />
-      {settledKind && <ClassActions ref={classActions} />}
+      {settled && <ClassActions ref={classActions} />}
     </CalendarContext>
   );
 }
 
 const styles = StyleSheet.create({
   gap: { height: space.sm },
-  shown: { flex: 1 },
-  leaving: { display: 'none' },
+  views: { flex: 1 },
 });

@@ -1,10 +1,11 @@
 import { offsetOf } from '@classbook/core/calendar/hours';
 import type { Piece } from '@classbook/core/calendar/pieces';
 import type { ClockMinutes, Day } from '@classbook/core/time/days';
-import { useState, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SightContext } from '../../../hooks/sight';
 import { space, tabBarReach } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import type { Lens } from '../lens';
@@ -35,6 +36,12 @@ export function Timeline({ grid, pieces, lens, opensAt, actions }: Props): React
   const scroll = useEdgeScroll(floor, opening.y);
   const { scroller, scrollProps } = scroll;
   useOpeningOffset(scroller, opening.y);
+  const sight = use(SightContext);
+  const openingY = offsetOf(grid.scale, opensAt);
+  // While it waits out of sight, the time moves on and classes are added.
+  useEffect(() => {
+    if (!sight.getState()) scroller.current?.scrollTo({ y: openingY, animated: false });
+  }, [sight, scroller, openingY]);
   const { gesture, groundProps, landing } = useTimelineTouch(
     { grid, pieces, zone: lens.zone },
     scroll,

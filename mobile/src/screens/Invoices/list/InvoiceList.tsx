@@ -1,7 +1,7 @@
 import type { InvoiceFilter, InvoiceSummary } from '@classbook/core/invoices/invoice';
 import { invoiceMatcher } from '@classbook/core/invoices/search';
 import { countOf } from '@classbook/core/words';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SearchBox } from '../../../components/common/SearchBox';
 import { SectionLabel } from '../../../components/common/SectionLabel';
@@ -25,7 +25,7 @@ interface Props {
   request: TabRoutes['Invoices'];
 }
 
-export function InvoiceList({ invoices, request }: Props): ReactElement {
+function InvoiceListOf({ invoices, request }: Props): ReactElement {
   const [asked, setAsked] = usePlaceState(`invoices.${request?.filter}`, request?.filter ?? 'all');
   const [seenRequest, setSeenRequest] = useState(request);
   if (request !== seenRequest) {
@@ -74,3 +74,5 @@ export function InvoiceList({ invoices, request }: Props): ReactElement {
     </>
   );
 }
+
+export const InvoiceList = memo(InvoiceListOf);

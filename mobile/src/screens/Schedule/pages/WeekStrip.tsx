@@ -25,8 +25,13 @@ const StripPage = memo(function StripPage({ day }: { day: Day }): ReactElement {
   );
 });
 
+interface Props {
+  selected: Day;
+  isShown: boolean;
+}
+
 /** The dates above the day's timeline. Swiping them goes a week at a time. */
-export function WeekStrip({ selected }: { selected: Day }): ReactElement {
+export function WeekStrip({ selected, isShown }: Props): ReactElement {
   const { colours } = useTheme();
   const { actions } = useCalendar();
   // A pager cannot take its height from its pages.
@@ -38,7 +43,13 @@ export function WeekStrip({ selected }: { selected: Day }): ReactElement {
         { height, backgroundColor: colours.card, borderColor: colours.outline },
       ]}
     >
-      <PeriodPages kind="week" selected={selected} onSelect={actions.onSelect} Page={StripPage} />
+      <PeriodPages
+        kind="week"
+        selected={selected}
+        isShown={isShown}
+        onSelect={actions.onSelect}
+        Page={StripPage}
+      />
     </View>
   );
 }

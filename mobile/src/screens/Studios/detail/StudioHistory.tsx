@@ -3,7 +3,7 @@ import type { Session } from '@classbook/core/sessions/session';
 import type { Studio } from '@classbook/core/studios/studio';
 import { formatPeriod } from '@classbook/core/time/format';
 import { dayOf } from '@classbook/core/time/zones';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useState, type ReactElement } from 'react';
 import { ClassRow } from '../../../components/classes/ClassRow';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -17,6 +17,7 @@ import { deviceZone, useNow } from '../../../device/clock';
 import { useNavigate } from '../../../navigation/routes';
 
 const PAGE_SIZE = 20;
+const ROWS_IN_VIEW = 3;
 
 const monthNameOf = ({ start }: Session): string =>
   formatPeriod('month', dayOf(start, deviceZone()));
@@ -28,6 +29,7 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
   const pendingIds = usePendingIds();
   const [coversOnly, setCoversOnly] = useState(false);
   const [shown, setShown] = useState(PAGE_SIZE);
+  const drawn = useDeferredValue(shown, ROWS_IN_VIEW);
   // Stays in view while the next page loads, so the list does not jump.
   const [loadedSoFar, setLoadedSoFar] = useState<Session[]>();
   // One more than is shown tells whether there is another page.
@@ -54,7 +56,7 @@ export function StudioHistory({ studio }: { studio: Studio }): ReactElement {
                 hint="Add them in Schedule, and this studio’s history builds up here."
               />
             )}
-            {[...groupBy(sessions.slice(0, shown), monthNameOf)].map(([month, classes]) => (
+            {[...groupBy(sessions.slice(0, drawn), monthNameOf)].map(([month, classes]) => (
               <Fragment key={month}>
                 <SectionLabel title={month} />
                 {classes.map((session) => (
