@@ -27,7 +27,8 @@ function Change({ period, sessions }: Props): ReactElement {
   );
   const against = isSoFar ? `this point last ${noun}` : `the ${noun} before`;
   if (change === 0) return <Line>{`Level with ${against}`}</Line>;
-  const percent = before > 0 ? ` (${Math.round((Math.abs(change) / before) * 100)}%)` : '';
+  const share = before > 0 ? Math.round((Math.abs(change) / before) * 100) : 0;
+  const percent = share > 0 ? ` (${share}%)` : '';
   return (
     <Line>
       <Text variant="label" tone={change > 0 ? 'positive' : 'owed'}>

@@ -1,4 +1,3 @@
-import { publicNameOf } from '@classbook/core/bookings/profile';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
@@ -13,8 +12,7 @@ import { Avatar } from '../Public/Avatar';
 
 /** A photo is saved as soon as it is chosen. */
 export function PhotoField(): ReactElement {
-  const account = useAccount();
-  const { photoUrl } = account;
+  const { displayName, handle, photoUrl } = useAccount();
   const { run, busy, problem } = useAction();
 
   async function choose(): Promise<void> {
@@ -25,7 +23,7 @@ export function PhotoField(): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <Avatar name={publicNameOf(account)} photoUrl={photoUrl} />
+        <Avatar name={displayName || (handle ?? '')} photoUrl={photoUrl} />
         <Button
           grow
           kind="outlined"

@@ -2,6 +2,7 @@ import { initialsOf } from '@classbook/core/words';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { SERVER_URL } from '../../device/addresses';
 import { useTheme } from '../../theme/useTheme';
@@ -19,9 +20,13 @@ export function Avatar({
   const { colours } = useTheme();
   return (
     <View style={[styles.disc, { backgroundColor: colours.accent }]}>
-      <Text aria-hidden variant="title" tone="onAccent" maxFontSizeMultiplier={1.2}>
-        {initialsOf(name.replace(/^@/, ''))}
-      </Text>
+      {name ? (
+        <Text aria-hidden variant="title" tone="onAccent" maxFontSizeMultiplier={1.2}>
+          {initialsOf(name.replace(/^@/, ''))}
+        </Text>
+      ) : (
+        <Icon name="user" size={SIDE / 2} colour={colours.onAccent} />
+      )}
       {photoUrl ? (
         <Image
           source={SERVER_URL + photoUrl}
