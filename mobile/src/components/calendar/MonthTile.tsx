@@ -15,6 +15,9 @@ import { Text } from '../common/Text';
 import type { Lens } from './lens';
 import { MINI_MONTH, miniMonthOf } from './miniMonth';
 
+/** Any larger, and a month's total would break across lines. */
+const NARROW = { maxFontSizeMultiplier: 1.2 };
+
 interface Props {
   month: Day;
   sessionsByDay: ReadonlyMap<Day, Session[]>;
@@ -57,7 +60,7 @@ export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): React
         },
       ]}
     >
-      <Text variant="label" tone={today ? 'accentText' : 'text'} numberOfLines={1}>
+      <Text {...NARROW} variant="label" tone={today ? 'accentText' : 'text'} numberOfLines={1}>
         {monthName(month)}
       </Text>
       <Svg
@@ -72,10 +75,10 @@ export function MonthTile({ month, sessionsByDay, lens, onPress }: Props): React
         {off ? <Path d={off} stroke={colours.positive} strokeWidth={1.5} /> : null}
         {today ? <Path d={today} fill="none" stroke={colours.text} strokeWidth={1.5} /> : null}
       </Svg>
-      <Text variant="label" tone={count > 0 ? 'text' : 'faint'}>
+      <Text {...NARROW} variant="label" tone={count > 0 ? 'text' : 'faint'}>
         {total}
       </Text>
-      <Text tone="faint" style={styles.facts}>
+      <Text {...NARROW} tone="faint" style={styles.facts}>
         {remarks ? `${countClasses(count)}\n${remarks}` : countClasses(count)}
       </Text>
     </Pressable>

@@ -36,6 +36,7 @@ export function Chip({ label, onPress, role = 'button', chosen, colour }: Props)
         variant="label"
         tone={chosen ? 'accentText' : 'secondary'}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
         {label}

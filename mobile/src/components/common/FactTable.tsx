@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from './Card';
 import { Text } from './Text';
+
+const LABEL_WIDTH = 88;
+const MAX_LABEL_SCALE = 1.4;
 
 export interface Fact {
   label: string;
@@ -12,6 +15,7 @@ export interface Fact {
 
 export function FactTable({ facts }: { facts: readonly Fact[] }): ReactElement {
   const { colours } = useTheme();
+  const width = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   return (
     <Card style={styles.table}>
       {facts.map(({ label, value }, index) => (
@@ -19,7 +23,12 @@ export function FactTable({ facts }: { facts: readonly Fact[] }): ReactElement {
           key={label}
           style={[styles.row, index > 0 && { borderTopWidth: 1, borderColor: colours.outline }]}
         >
-          <Text variant="label" tone="secondary" style={styles.label}>
+          <Text
+            variant="label"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            style={{ width }}
+          >
             {label}
           </Text>
           <View style={styles.value}>
@@ -34,6 +43,5 @@ export function FactTable({ facts }: { facts: readonly Fact[] }): ReactElement {
 const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  label: { width: 88 },
   value: { flex: 1 },
 });
