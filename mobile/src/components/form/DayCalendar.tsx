@@ -83,15 +83,13 @@ function WeekdayNames(): ReactElement {
 }
 
 export function DayCalendar(props: DayCalendarProps): ReactElement {
-  const [first] = useState(props.opensAt);
-  const [pagedTo, pageTo] = useState<Day>();
-  const shown = pagedTo ?? first;
+  const [shown, pageTo] = useState(props.opensAt);
   const grid = useMemo(
     () => (
       <Calendar
-        current={first}
-        // Given from the start, it would have the month drawn twice.
-        initialDate={pagedTo}
+        // Left to turn itself, the grid lags the title, and a day changes under her thumb.
+        key={shown}
+        current={shown}
         firstDay={1}
         hideExtraDays={false}
         customHeader={WeekdayNames}
@@ -100,7 +98,7 @@ export function DayCalendar(props: DayCalendarProps): ReactElement {
         theme={BARE}
       />
     ),
-    [first, pagedTo],
+    [shown],
   );
   return (
     <View>
