@@ -119,3 +119,18 @@ it('keeps a letter readable that an earlier PDF drew only under an accent', asyn
     ).toContain(description);
   }
 });
+
+it('gives the same file whatever was drawn before, with its own rarer letters', async () => {
+  const drawWith = (note) => drawInvoice(sampleRevision(sampleLines(3), { note }));
+  const notes = ['Zoë', 'Øyvind', 'Plain'];
+  const first = [];
+  for (const note of notes) first.push(await drawWith(note));
+  for (const index of [1, 0, 0, 2]) expect(await drawWith(notes[index])).toEqual(first[index]);
+  // A font cut for one and reused for another would have the same length in both.
+  const fontLength = (file) => {
+    const text = file.toString('latin1');
+    const [, id] = /FontFile2 (\d+)/.exec(text);
+    return new RegExp(`\\n${id} 0 obj\\s*<<\\s*/Length (\\d+)`).exec(text)[1];
+  };
+  expect(new Set(first.map(fontLength)).size).toBe(3);
+});

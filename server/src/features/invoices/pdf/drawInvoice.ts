@@ -122,7 +122,6 @@ export async function drawInvoice(revision: Revision, stamp?: Stamp): Promise<Bu
     margin: 0,
     // Otherwise Helvetica's metrics are parsed for every document.
     font: '',
-    bufferPages: true,
     lang: 'en-GB',
     displayTitle: true,
     info: {
@@ -132,8 +131,8 @@ export async function drawInvoice(revision: Revision, stamp?: Stamp): Promise<Bu
       CreationDate: new Date(paper.issueDate),
     },
   });
-  drawBackground(pdf, stamp);
   pdf.on('pageAdded', () => drawBackground(pdf, stamp));
+  pdf.addPage();
 
   const sheet = new Sheet(pdf);
   const closing = layOutClosing(sheet, paper);

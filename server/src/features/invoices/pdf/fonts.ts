@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
 import { rememberingShapes } from './shapes';
+import { rememberingSubset } from './subsets';
 
 export type Weight = '400Regular' | '600SemiBold';
 
@@ -46,7 +47,7 @@ function load(name: string, weight: Weight): Font {
   if (!font) {
     const folder = name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
     const path = resolve(`@expo-google-fonts/${folder}/${weight}/${name}_${weight}.ttf`);
-    font = rememberingShapes(create(readFileSync(path)) as Font);
+    font = rememberingSubset(rememberingShapes(create(readFileSync(path)) as Font));
     parsed.set(name + weight, font);
   }
   return font;

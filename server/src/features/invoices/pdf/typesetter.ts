@@ -1,7 +1,8 @@
 import { sumBy } from '@classbook/core/collections';
 import type { Font } from 'fontkit';
 import type { Document } from './document';
-import type { Weight } from './fonts';
+import { houseFont, type Weight } from './fonts';
+import { styles } from './look';
 import { graphemesOf, runsOf, type Run } from './runs';
 
 export interface TextStyle {
@@ -18,6 +19,16 @@ export interface TextStyle {
 
 /** Scripts whose glyphs are merged and reordered, so that a reader cannot work out the text. */
 const RESHAPED = /[\u0900-\u0e7f]/;
+
+const FIGURES = '0123456789£$€.,:-';
+const LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz(ff&fi/fl@tt)'’·– ";
+
+/** Embedded first, so that most invoices have the same glyphs and share one cut of each font. */
+const STOCK: [glyphs: string, style: TextStyle][] = [
+  [FIGURES + LETTERS, styles.body],
+  [FIGURES + LETTERS, styles.strong],
+  [FIGURES, styles.figure],
+];
 
 function optionsOf({ tracking, isTabular }: TextStyle): PDFKit.Mixins.TextOptions {
   return {
@@ -41,7 +52,12 @@ export class Typesetter {
   // Text with no spaces, such as Chinese, is wrapped by measuring each letter again and again.
   private readonly widths = new Map<TextStyle, Map<string, number>>();
 
-  constructor(private readonly pdf: Document) {}
+  constructor(private readonly pdf: Document) {
+    for (const [glyphs, style] of STOCK) {
+      this.select(houseFont(style.weight), style);
+      pdf.embed(glyphs, optionsOf(style));
+    }
+  }
 
   widthOf(line: string, style: TextStyle): number {
     const known = this.widths.get(style) ?? new Map<string, number>();
@@ -79,10 +95,13 @@ export class Typesetter {
     const baseline = y + style.leading / 2 + style.size * 0.35;
     let left = x;
     this.pdf.fillColor(style.colour);
-    for (const { text, font } of runsOf(line, style.weight)) {
+    let previous: Run | undefined;
+    for (const run of runsOf(line, style.weight)) {
+      const { text, font } = run;
+      if (previous) left += widthOfRun(previous, style);
+      previous = run;
       this.pdf.readsAs = RESHAPED.test(text) ? text : undefined;
       this.select(font, style).text(text, left, baseline, optionsOf(style));
-      left += widthOfRun({ text, font }, style);
     }
   }
 
