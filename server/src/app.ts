@@ -1,10 +1,10 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { errorSchema } from '@classbook/core/fields';
 import { missing } from '@classbook/core/refusal';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { version } from '../../package.json';
@@ -69,6 +69,19 @@ function createFastify({ trustProxy }: Parts): App {
   return app;
 }
 
+/** Fastify's own plugin for this would build the policy anew for every request. */
+function addSecurityHeaders(app: App): void {
+  const secure = helmet({
+    contentSecurityPolicy: {
+      // A phone on the same network reaches the server over plain HTTP.
+      directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
+    },
+  });
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
+}
+
 async function describeApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
@@ -88,12 +101,7 @@ async function describeApi(app: App): Promise<void> {
 export async function buildApp(parts: Parts, { webRoot, extend }: AppOptions = {}): Promise<App> {
   const app = createFastify(parts);
   extend?.(app);
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      // A phone on the same network reaches the server over plain HTTP.
-      directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
-    },
-  });
+  addSecurityHeaders(app);
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

@@ -36,3 +36,13 @@ export function amountOrNull(hundredths: number | null): Amount | null {
 export function hundredthsOrNull(amount: Amount | null): number | null {
   return amount === null ? null : toHundredths(amount);
 }
+
+// One accent in a list would make the whole of it several times slower to send.
+const toEscape = (unit: string): string => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** An object as JSON in ASCII, without its braces, so that a query can join it to another. */
+export function toMembers(fields: object, only?: string[]): string {
+  return JSON.stringify(fields, only)
+    .slice(1, -1)
+    .replace(/[^\0-\x7f]/g, toEscape);
+}

@@ -45,6 +45,8 @@ export function openSqlite(path: string, { alone = false }: { alone?: boolean } 
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('fullfsync = ON');
+    // Copying the log into the file holds up a write, and takes little longer for four times as much.
+    database.pragma('wal_autocheckpoint = 4000');
     database.pragma('foreign_keys = ON');
     // Or a deleted account would stay readable in the file's free pages.
     database.pragma('secure_delete = ON');

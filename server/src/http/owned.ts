@@ -10,9 +10,3 @@ export function ownedBy({
 }: Scope): <Item>(record: Item) => Item & { instructorId: string } {
   return (record) => ({ ...record, instructorId });
 }
-
-/** The same for a record that is JSON already. */
-export function jsonOwnedBy({ instructorId }: Scope): (json: string) => string {
-  const ending = `,"instructorId":${JSON.stringify(instructorId)}}`;
-  return (json) => json.slice(0, -1) + ending;
-}

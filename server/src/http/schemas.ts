@@ -22,6 +22,8 @@ export function pageSchema<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
+export const toCursor = (position: string): string => Buffer.from(position).toString('base64url');
+
 /** Makes a page from a query that asked for one row more than the limit. */
 export function toPage<Item>(
   rows: Item[],
@@ -30,19 +32,15 @@ export function toPage<Item>(
 ): Page<Item> {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  return { items, nextCursor: last ? Buffer.from(positionOf(last)).toString('base64url') : null };
+  return { items, nextCursor: last ? toCursor(positionOf(last)) : null };
 }
 
-/** Answers with a page whose items are JSON already, in ASCII. */
-export function sendJsonPage(
-  reply: FastifyReply,
-  { items, nextCursor }: Page<string>,
-): FastifyReply {
-  const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+/** Answers with text that is JSON already, in ASCII. */
+export function sendJson(reply: FastifyReply, json: string): FastifyReply {
   return reply.type('application/json; charset=utf-8').send(Buffer.from(json, 'ascii'));
 }
 
-/** The position that toPage put into a cursor, checked against its expected form. */
+/** The position in a cursor, checked against its expected form. */
 export function readCursor(cursor: string, form: RegExp): RegExpExecArray {
   const position = form.exec(Buffer.from(cursor, 'base64url').toString());
   if (!position) throw invalid('cursor', 'That cursor did not come from this list.');

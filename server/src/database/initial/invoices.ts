@@ -147,7 +147,8 @@ export async function createInvoiceTables(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createIndex('lines_by_date')
     .on('invoiceLines')
-    .columns(['instructorId', 'date'])
+    // With the last, lines whose class is gone are found from indexes alone.
+    .columns(['instructorId', 'date', 'heldSessionId'])
     .execute();
 
   await ownedByInvoice(db, 'invoiceRevisions')

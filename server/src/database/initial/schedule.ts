@@ -38,9 +38,13 @@ export interface ScheduleTables {
     paidDirectlyOn: string | null;
     seriesId: string | null;
     bookedAmount: number | null;
+    invoicedAmount: number | null;
+    invoicedPaid: number | null;
     searchText: string;
-    /** In JSON, without what its invoice line adds. */
+    /** As the members of a JSON object, without what its invoice line adds. */
     record: string;
+    /** What its line on a live invoice adds, likewise. */
+    invoiced: string;
   };
   /** Each UTC month that holds a class, so that no request has to read a whole history. */
   sessionMonths: {
@@ -90,8 +94,11 @@ export async function createScheduleTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('paidDirectlyOn', 'text')
     .addColumn('seriesId', 'text')
     .addColumn('bookedAmount', 'bigint')
+    .addColumn('invoicedAmount', 'bigint')
+    .addColumn('invoicedPaid', 'bigint')
     .addColumn('searchText', 'text', required)
     .addColumn('record', 'text', required)
+    .addColumn('invoiced', 'text', required)
     .addForeignKeyConstraint('sessions_studio', ['instructorId', 'studioId'], 'studios', [
       'instructorId',
       'id',

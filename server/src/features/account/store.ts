@@ -8,6 +8,7 @@ import { toAmount, toHundredths } from '@classbook/core/money/amount';
 import { conflict, missing } from '@classbook/core/refusal';
 import type { Selectable } from 'kysely';
 import { amountOrNull, hundredthsOrNull } from '../../database/columns';
+import { lookUp } from '../../database/lookUp';
 import type { Scope } from '../../database/scope';
 import type { Db, Tables } from '../../database/tables';
 
@@ -72,6 +73,16 @@ export async function insertAccount(
 export async function getAccount({ db, instructorId }: Scope): Promise<Account> {
   const query = db.selectFrom('instructors').selectAll().where('id', '=', instructorId);
   return toAccount(await query.executeTakeFirstOrThrow(() => missing('account')));
+}
+
+const findZone = lookUp((db, id) =>
+  db.selectFrom('instructors').select('timeZone').where('id', '=', id),
+);
+
+export async function getHomeZone({ db, instructorId }: Scope): Promise<string> {
+  const row = await findZone(db, instructorId);
+  if (!row) throw missing('account');
+  return row.timeZone;
 }
 
 export async function saveAccount(

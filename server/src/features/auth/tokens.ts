@@ -1,7 +1,13 @@
 import type { Grant } from '@classbook/core/account/credentials';
 import { LINK_MINUTES } from '@classbook/core/account/links';
 import { Refusal } from '@classbook/core/refusal';
-import { addMinutes, MINUTES_PER_DAY, type Instant } from '@classbook/core/time/days';
+import {
+  addMinutes,
+  minutesBetween,
+  MINUTES_PER_DAY,
+  type Instant,
+} from '@classbook/core/time/days';
+import { lookUp } from '../../database/lookUp';
 import type { Scope } from '../../database/scope';
 import type { Db } from '../../database/tables';
 import { digestOf, newSecret } from '../../secrets';
@@ -30,16 +36,16 @@ export async function issueToken(
   return { token, accountId: instructorId };
 }
 
+const findToken = lookUp((db, hash) =>
+  db.selectFrom('tokens').select(['instructorId', 'expiresAt']).where('hash', '=', hash),
+);
+
 /** A token lapses 90 days after its last use. It is renewed at most once a day. */
 export async function ownerOfToken(db: Db, token: string, now: Instant): Promise<string | null> {
   const hash = digestOf(token);
-  const row = await db
-    .selectFrom('tokens')
-    .select(['instructorId', 'expiresAt'])
-    .where('hash', '=', hash)
-    .executeTakeFirst();
+  const row = await findToken(db, hash);
   if (!row || row.expiresAt <= now) return null;
-  if (row.expiresAt < addMinutes(now, LIFETIME_MINUTES - MINUTES_PER_DAY)) {
+  if (minutesBetween(now, row.expiresAt) < LIFETIME_MINUTES - MINUTES_PER_DAY) {
     const expiresAt = addMinutes(now, LIFETIME_MINUTES);
     const renewal = db.updateTable('tokens').set({ expiresAt }).where('hash', '=', hash);
     // On a full disk she can still read, and a later request renews it.

@@ -3,7 +3,7 @@ import { spansAway } from '@classbook/core/bookings/slots';
 import { addMinutes, MINUTES_PER_DAY } from '@classbook/core/time/days';
 import { overlaps, type Span } from '@classbook/core/time/periods';
 import type { Scope } from '../../database/scope';
-import { getAccount } from '../account/store';
+import { getHomeZone } from '../account/store';
 import { findEvents, getEvent } from '../events/store';
 import { findSessions } from '../sessions/store';
 import { listTimeOff } from '../timeOff/store';
@@ -37,7 +37,7 @@ export async function hasPlace(scope: Scope, booking: Booking): Promise<boolean>
     const { cancelled, capacity, confirmed, held } = await getEvent(scope, booking.eventId);
     return !cancelled && confirmed + held - Number(isHeld) < capacity;
   }
-  const { timeZone } = await getAccount(scope);
+  const timeZone = await getHomeZone(scope);
   const busy = await findBusySpans(scope, booking, { timeZone, exceptId: booking.id });
   return !busy.some((span) => overlaps(span, booking));
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { inChunks } from '@classbook/core/collections';
-import type { Span } from '@classbook/core/time/periods';
 import { addMinutes } from '@classbook/core/time/days';
 import { sql } from 'kysely';
 import { MailFailure, type Mail } from '../../adapters/mail';
 import type { Scope } from '../../database/scope';
 import type { Tables } from '../../database/tables';
 import type { Parts } from '../../parts';
+import { writeCalendar, type Appointment } from '../calendar/ics/writeCalendar';
 import { nextTryAt, reportFailure } from './retries';
 
 type Row = Tables['letters'];
@@ -14,7 +14,7 @@ type Row = Tables['letters'];
 export interface Letter extends Omit<Mail, 'attachments'> {
   followerId?: string;
   /** Attached as a calendar file. */
-  appointment?: Span & { id: string; summary: string; location: string; sequence: number };
+  appointment?: Appointment;
 }
 
 // Far longer than any send, so that no other process takes a letter that is on its way.
@@ -59,10 +59,7 @@ async function compose(parts: Parts, row: Row): Promise<Mail> {
   const messageId = `<${row.id}@${new URL(parts.publicUrl()).hostname}>`;
   const headers = { ...mail.headers, 'Message-ID': messageId };
   if (!appointment) return { ...mail, headers };
-  const { default: ical } = await import('ical-generator');
-  const content = Buffer.from(
-    ical({ prodId: '//Classbook//Bookings//EN', events: [appointment] }).toString(),
-  );
+  const content = Buffer.from(await writeCalendar([appointment], parts.now()));
   const file = { filename: 'booking.ics', content, contentType: 'text/calendar' };
   return { ...mail, headers, attachments: [file] };
 }

@@ -7,7 +7,7 @@ import { createSessions } from '@classbook/core/sessions/create';
 import type { Scope } from '../../database/scope';
 import type { Parts } from '../../parts';
 import { digestOf, newSecret } from '../../secrets';
-import { getAccount } from '../account/store';
+import { getHomeZone } from '../account/store';
 import { findSessions, saveSessions } from '../sessions/store';
 import { promptReading, updateCharge } from './chargeStore';
 import { tellClients } from './clientMail';
@@ -19,7 +19,7 @@ const isPaidByCard = (booking: Booking): boolean => toHundredths(booking.amount)
 
 async function addToCalendar(scope: Scope, booking: Booking): Promise<string> {
   const { start, end, clientName, payable: rate } = booking;
-  const { timeZone } = await getAccount(scope);
+  const timeZone = await getHomeZone(scope);
   const id = randomUUID();
   const sessions = createSessions(
     { id, type: 'private', title: PRIVATE_SESSION, start, end, timeZone, clientName, rate },

@@ -11,10 +11,18 @@ import { digestOf, newSecret } from '../../secrets';
 import { findSessions } from '../sessions/store';
 import { listStudios } from '../studios/store';
 import { uidOf } from './feedUid';
+import { writeCalendar, type Appointment, type Property } from './ics/writeCalendar';
 import { deleteFeed, insertFeed, markFeedRead } from './store';
 
 const READS: Limit = { of: 'reads of this calendar', max: 120, minutes: 10 };
-const REFRESH_SECONDS = 3600;
+
+// The standard's name and refresh time, each beside the form that older calendar apps read.
+const HEADING: Property[] = [
+  ['name', {}, 'unknown', 'Classbook'],
+  ['x-wr-calname', {}, 'unknown', 'Classbook'],
+  ['refresh-interval', {}, 'duration', 'PT1H'],
+  ['x-published-ttl', {}, 'unknown', 'PT1H'],
+];
 
 /** Makes a link, and so revokes any earlier one. */
 export async function replaceFeed(scope: Scope, publicUrl: string): Promise<NewFeed> {
@@ -31,6 +39,11 @@ function summaryOf({ title, type }: Session, studio: Studio | undefined): string
 }
 
 /** Titles, times and places only: no rate, note or client leaves for another company's server. */
+function appointmentOf(session: Session, studio: Studio | undefined): Appointment {
+  const { id, start, end } = session;
+  return { id: uidOf(id), start, end, summary: summaryOf(session, studio), location: studio?.name };
+}
+
 export async function drawFeed(parts: Parts, secret: string): Promise<string> {
   const now = parts.now();
   const instructorId = await markFeedRead(parts.db, digestOf(secret), now);
@@ -41,23 +54,8 @@ export async function drawFeed(parts: Parts, secret: string): Promise<string> {
   const studios = indexById(await listStudios(scope));
   const start = addMinutes(now, -FEED_HISTORY_DAYS * MINUTES_PER_DAY);
   const sessions = await findSessions(scope, { start });
-  const { ICalCalendar } = await import('ical-generator');
-  return new ICalCalendar({
-    name: 'Classbook',
-    prodId: { company: 'Classbook', product: 'Schedule' },
-    ttl: REFRESH_SECONDS,
-    events: sessions
-      .filter(({ status }) => status !== 'cancelled')
-      .map((session) => {
-        const studio = studios.get(session.studioId ?? '');
-        return {
-          id: uidOf(session.id),
-          stamp: new Date(now),
-          start: new Date(session.start),
-          end: new Date(session.end),
-          summary: summaryOf(session, studio),
-          location: studio?.name,
-        };
-      }),
-  }).toString();
+  const appointments = sessions
+    .filter(({ status }) => status !== 'cancelled')
+    .map((session) => appointmentOf(session, studios.get(session.studioId ?? '')));
+  return writeCalendar(appointments, now, HEADING);
 }

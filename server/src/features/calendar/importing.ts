@@ -20,7 +20,7 @@ import type { DayRange } from '@classbook/core/time/periods';
 import { dayOf } from '@classbook/core/time/zones';
 import { checkQuota } from '../../database/quotas';
 import type { Scope } from '../../database/scope';
-import { getAccount } from '../account/store';
+import { getHomeZone } from '../account/store';
 import { applyEdit } from '../edits/service';
 import { loadPriceList } from '../sessions/pricing';
 import { findSessions, saveSessions } from '../sessions/store';
@@ -83,7 +83,7 @@ export async function previewImport(
   file: Buffer,
   dates: Partial<DayRange>,
 ): Promise<ImportPreview> {
-  const { timeZone } = await getAccount(scope);
+  const timeZone = await getHomeZone(scope);
   const usual = usualImportRange(dayOf(scope.now, timeZone));
   const from = dates.from ?? usual.from;
   const to = dates.to ?? (from > usual.to ? addMonths(from, 12) : usual.to);
@@ -119,7 +119,7 @@ export async function addImported(
   if (choice.groups.some(({ studioId }) => !studioIds.has(studioId))) throw missing('studio');
 
   const { groups, skips } = await withoutKnown(scope, choice.groups);
-  const zone = (await getAccount(scope)).timeZone;
+  const zone = await getHomeZone(scope);
   const chosen = groups.map(({ clashes, ...group }) => group);
   const sessions = planImport({ ...choice, groups: chosen }, prices, { now: scope.now, zone });
   await saveSessions(scope, sessions);

@@ -15,7 +15,7 @@ import { dayOf, zoneSchema } from '@classbook/core/time/zones';
 import type { z } from 'zod';
 import type { Scope } from '../../database/scope';
 import { datesQuery } from '../../http/dates';
-import { getAccount } from '../account/store';
+import { getHomeZone } from '../account/store';
 import { bookingReceiptsBetween } from '../bookings/income';
 import { findEvents } from '../events/store';
 import { receiptsBetween } from '../invoices/paymentStore';
@@ -37,7 +37,7 @@ export async function daysAsked(
   scope: Scope,
   { from, to, timeZone }: z.infer<typeof earningsQuery>,
 ): Promise<Days> {
-  return { from, to, zone: timeZone ?? (await getAccount(scope)).timeZone };
+  return { from, to, zone: timeZone ?? (await getHomeZone(scope)) };
 }
 
 export async function listExtras(scope: Scope, days: Days): Promise<Extra[]> {

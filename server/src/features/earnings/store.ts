@@ -13,8 +13,8 @@ const ALIKE = [
   's.rateSource',
   's.cancellationFee',
   's.bookedAmount',
-  'line.amount',
-  'line.paid',
+  's.invoicedAmount',
+  's.invoicedPaid',
 ] as const;
 
 /**
@@ -24,11 +24,6 @@ const ALIKE = [
 export async function findEarners(scope: Scope, { start, end }: Span): Promise<Earner[]> {
   const rows = await scope.db
     .selectFrom('sessions as s')
-    .leftJoin('invoiceLines as line', (join) =>
-      join
-        .onRef('line.instructorId', '=', 's.instructorId')
-        .onRef('line.heldSessionId', '=', 's.id'),
-    )
     .select(ALIKE)
     .select((row) => [
       row('s.start', '>', scope.now).as('isAhead'),
@@ -53,8 +48,8 @@ export async function findEarners(scope: Scope, { start, end }: Span): Promise<E
       cancellationFee: amountOrNull(row.cancellationFee),
       paidDirectlyOn: row.paidDirectlyOn,
       bookedAmount: amountOrNull(row.bookedAmount),
-      invoicedAmount: amountOrNull(row.amount),
-      invoicedPaid: amountOrNull(row.paid),
+      invoicedAmount: amountOrNull(row.invoicedAmount),
+      invoicedPaid: amountOrNull(row.invoicedPaid),
     }),
   );
 }

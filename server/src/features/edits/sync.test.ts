@@ -61,6 +61,27 @@ it('sends a month again when its class is invoiced, and keeps the line through a
   expect(await instructor.get(`/sessions/${id}`)).toMatchObject({ invoiceId: invoice.id });
 });
 
+it('sends only the months that a payment reaches, and none for a reminder', async () => {
+  const instructor = await server.signUp();
+  const { id: studioId } = await instructor.addStudio();
+  const taught = { studioId, status: 'taught', rate: '30.00' };
+  const sessionIds = [];
+  for (const start of ['2026-11-02 09:00', '2026-12-07 09:00']) {
+    sessionIds.push((await instructor.addClass(start, taught)).id);
+  }
+  const { id } = await instructor.post('/invoices', { studioId, sessionIds });
+  await instructor.post(`/invoices/${id}/send`, { via: 'share' });
+  const tags = tagsIn(await sync(instructor));
+
+  await instructor.post(`/invoices/${id}/remind`, { via: 'share' });
+  expect((await sync(instructor, { tags })).copies).toEqual([]);
+  await instructor.post('/payments', { invoiceId: id, amount: '30.00' });
+  const { copies } = await sync(instructor, { tags });
+  expect(copies.flatMap(({ packed }) => unpackSessions(packed))).toMatchObject([
+    { id: sessionIds[0], invoicedPaid: '30.00' },
+  ]);
+});
+
 it('forgets an ordinary write’s receipt after 30 days, but not a queued edit’s', async () => {
   const instructor = await server.signUp();
   const edit = queued(sessionsFrom('2027-01-07 09:00', PRIVATE).map(add));

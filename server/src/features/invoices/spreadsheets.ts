@@ -26,7 +26,7 @@ const KIND: Record<Payment['kind'], string> = {
 export async function invoicesCsv(scope: Scope, { from, to }: Dates = {}): Promise<string> {
   const home = await contextOf(scope, null);
   const contextFor = await contextsOf(scope, home);
-  const invoices = (await findInvoiceRows(scope))
+  const invoices = (await findInvoiceRows(scope, { issued: { from, to } }))
     .reverse()
     .map((row) => toSummary(row, contextFor(row)))
     .filter(({ issueDate }) => issueDate >= (from ?? issueDate) && issueDate <= (to ?? issueDate));

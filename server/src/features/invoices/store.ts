@@ -1,13 +1,14 @@
 import { groupBy } from '@classbook/core/collections';
 import type { InvoiceEvent, InvoiceFilter, InvoiceLine } from '@classbook/core/invoices/invoice';
-import { coverLines, periodOfLines, totalOf } from '@classbook/core/invoices/lines';
+import { periodOfLines, totalOf } from '@classbook/core/invoices/lines';
 import { payerKeyOf } from '@classbook/core/invoices/payers';
-import { toAmount, toHundredths } from '@classbook/core/money/amount';
+import { toAmount } from '@classbook/core/money/amount';
 import { missing } from '@classbook/core/refusal';
 import type { Day } from '@classbook/core/time/days';
+import type { DayRange } from '@classbook/core/time/periods';
 import type { Scope } from '../../database/scope';
 import type { Tables } from '../../database/tables';
-import { noteBillingChanged } from '../sessions/months';
+import { saveLines } from './lineStore';
 
 const LISTED = [
   'id',
@@ -69,13 +70,15 @@ export interface RowFilter {
   today?: Day;
   payerKey?: string;
   only?: 'credit' | 'clients';
+  /** Lets drafts through, since their dates may still follow today's. */
+  issued?: Partial<DayRange>;
   beforeSerial?: number;
   limit?: number;
 }
 
 /** Newest first. */
 export function findInvoiceRows(scope: Scope, filter: RowFilter = {}): Promise<InvoiceRow[]> {
-  const { status = 'all', today, payerKey, only, beforeSerial, limit } = filter;
+  const { status = 'all', today, payerKey, only, issued, beforeSerial, limit } = filter;
   let query = scope.db
     .selectFrom('invoices')
     .select(LISTED)
@@ -88,6 +91,10 @@ export function findInvoiceRows(scope: Scope, filter: RowFilter = {}): Promise<I
   if (payerKey) query = query.where('payerKey', '=', payerKey);
   if (only === 'credit') query = query.where('credit', '>', 0);
   if (only === 'clients') query = query.where('studioId', 'is', null);
+  if (issued) {
+    const { from = '0000', to = '9999' } = issued;
+    query = query.where((row) => row.between('issueDate', from, to).or('issueDate', 'is', null));
+  }
   if (beforeSerial !== undefined) query = query.where('serial', '<', beforeSerial);
   return (limit ? query.limit(limit) : query).execute();
 }
@@ -151,7 +158,6 @@ export async function getStoredInvoice(scope: Scope, id: string): Promise<Stored
   return invoice;
 }
 
-/** The only writer of lines, so that what each holds and has covered always fits its invoice. */
 export async function saveInvoice(scope: Scope, invoice: StoredInvoice): Promise<void> {
   const { db, instructorId } = scope;
   const { id, lines, history, ...fields } = invoice;
@@ -161,30 +167,7 @@ export async function saveInvoice(scope: Scope, invoice: StoredInvoice): Promise
     .values({ instructorId, id, ...columns })
     .onConflict((clash) => clash.columns(['instructorId', 'id']).doUpdateSet(columns))
     .execute();
-
-  const isVoid = invoice.status === 'void';
-  const covered = isVoid || !invoice.sentAt ? null : coverLines(lines, invoice.amountPaid);
-  const before = await db
-    .deleteFrom('invoiceLines')
-    .where('instructorId', '=', instructorId)
-    .where('invoiceId', '=', id)
-    .returning('heldSessionId')
-    .execute();
-  const rows = lines.map((line, position) => ({
-    ...line,
-    instructorId,
-    invoiceId: id,
-    position,
-    heldSessionId: isVoid ? null : line.sessionId,
-    correctsSessionId: isVoid ? null : line.correctsSessionId,
-    amount: toHundredths(line.amount),
-    paid: covered?.get(line.id) ?? null,
-  }));
-  await db.insertInto('invoiceLines').values(rows).execute();
-  await noteBillingChanged(
-    scope,
-    [...before, ...rows].flatMap(({ heldSessionId }) => heldSessionId ?? []),
-  );
+  await saveLines(scope, invoice);
 }
 
 /** Tells devices that what they hold of these invoices is out of date. */

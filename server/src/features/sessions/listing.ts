@@ -1,16 +1,15 @@
-import { idSchema, line, type Page } from '@classbook/core/fields';
+import { idSchema, line } from '@classbook/core/fields';
 import { studiosNamed } from '@classbook/core/sessions/search';
-import { sessionTypeSchema } from '@classbook/core/sessions/session';
+import { sessionTypeSchema, type Session } from '@classbook/core/sessions/session';
 import { addDays } from '@classbook/core/time/days';
 import { instantAt, zoneSchema } from '@classbook/core/time/zones';
 import { z } from 'zod';
 import type { Scope } from '../../database/scope';
 import { datesQuery } from '../../http/dates';
-import { pageQuery, readCursor, toPage } from '../../http/schemas';
-import { getAccount } from '../account/store';
+import { pageQuery, readCursor, toCursor } from '../../http/schemas';
+import { getHomeZone } from '../account/store';
 import { getStudio, listStudios } from '../studios/store';
-import { toJson, toSession } from './rows';
-import { findSessionRows, type SessionFilter } from './store';
+import { findSessions, findSessionsAsJson, type SessionFilter } from './store';
 
 export const billableQuery = datesQuery.safeExtend({
   ...pageQuery.shape,
@@ -35,7 +34,7 @@ async function boundsOf(
   { from, to, timeZone }: SessionQuery,
 ): Promise<SessionFilter> {
   if (!from && !to) return {};
-  const zone = timeZone ?? (await getAccount(scope)).timeZone;
+  const zone = timeZone ?? (await getHomeZone(scope));
   return { start: from && instantAt(from, 0, zone), end: to && instantAt(addDays(to, 1), 0, zone) };
 }
 
@@ -43,12 +42,23 @@ async function searchFor(scope: Scope, text: string): Promise<SessionFilter['sea
   return { text, studioIds: studiosNamed(text, await listStudios(scope)) };
 }
 
-/** A page of classes, each as JSON in ASCII. */
-export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<string>> {
+/** Where a full page ends, if any class follows it. */
+async function cursorAfter(
+  scope: Scope,
+  filter: SessionFilter,
+  page: string,
+): Promise<string | null> {
+  const last = (JSON.parse(page) as Session[]).at(-1);
+  const [next] = await findSessions(scope, { ...filter, after: last, limit: 1 });
+  return last && next ? toCursor(`${last.start} ${last.id}`) : null;
+}
+
+/** A page of classes, as JSON in ASCII. */
+export async function listSessions(scope: Scope, query: SessionQuery): Promise<string> {
   const { studioId, seriesId, type, only, search, cursor, limit } = query;
   if (studioId) await getStudio(scope, studioId);
   const [, start, id] = cursor ? readCursor(cursor, /^([\dT:.Z-]{24}) ([\da-f-]{36})$/) : [];
-  const rows = await findSessionRows(scope, {
+  const filter = {
     ...(await boundsOf(scope, query)),
     studioId,
     seriesId,
@@ -57,11 +67,10 @@ export async function listSessions(scope: Scope, query: SessionQuery): Promise<P
     search: search ? await searchFor(scope, search) : undefined,
     newestFirst: query.order === 'newest',
     after: start && id ? { start, id } : undefined,
-    limit: limit + 1,
-  });
-  const { items, nextCursor } = toPage(rows, limit, (row) => {
-    const last = toSession(row);
-    return `${last.start} ${last.id}`;
-  });
-  return { items: items.map(toJson), nextCursor };
+    limit,
+  };
+  const { instructorId } = scope;
+  const { json, count } = await findSessionsAsJson(scope, filter, { instructorId });
+  const nextCursor = count < limit ? null : await cursorAfter(scope, filter, json);
+  return `{"items":${json},"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

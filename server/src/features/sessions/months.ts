@@ -11,11 +11,7 @@ const MONTH = sql<Month>`substr(s.start, 1, 7)`;
 
 export const IS_BILLABLE = sql<SqlBool>`(
   (s.status = 'taught' or s.status = 'cancelled' and s."cancellationFee" is not null)
-  and s."paidDirectlyOn" is null and s."bookedAmount" is null
-  and not exists (
-    select 1 from "invoiceLines" held
-    where held."instructorId" = s."instructorId" and held."heldSessionId" = s.id
-  )
+  and s."paidDirectlyOn" is null and s."bookedAmount" is null and s."invoicedAmount" is null
 )`;
 
 /** Spares a search for classes to confirm or invoice from reading the years that are settled. */
@@ -34,7 +30,7 @@ export function listMonths({ db, instructorId }: Scope): Promise<MonthRow[]> {
     .execute();
 }
 
-/** Must follow, under the same lock, any write to the classes at these times or to their lines. */
+/** Must follow, under the same lock, any write to the classes at these times. */
 export async function noteMonthsChanged(
   { db, instructorId }: Scope,
   starts: readonly Instant[],
@@ -58,19 +54,4 @@ export async function noteMonthsChanged(
       and s.start >= ${spanOfMonth(first).start} and s.start < ${spanOfMonth(last).end}
       and ${MONTH} in (${sql.join(months)})
     group by 1, 2`.execute(db);
-}
-
-/** The same, for classes whose invoice lines have been written. */
-export async function noteBillingChanged(scope: Scope, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const rows = await scope.db
-    .selectFrom('sessions')
-    .select('start')
-    .where('instructorId', '=', scope.instructorId)
-    .where('id', 'in', [...new Set(ids)])
-    .execute();
-  await noteMonthsChanged(
-    scope,
-    rows.map(({ start }) => start),
-  );
 }

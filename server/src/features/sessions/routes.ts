@@ -1,4 +1,3 @@
-import type { Page } from '@classbook/core/fields';
 import {
   sessionFieldsSchema,
   sessionInputSchema,
@@ -6,11 +5,10 @@ import {
   sessionSchema,
 } from '@classbook/core/sessions/session';
 import { z } from 'zod';
-import type { Scope } from '../../database/scope';
 import type { Feature } from '../../http/feature';
-import { jsonOwnedBy, ownedBy, OWNER } from '../../http/owned';
-import { idParams, noContent, pageSchema, sendJsonPage } from '../../http/schemas';
-import { listSessions, billableQuery, sessionQuery, type SessionQuery } from './listing';
+import { ownedBy, OWNER } from '../../http/owned';
+import { idParams, noContent, pageSchema, sendJson } from '../../http/schemas';
+import { listSessions, billableQuery, sessionQuery } from './listing';
 import { addSessions, removeSessions, updateSessions } from './service';
 import { getSession } from './store';
 
@@ -19,11 +17,6 @@ const changedSchema = z.object({ items: z.array(replySchema) });
 
 // Billable classes are listed here too, since they are the same list with a filter.
 const listed = { 200: pageSchema(replySchema) };
-
-async function pageFor(scope: Scope, query: SessionQuery): Promise<Page<string>> {
-  const { items, nextCursor } = await listSessions(scope, query);
-  return { items: items.map(jsonOwnedBy(scope)), nextCursor };
-}
 
 const removalExtent = z.object({
   scope: z.enum(['this', 'later', 'series']).default('this'),
@@ -39,13 +32,13 @@ export const sessions: Feature = {
     app.get(
       '/sessions',
       { schema: { querystring: sessionQuery, response: listed } },
-      async ({ scope, query }, reply) => sendJsonPage(reply, await pageFor(scope, query)),
+      async ({ scope, query }, reply) => sendJson(reply, await listSessions(scope, query)),
     );
     app.get(
       '/invoices/billable',
       { schema: { querystring: billableQuery, response: listed } },
       async ({ scope, query }, reply) =>
-        sendJsonPage(reply, await pageFor(scope, { ...query, only: 'billable' })),
+        sendJson(reply, await listSessions(scope, { ...query, only: 'billable' })),
     );
     app.post(
       '/sessions',

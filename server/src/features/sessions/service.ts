@@ -10,7 +10,7 @@ import type {
   SessionPatch,
 } from '@classbook/core/sessions/session';
 import type { Scope } from '../../database/scope';
-import { getAccount } from '../account/store';
+import { getHomeZone } from '../account/store';
 import { applyEdit } from '../edits/service';
 import { getStudio } from '../studios/store';
 import { loadPriceList } from './pricing';
@@ -18,7 +18,7 @@ import { findSessions, getSession } from './store';
 
 export async function addSessions(scope: Scope, input: SessionInput): Promise<Session[]> {
   if (input.studioId) await getStudio(scope, input.studioId);
-  const timeZone = input.timeZone ?? (await getAccount(scope)).timeZone;
+  const timeZone = input.timeZone ?? (await getHomeZone(scope));
   const id = input.id ?? randomUUID();
   const sessions = createSessions({ ...input, id, timeZone }, await loadPriceList(scope));
   await applyEdit(scope, { sessions: sessions.map(add) });

@@ -3,10 +3,12 @@ import { missing } from '@classbook/core/refusal';
 import { searchKey } from '@classbook/core/sessions/search';
 import type { Session, SessionType } from '@classbook/core/sessions/session';
 import type { Instant } from '@classbook/core/time/days';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { toMembers } from '../../database/columns';
 import type { Scope } from '../../database/scope';
+import { readInvoiced } from './invoiced';
 import { IS_BILLABLE, isInOpenMonth, noteMonthsChanged } from './months';
-import { toRow, toSession, type JoinedRow } from './rows';
+import { toRow } from './rows';
 
 export interface SessionFilter {
   ids?: readonly string[];
@@ -30,25 +32,12 @@ export interface SessionFilter {
 // Keeps a statement under both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 1000;
 
-/** Classes in order of start, each with its place on a live invoice. */
-export async function findSessionRows(scope: Scope, filter: SessionFilter): Promise<JoinedRow[]> {
+function rowsMatching(scope: Scope, filter: SessionFilter): Expression<unknown> {
   const { ids, start, end, studioId, seriesId, type, only, search, after, limit } = filter;
-  if (ids?.length === 0) return [];
   const direction = filter.newestFirst ? 'desc' : 'asc';
   let query = scope.db
     .selectFrom('sessions as s')
-    .leftJoin('invoiceLines as line', (join) =>
-      join
-        .onRef('line.instructorId', '=', 's.instructorId')
-        .onRef('line.heldSessionId', '=', 's.id'),
-    )
-    .select([
-      's.record',
-      'line.invoiceId',
-      'line.id as invoiceLineId',
-      'line.amount as invoicedAmount',
-      'line.paid as invoicedPaid',
-    ])
+    .select(['s.record', 's.invoiced'])
     .where('s.instructorId', '=', scope.instructorId)
     // With ids, the plain column would tempt SQLite to walk the whole start index.
     .orderBy(ids ? sql`s."start" || ''` : 's.start', direction)
@@ -80,12 +69,32 @@ export async function findSessionRows(scope: Scope, filter: SessionFilter): Prom
       eb(refTuple('s.start', 's.id'), filter.newestFirst ? '<' : '>', tuple(after.start, after.id)),
     );
   }
-  if (limit) query = query.limit(limit);
-  return query.execute();
+  // SQLite plans a statement afresh each time that its limit is a parameter.
+  return limit ? query.limit(sql.lit(limit)) : query;
 }
 
+/**
+ * Classes in order of start, as a JSON array in ASCII, each with any `shared` fields added. The
+ * database joins their stored text, which is several times quicker than reading a row for each.
+ */
+export async function findSessionsAsJson(
+  scope: Scope,
+  filter: SessionFilter,
+  shared?: object,
+): Promise<{ json: string; count: number }> {
+  if (filter.ids?.length === 0) return { json: '[]', count: 0 };
+  const ending = shared ? `,${toMembers(shared)}}` : '}';
+  // Both databases keep a subquery's order, so long as nothing else is joined to it.
+  const { rows } = await sql<{ joined: string | null; count: number }>`
+    select string_agg(record || ',' || invoiced, ${`${ending},{`}) as joined, count(*) as count
+    from ${rowsMatching(scope, filter)} as found`.execute(scope.db);
+  const { joined, count = 0 } = rows[0] ?? {};
+  return { json: joined ? `[{${joined}${ending}]` : '[]', count };
+}
+
+/** Classes in order of start, each with its place on a live invoice. */
 export async function findSessions(scope: Scope, filter: SessionFilter): Promise<Session[]> {
-  return (await findSessionRows(scope, filter)).map(toSession);
+  return JSON.parse((await findSessionsAsJson(scope, filter)).json) as Session[];
 }
 
 export async function getSession(scope: Scope, id: string): Promise<Session> {
@@ -114,7 +123,11 @@ export async function saveSessions(
     starts.push(...gone.map(({ start }) => start));
   }
   for (const chunk of inChunks(sessions, ROWS_PER_STATEMENT)) {
-    const rows = chunk.map((session) => toRow(scope.instructorId, session));
+    const invoicedOf = await readInvoiced(
+      scope,
+      chunk.map(({ id }) => id),
+    );
+    const rows = chunk.map((each) => toRow(scope.instructorId, each, invoicedOf(each.id)));
     await scope.db.insertInto('sessions').values(rows).execute();
   }
   await noteMonthsChanged(scope, starts);

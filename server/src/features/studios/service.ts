@@ -16,7 +16,7 @@ import type { PayChangePreview } from '@classbook/core/studios/totals';
 import { addDays } from '@classbook/core/time/days';
 import { dayOf, instantAt } from '@classbook/core/time/zones';
 import type { Scope } from '../../database/scope';
-import { getAccount } from '../account/store';
+import { getHomeZone } from '../account/store';
 import { applyEdit } from '../edits/service';
 import { loadPriceList } from '../sessions/pricing';
 import { findSessions } from '../sessions/store';
@@ -35,7 +35,7 @@ async function planChange(
   studio: Studio,
   patch: Partial<StudioFields>,
 ): Promise<RateChange> {
-  const today = dayOf(scope.now, (await getAccount(scope)).timeZone);
+  const today = dayOf(scope.now, await getHomeZone(scope));
   const first = firstDayRepriced(studio, patch, today);
   // A day early, since each class is dated in its own zone.
   const start = first && instantAt(addDays(first, -1), 0, 'UTC');
