@@ -1,11 +1,11 @@
 import { groupBy } from '../collections';
 import { prorate, toHundredths, type Hundredths } from '../money/amount';
-import { nextInSeries } from '../sessions/create';
+import { repeatOf } from '../sessions/create';
 import { lastOf } from '../sessions/extend';
 import type { PriceList } from '../sessions/pricing';
 import { byStart, type Session } from '../sessions/session';
 import { ruleOn } from '../studios/payRule';
-import { addMinutes, MINUTES_PER_DAY, weekdayOf, type Instant } from '../time/days';
+import { addDays, addMinutes, MINUTES_PER_DAY, weekdayOf, type Instant } from '../time/days';
 import { wallClockOf } from '../time/zones';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -45,6 +45,9 @@ export function regularsOf(sessions: readonly Session[], now: Instant): Regular[
   return [...new Map(regulars.map((regular) => [slotOf(regular.usual), regular])).values()];
 }
 
+const weeksAfter = (instant: Instant, weeks: number): Instant =>
+  addDays(instant.slice(0, 10), 7 * weeks) + instant.slice(10);
+
 /**
  * The classes that would follow a series' last, never to be saved. They are priced only when the
  * pay rule changes and keep their UTC time, which is close enough and many times faster.
@@ -53,14 +56,14 @@ export function carryOn({ last, usual }: Regular, until: Instant, prices: PriceL
   const rules = prices.studios.find(({ id }) => id === usual.studioId)?.payRules ?? [];
   const ruleAt = (start: Instant): unknown => ruleOn(rules, start.slice(0, 10));
   const classes: Session[] = [];
-  let priced: Session | undefined;
+  let priced: Omit<Session, 'id'> | undefined;
   for (let weeks = (last.seriesIndex ?? 0) - (usual.seriesIndex ?? 0) + 1; ; weeks++) {
-    const start = addMinutes(usual.start, weeks * MINUTES_PER_WEEK);
+    const start = weeksAfter(usual.start, weeks);
     if (start >= until) return classes;
     if (!priced || ruleAt(start) !== ruleAt(priced.start)) {
-      priced = nextInSeries(usual, weeks, prices);
+      priced = repeatOf(usual, weeks, prices);
     }
-    const end = addMinutes(usual.end, weeks * MINUTES_PER_WEEK);
+    const end = weeksAfter(usual.end, weeks);
     classes.push({ ...priced, id: `${last.id}+${weeks}`, start, end });
   }
 }

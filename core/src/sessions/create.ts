@@ -70,6 +70,24 @@ export function weeksLater(session: Timed, weeks: number): Span {
   return daysLater(session, weeks * 7);
 }
 
+/** A series' class as it would be some weeks on, untouched and priced for its day, but with no id yet. */
+export function repeatOf(
+  model: Session,
+  weeks: number,
+  prices: PriceList,
+  clock?: ClockMinutes,
+): Omit<Session, 'id'> & { seriesIndex: number } {
+  const seriesIndex = (model.seriesIndex ?? 0) + weeks;
+  const next = {
+    ...model,
+    ...UNTOUCHED,
+    ...UNBILLED,
+    ...weeksLater({ ...model, clock }, weeks),
+    seriesIndex,
+  };
+  return model.rateSource === 'typed' ? next : { ...next, ...priceOf(next, prices) };
+}
+
 /** A fresh class in a series, some weeks after one of its others. */
 export function nextInSeries(
   model: Session,
@@ -77,16 +95,8 @@ export function nextInSeries(
   prices: PriceList,
   clock?: ClockMinutes,
 ): Session {
-  const seriesIndex = (model.seriesIndex ?? 0) + weeks;
-  const next = {
-    ...model,
-    ...UNTOUCHED,
-    ...UNBILLED,
-    ...weeksLater({ ...model, clock }, weeks),
-    id: deriveId(model.seriesId ?? model.id, seriesIndex),
-    seriesIndex,
-  };
-  return model.rateSource === 'typed' ? next : { ...next, ...priceOf(next, prices) };
+  const next = repeatOf(model, weeks, prices, clock);
+  return { ...next, id: deriveId(model.seriesId ?? model.id, next.seriesIndex) };
 }
 
 type NewSession = SessionInput & Timed & { id: string };

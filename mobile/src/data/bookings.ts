@@ -1,7 +1,7 @@
 import type { Booking } from '@classbook/core/bookings/booking';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
-import { prefetch, refresh, useRead, type Read } from './client/useRead';
+import { prefetchAfresh, refresh, useRead, type Read } from './client/useRead';
 
 type BookingFilter = { eventId: string } | { kind: 'session' };
 
@@ -14,8 +14,7 @@ export function useBookings(filter: BookingFilter): Loadable<Booking[]> {
 }
 
 export async function keepSessionBookings(): Promise<void> {
-  // Never taken as current, since a hold lapses with no write to say so.
-  await prefetch(...readOfBookings({ kind: 'session' }), () => false);
+  await prefetchAfresh(...readOfBookings({ kind: 'session' }));
 }
 
 export function refreshBookings(): Promise<void> {

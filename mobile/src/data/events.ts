@@ -7,7 +7,7 @@ import {
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { readOfBookings, refreshingAfter } from './bookings';
-import { prefetch, useRead } from './client/useRead';
+import { prefetchAfresh, useRead } from './client/useRead';
 import { refusalIn } from './problems';
 
 const LISTS_KEPT = 3;
@@ -16,15 +16,11 @@ const fetchEvents = (): Promise<TicketedEvent[]> => api.getAll<TicketedEvent>('/
 
 /** Keeps the events, and who is coming to the next few, for a venue with no signal. */
 export async function keepEvents(): Promise<void> {
-  // Never taken as current, since a hold lapses with no write to say so.
-  const isCurrent = (): boolean => false;
   const now = new Date().toISOString();
-  const events = await prefetch(KEY, fetchEvents, isCurrent);
+  const events = await prefetchAfresh(KEY, fetchEvents);
   const next = events.filter((event) => isUpcoming(event, now) && event.confirmed > 0);
   await Promise.all(
-    next
-      .slice(0, LISTS_KEPT)
-      .map(({ id }) => prefetch(...readOfBookings({ eventId: id }), isCurrent)),
+    next.slice(0, LISTS_KEPT).map(({ id }) => prefetchAfresh(...readOfBookings({ eventId: id }))),
   );
 }
 

@@ -14,10 +14,18 @@ import { useMemo } from 'react';
 import { useNow } from '../device/clock';
 import type { Loadable } from '../loadable';
 import { useAccount } from './account';
-import { api } from './client/api';
-import { ownKey, queryClient, rewriteCached, storeInCache } from './client/cache';
+import { api, useConnection } from './client/api';
+import {
+  keptReads,
+  ownKey,
+  queryClient,
+  readIfFresh,
+  rewriteCached,
+  storeInCache,
+} from './client/cache';
 import { prefetch, useRead } from './client/useRead';
 import { sendQueuedEdits } from './edits';
+import { replica } from './replica/current';
 
 const LIST_KEY = ['invoices', 'list'];
 const DIFFERENCES_KEY = ['invoices', 'differences'];
@@ -96,6 +104,16 @@ export async function absorbInvoice(invoice: Invoice): Promise<Invoice> {
 export async function reloadInvoice(id: string): Promise<Invoice> {
   await sendQueuedEdits();
   return absorbInvoice(await fetchInvoice(id));
+}
+
+/** An invoice that can be amended, if it came from the server moments ago and no edit has followed. */
+export function justFetchedInvoice(id: string): Invoice | undefined {
+  const { head, commands } = replica().view();
+  const isInStep = commands.length === 0 && head?.booksChangedAt === keptReads()?.readAt;
+  const invoice = isInStep ? readIfFresh<Invoice>(ownKey(detailKey(id))) : undefined;
+  return invoice && canAmend(invoice.status) && !useConnection.getState().isOffline
+    ? invoice
+    : undefined;
 }
 
 /** Keeps the list, every draft and unpaid invoice, and the latest others readable offline. */

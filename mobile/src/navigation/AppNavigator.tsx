@@ -12,14 +12,14 @@ import { useTheme } from '../theme/useTheme';
 import { hasLanded, landingOn } from './landing';
 import { linkingFrom, pathsAbove, type FirstScreen } from './linking';
 import type { StackRoutes } from './routes';
-import { sceneOf } from './sceneOf';
+import { SCENE_OPTIONS, sceneOf } from './sceneOf';
 import { screenNamed } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
 
 // Without flex on the card, a screen does not scroll in a browser.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = { ...SCENE_OPTIONS, headerShown: false, cardStyle: { flex: 1 } };
 
 interface Props {
   first: FirstScreen;

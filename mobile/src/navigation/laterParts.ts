@@ -1,4 +1,3 @@
-import { ConfirmAddressScreen } from '../screens/Account/ConfirmAddressScreen';
 import { OnboardingScreen } from '../screens/Account/OnboardingScreen';
 import { BookingsScreen } from '../screens/Bookings/BookingsScreen';
 import { CalendarFeedScreen } from '../screens/Calendars/CalendarFeedScreen';
@@ -46,7 +45,6 @@ export const LATER_PARTS = {
   Invoices: () => InvoicesScreen,
   Earnings: () => EarningsScreen,
   More: () => MoreScreen,
-  ConfirmAddress: () => ConfirmAddressScreen,
   Settings: () => SettingsScreen,
   BusinessDetails: () => BusinessDetailsScreen,
   Password: () => PasswordScreen,

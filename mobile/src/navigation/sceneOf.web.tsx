@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Offstage } from '../components/common/Offstage.web';
 
@@ -40,8 +41,16 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A browser leaves the other tabs beneath the open one, where they would be painted and take focus. */
-export function sceneOf({ route, children }: Layout): ReactElement {
-  // Each tab hides itself. Hidden twice over, it would lose its layout.
-  return route.name === 'Tabs' ? children : <Scene>{children}</Scene>;
+/** Hides only the tab bar. Each tab hides itself, and hidden twice over would lose its layout. */
+function TabsScene({ children }: { children: ReactNode }): ReactElement {
+  const visibility = useIsFocused() ? 'visible' : 'hidden';
+  return <div style={{ ...NO_BOX, visibility }}>{children}</div>;
 }
+
+/** A browser leaves the other screens beneath the open one, where they would be painted and take focus. */
+export function sceneOf({ route, children }: Layout): ReactElement {
+  return route.name === 'Tabs' ? <TabsScene>{children}</TabsScene> : <Scene>{children}</Scene>;
+}
+
+/** Detached, all five tabs would lose their layout each time that a screen covered them. */
+export const SCENE_OPTIONS: StackNavigationOptions = { detachPreviousScreen: false };

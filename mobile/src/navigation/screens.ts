@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ConfirmAddressScreen } from '../screens/Account/ConfirmAddressScreen';
 import { SignInLinkScreen } from '../screens/Account/SignInLinkScreen';
 import { SignInScreen } from '../screens/Account/SignInScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -14,6 +15,7 @@ const FIRST_SCREENS = {
   SignIn: () => SignInScreen,
   Home: () => HomeScreen,
   SignInLink: () => SignInLinkScreen,
+  ConfirmAddress: () => ConfirmAddressScreen,
   PublicProfile: () => PublicProfileScreen,
   Book: () => BookScreen,
   ClientBooking: () => ClientBookingScreen,

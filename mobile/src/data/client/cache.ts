@@ -142,6 +142,12 @@ export async function readCached<Data>(key: QueryKey): Promise<Data | undefined>
   return queryClient.getQueryData<Data>(key);
 }
 
+/** An entry's data, unless it is due to be fetched again. */
+export function readIfFresh<Data>(queryKey: QueryKey): Data | undefined {
+  const query = queryClient.getQueryCache().find<Data>({ queryKey, fetchStatus: 'idle' });
+  return query?.isStaleByTime(STALE_MS) ? undefined : query?.state.data;
+}
+
 export async function storeInCache<Data>(queryKey: QueryKey, data: Data): Promise<void> {
   queryClient.setQueryData(queryKey, data);
   if (!isEssential({ queryKey })) await rows.persistQueryByKey(queryKey, queryClient);

@@ -50,6 +50,11 @@ export function prefetchOnce<Data>(...read: Read<Data>): Promise<Data> {
   return prefetch(...read, () => true);
 }
 
+/** For seats and bookings, which are never known to be current: a hold lapses with no write to say so. */
+export function prefetchAfresh<Data>(...read: Read<Data>): Promise<Data> {
+  return prefetch(...read, () => false);
+}
+
 /** The reads that some work prefetches. */
 export async function prefetchedBy(work: () => Promise<unknown>): Promise<Kept['reads']> {
   prefetched = {};

@@ -17,6 +17,7 @@ import { useAccount } from '../../data/account';
 import { addEvent, updateEvent } from '../../data/events';
 import { decimalMark } from '../../device/locale';
 import { newId } from '../../device/newId';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useNavigate } from '../../navigation/routes';
 import { PriceFields } from '../Bookings/PriceFields';
@@ -24,6 +25,7 @@ import { BLANK_EVENT, eventFormSchema, valuesOf } from './eventForm';
 
 export function EventEditor({ existing }: { existing?: TicketedEvent }): ReactElement {
   const navigation = useNavigate();
+  const isPainted = useAfterFirstPaint();
   const { currency, timeZone, canMail } = useAccount();
   const [{ id, opened }] = useState(() => ({
     id: existing?.id ?? newId(),
@@ -86,16 +88,18 @@ export function EventEditor({ existing }: { existing?: TicketedEvent }): ReactEl
           <TimeField control={control} name="end" label="End" placeholder="" />
         </FieldPair>
       </FormSection>
-      <FormSection title="Tickets">
-        <TextField control={control} name="capacity" label="Capacity" inputMode="numeric" />
-        <PriceFields control={control} name="price" label="Ticket price" />
-        <SwitchField
-          control={control}
-          name="published"
-          label="Published"
-          hint={`Puts it on sale on your profile${canMail ? ', and e-mails your followers once' : ''}.`}
-        />
-      </FormSection>
+      {isPainted && (
+        <FormSection title="Tickets">
+          <TextField control={control} name="capacity" label="Capacity" inputMode="numeric" />
+          <PriceFields control={control} name="price" label="Ticket price" />
+          <SwitchField
+            control={control}
+            name="published"
+            label="Published"
+            hint={`Puts it on sale on your profile${canMail ? ', and e-mails your followers once' : ''}.`}
+          />
+        </FormSection>
+      )}
       <DiscardGuard isDirty={formState.isDirty && !isSaved} />
     </Screen>
   );

@@ -1,19 +1,18 @@
-import type { Invoice } from '@classbook/core/invoices/invoice';
 import { canAmend } from '@classbook/core/invoices/status';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { WhenLoaded } from '../../components/common/WhenLoaded';
-import { reloadInvoice } from '../../data/invoices';
+import { justFetchedInvoice, reloadInvoice } from '../../data/invoices';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { AmendForm } from './amending/AmendForm';
 
-/** Never starts from a saved copy: she would type into a form that could not be saved. */
+/** Starts only from what the server has just said, or she would type into a form that could not be saved. */
 export function AmendInvoiceScreen({
   navigation,
   route,
 }: ScreenProps<'AmendInvoice'>): ReactElement {
   const { id, start } = route.params;
-  const [data, setData] = useState<Invoice>();
+  const [data, setData] = useState(() => justFetchedInvoice(id));
   const { run, problem } = useAction();
 
   const load = (): Promise<unknown> =>
@@ -22,7 +21,7 @@ export function AmendInvoiceScreen({
       if (canAmend(invoice.status)) setData(invoice);
       else navigation.popTo('InvoiceDetail', { id });
     });
-  const onOpen = useEffectEvent(load);
+  const onOpen = useEffectEvent(() => data ?? load());
   useEffect(() => void onOpen(), []);
 
   return (

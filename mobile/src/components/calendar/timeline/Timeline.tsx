@@ -32,12 +32,12 @@ interface Props {
 export function Timeline({ grid, pieces, lens, opensAt, actions }: Props): ReactElement {
   const { colours } = useTheme();
   const floor = tabBarReach(useSafeAreaInsets().bottom);
-  const [opening] = useState(() => ({ x: 0, y: offsetOf(grid.scale, opensAt) }));
+  const openingY = offsetOf(grid.scale, opensAt);
+  const [opening] = useState({ x: 0, y: openingY });
   const scroll = useEdgeScroll(floor, opening.y);
   const { scroller, scrollProps } = scroll;
   useOpeningOffset(scroller, opening.y);
   const sight = use(SightContext);
-  const openingY = offsetOf(grid.scale, opensAt);
   // While it waits out of sight, the time moves on and classes are added.
   useEffect(() => {
     if (!sight.getState()) scroller.current?.scrollTo({ y: openingY, animated: false });

@@ -13,7 +13,6 @@ import { Text } from '../../../components/common/Text';
 import { BarChart, LIGHTER, type Bar } from '../../../components/earnings/BarChart';
 import { ChartKey } from '../../../components/earnings/ChartKey';
 import { Figure, FigureRow, LeadFigure } from '../../../components/earnings/Figure';
-import { MoneyRow, MoneyRows } from '../../../components/earnings/MoneyRow';
 import { useAccount } from '../../../data/account';
 import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { useNavigate, type ScreenProps } from '../../../navigation/routes';
@@ -21,9 +20,10 @@ import { tint } from '../../../theme/contrast';
 import { useTheme } from '../../../theme/useTheme';
 import { useBooks } from '../useBooks';
 import { useMoney } from '../useMoney';
+import { EstimateParts } from './EstimateParts';
 import { SelfCheck } from './SelfCheck';
 import { WeeklyClasses } from './WeeklyClasses';
-import { assumptionsOf, describeRange, PART_NAMES } from './words';
+import { assumptionsOf, describeRange } from './words';
 
 const HELP =
   'An estimate of what your classes will earn. It starts from your schedule, carries your ' +
@@ -98,32 +98,13 @@ function OutlookView({ books }: { books: Books }): ReactElement {
         <BarChart label={`${verb} by month`} bars={months.map(barOf)} currency={currency} />
         {habits && <ChartKey keys={keys} />}
       </Card>
-      <SectionLabel
-        title={chosen === null ? 'Next 12 months' : formatPeriod('month', detailed.range.from)}
-      />
-      <MoneyRows>
-        {PART_NAMES.filter(([part]) => part === 'scheduled' || detailed.parts[part] !== 0).map(
-          ([part, name]) => (
-            <MoneyRow
-              key={part}
-              name={name}
-              amount={money(detailed.parts[part])}
-              tone={part === 'scheduled' ? 'text' : 'secondary'}
-              onPress={
-                part === 'scheduled' ? () => navigate('Breakdown', detailed.range) : undefined
-              }
-            />
-          ),
-        )}
-        {habits && (
-          <MoneyRow
-            name="Estimate"
-            amount={money(detailed.expected)}
-            detail={rangeOf(detailed)}
-            tone="accentText"
-          />
-        )}
-      </MoneyRows>
+      {isPainted && (
+        <EstimateParts
+          title={chosen === null ? 'Next 12 months' : formatPeriod('month', detailed.range.from)}
+          estimate={detailed}
+          isEstimated={habits !== null}
+        />
+      )}
       {isPainted && <WeeklyClasses books={books} prospects={prospects} />}
       {isPainted && habits && (
         <>

@@ -12,6 +12,7 @@ import { Text } from '../../../components/common/Text';
 import { ActionFooter } from '../../../components/invoices/ActionFooter';
 import { amendInvoice, changedElsewhere } from '../../../data/invoiceWrites';
 import { announce } from '../../../hooks/announcements';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useNavigate } from '../../../navigation/routes';
 import { AmendDetails } from './AmendDetails';
@@ -26,6 +27,7 @@ interface Props {
 
 export function AmendForm({ invoice, followsClasses }: Props): ReactElement {
   const navigation = useNavigate();
+  const isPainted = useAfterFirstPaint();
   const [lines, setLines] = useState(followsClasses ? withClassChanges(invoice) : invoice.lines);
   const form = useForm<Details>({
     resolver: zodResolver(detailsSchema),
@@ -80,7 +82,7 @@ export function AmendForm({ invoice, followsClasses }: Props): ReactElement {
         {!isDraft && ` Saving makes revision ${invoice.revision + 1}, under the same number.`}
       </Text>
       <AmendLines invoice={invoice} lines={lines} onChange={setLines} />
-      <AmendDetails invoice={invoice} control={form.control} />
+      {isPainted && <AmendDetails invoice={invoice} control={form.control} />}
       <DiscardGuard isDirty={!isSaved && (isDirty || lines !== invoice.lines)} />
     </Screen>
   );

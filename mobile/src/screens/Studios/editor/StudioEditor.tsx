@@ -17,6 +17,7 @@ import { saveEdit } from '../../../data/edits';
 import { saveUndoable } from '../../../data/undo';
 import { useToday } from '../../../device/clock';
 import { decimalMark } from '../../../device/locale';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useNavigate } from '../../../navigation/routes';
 import { PayEffect } from '../PayEffect';
@@ -42,6 +43,7 @@ export function StudioEditor({ title, opened, isNew, isPayOnly }: Props): ReactE
   const navigation = useNavigate();
   const { currency } = useAccount();
   const today = useToday();
+  const isPainted = useAfterFirstPaint();
   const [defaultValues] = useState(() => valuesOf(studio, today));
   const { readPay, resolver } = useMemo(() => {
     const pay = paySchema({ currency, decimalMark }, studio.payRules.length === 0);
@@ -105,7 +107,7 @@ export function StudioEditor({ title, opened, isNew, isPayOnly }: Props): ReactE
           </Loaded>
         )}
       </FormSection>
-      {!isPayOnly && <BillingFields control={control} />}
+      {!isPayOnly && isPainted && <BillingFields control={control} />}
       <DiscardGuard isDirty={formState.isDirty && !isSaved} />
     </Screen>
   );
