@@ -1,4 +1,4 @@
-import { useConnection } from './client/api';
+import { useConnection } from './client/useConnection';
 import { describeProblem } from './problems';
 import { useSyncState } from './replica/syncing';
 

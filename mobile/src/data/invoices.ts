@@ -14,7 +14,7 @@ import { useMemo } from 'react';
 import { useNow } from '../device/clock';
 import type { Loadable } from '../loadable';
 import { useAccount } from './account';
-import { api, useConnection } from './client/api';
+import { api } from './client/api';
 import {
   keptReads,
   ownKey,
@@ -23,6 +23,7 @@ import {
   rewriteCached,
   storeInCache,
 } from './client/cache';
+import { useConnection } from './client/useConnection';
 import { prefetch, useRead } from './client/useRead';
 import { sendQueuedEdits } from './edits';
 import { replica } from './replica/current';

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
-import type { PagerProps } from './pagerProps';
+import { PAGES_KEPT, type PagerProps } from './pagerProps';
 
 /** The native pager flickers if its pages shift, so it gets a long fixed row of mostly empty ones. */
 const REACH = 30;
@@ -41,7 +41,7 @@ export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
     >
       {POSITIONS.map((position) => (
         <View key={position} collapsable={false} aria-hidden={first + position !== page}>
-          {Math.abs(first + position - page) <= 1 && renderPage(first + position)}
+          {Math.abs(first + position - page) <= PAGES_KEPT && renderPage(first + position)}
         </View>
       ))}
     </PagerView>

@@ -1,6 +1,8 @@
 import { useLayoutEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { Offstage } from '../common/Offstage.web';
-import type { PagerProps } from './pagerProps';
+import { PAGES_KEPT, type PagerProps } from './pagerProps';
+
+const STEPS = Array.from({ length: 2 * PAGES_KEPT + 1 }, (_, index) => index - PAGES_KEPT);
 
 /** Three pages in a snapping row, which is put back in the middle after each swipe. */
 export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
@@ -26,11 +28,15 @@ export function Pager({ page, onSwipe, renderPage }: PagerProps): ReactElement {
 
   return (
     <div ref={row} style={ROW} onScroll={({ currentTarget }) => followScroll(currentTarget)}>
-      {[page - 1, page, page + 1].map((each) => (
-        <Offstage key={each} isHidden={each !== page && !isSwiping} style={PAGE}>
-          {renderPage(each)}
-        </Offstage>
-      ))}
+      {STEPS.map((step) => {
+        const isInRow = Math.abs(step) <= 1;
+        const isShown = step === 0 || (isInRow && isSwiping);
+        return (
+          <Offstage key={page + step} isHidden={!isShown} style={isInRow ? PAGE : NO_ROOM}>
+            {renderPage(page + step)}
+          </Offstage>
+        );
+      })}
     </div>
   );
 }
@@ -49,3 +55,4 @@ const PAGE: CSSProperties = {
   scrollSnapAlign: 'start',
   scrollSnapStop: 'always',
 };
+const NO_ROOM: CSSProperties = { flex: '0 0 0' };

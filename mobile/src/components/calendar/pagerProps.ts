@@ -7,3 +7,6 @@ export interface PagerProps {
   /** Asked only for the page shown and the two beside it. */
   renderPage: (page: number) => ReactNode;
 }
+
+/** On either side. The second is the one just left behind, so that paging need not wait for it to go. */
+export const PAGES_KEPT = 2;

@@ -1,15 +1,13 @@
 import type { Page } from '@classbook/core/fields';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { create as createStore } from 'zustand';
 import { SERVER_URL } from '../../device/addresses';
 import { Unreachable } from '../problems';
 import { currentAccountId, dropGrant, useGrantStore } from './grant';
+import { useConnection } from './useConnection';
 
 const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 /** The limit is on the whole transfer, and a photo takes minutes on a weak signal. */
 const FILE_TIMEOUT_MS = 180_000;
-
-export const useConnection = createStore(() => ({ isOffline: false }));
 
 /** A network's sign-in page, or a proxy with nothing behind it, answers in the server's place. */
 function isOwn({ status, headers }: AxiosResponse): boolean {

@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 import { keepAppOnDevice } from '../../device/releases';
 import { readSecret } from '../../device/secrets';
 import { watchOtherTabs } from '../../device/tabs';
-import { catchUpBooks, readKept } from '../books';
-import { useConnection } from '../client/api';
+import { catchUpBooks } from '../books';
 import { SCHEDULE_PREFIX } from '../client/disk';
 import { currentAccountId, GRANT_KEY, useGrantStore } from '../client/grant';
+import { useConnection } from '../client/useConnection';
 import { replica } from '../replica/current';
 import {
   allowSyncing,
@@ -18,37 +18,23 @@ import {
   syncLater,
   useSyncState,
 } from '../replica/syncing';
+import { stopWarmingUp, warmUpSoon } from '../warmUp';
 import { OUTBOX_PREFIX } from './outbox';
 
-/** These two leave the start to the first screen. */
+/** Leaves the start to the first screen. */
 const FIRST_SYNC_AFTER_MS = 200;
-const WARM_UP_AFTER_MS = 800;
 /** Long enough for the tab that made an edit to send it first. */
 const OTHER_TAB_MS = 2000;
-let warmUpTimer: ReturnType<typeof setTimeout> | undefined;
-
-/** Unpacks the months held, one at a time between frames, so that no screen waits for one. */
-async function warmUp(): Promise<void> {
-  const { view, read } = replica();
-  await Promise.all([read(view().months), readKept()]);
-  const months = Object.keys(view().head?.held ?? {}).sort();
-  (function unpackNext(): void {
-    const month = months.pop();
-    if (!month || !currentAccountId()) return;
-    view().sessionsIn(month);
-    warmUpTimer = setTimeout(unpackNext, 30);
-  })();
-}
 
 function onGrant(): void {
-  clearTimeout(warmUpTimer);
+  stopWarmingUp();
   stopSyncing();
   if (!currentAccountId()) return;
   keepAppOnDevice();
   resetBackOff();
   // With a copy on the device, the first screen is drawn from it before anything is asked.
   syncIn(replica().view().head ? FIRST_SYNC_AFTER_MS : 0);
-  warmUpTimer = setTimeout(() => void warmUp(), WARM_UP_AFTER_MS);
+  warmUpSoon();
 }
 
 async function onOtherTabWrite(key: string): Promise<void> {
@@ -80,7 +66,7 @@ export function keepInSync(): () => void {
   const stops = [
     () => network.remove(),
     () => returns.remove(),
-    () => clearTimeout(warmUpTimer),
+    stopWarmingUp,
     allowSyncing(),
     useGrantStore.subscribe(onGrant),
     watchOtherTabs((key) => void onOtherTabWrite(key)),

@@ -1,7 +1,8 @@
 import { firstKeptMonth } from '@classbook/core/edits/months';
 import type { EditRefusal, SyncReply, SyncRequest } from '@classbook/core/edits/sync';
 import type { Instant } from '@classbook/core/time/days';
-import { nextBatch, type Command } from '../outbox/command';
+import type { Command } from '../outbox/command';
+import { nextBatch } from '../outbox/queue';
 import { refusalIn } from '../problems';
 import { advance, tagsOf, type Interests } from './head';
 import type { Holdings } from './holdings';

@@ -6,7 +6,8 @@ import { byStart, type Session } from '@classbook/core/sessions/session';
 import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { byName, type Studio } from '@classbook/core/studios/studio';
 import type { Instant } from '@classbook/core/time/days';
-import { pendingEditOf, type Command } from '../outbox/command';
+import type { Command } from '../outbox/command';
+import { pendingEditOf } from '../outbox/queue';
 import { isMissing, type Head, type Packs } from './head';
 
 export interface Contents {
