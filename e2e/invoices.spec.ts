@@ -244,6 +244,21 @@ test('a changed class is amended, or once paid, goes on the next invoice', async
   await expect(figure(page, 'Total £5.00')).toBeVisible();
 });
 
+test('Amend starts from the server’s invoice, not one that has been open a while', async ({
+  page,
+  server,
+  instructor,
+  open,
+}) => {
+  const { id } = await sendInvoice(instructor, await teachThree(instructor));
+  await open(`invoices/${id}`);
+  await expect(figure(page, 'Total £105.00')).toBeVisible();
+  await instructor.patch(`/invoices/${id}`, { note: 'From another device' });
+  await server.setClock('2027-01-06 12:05');
+  await press(page, 'Amend');
+  await expect(field(page, 'Note on the invoice')).toHaveValue('From another device');
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
