@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint } from '../../theme/contrast';
 import { radius, space } from '../../theme/metrics';
@@ -15,7 +15,13 @@ const INKS = {
 
 export type CapsuleTone = keyof typeof INKS;
 
-export function Capsule({ label, tone }: { label: string; tone: CapsuleTone }): ReactElement {
+export const Capsule = memo(function Capsule({
+  label,
+  tone,
+}: {
+  label: string;
+  tone: CapsuleTone;
+}): ReactElement {
   const { colours } = useTheme();
   const ink = INKS[tone];
   return (
@@ -25,7 +31,7 @@ export function Capsule({ label, tone }: { label: string; tone: CapsuleTone }): 
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   capsule: {

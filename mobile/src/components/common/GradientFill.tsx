@@ -1,10 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
 /** Fills its parent, which clips it, with the accent gradient. */
-export function GradientFill({ opacity = 1 }: { opacity?: number }): ReactElement {
+export const GradientFill = memo(function GradientFill({
+  opacity = 1,
+}: {
+  opacity?: number;
+}): ReactElement {
   const { gradient } = useTheme();
   return (
     <LinearGradient
@@ -14,4 +18,4 @@ export function GradientFill({ opacity = 1 }: { opacity?: number }): ReactElemen
       style={[StyleSheet.absoluteFill, { opacity }]}
     />
   );
-}
+});

@@ -105,10 +105,6 @@ const GLYPHS = {
 
 export type IconName = keyof typeof GLYPHS;
 
-export function isIconName(name: string): name is IconName {
-  return name in GLYPHS;
-}
-
 interface Props {
   name: IconName;
   size?: number;

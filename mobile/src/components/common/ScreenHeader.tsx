@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '../../device/usePageTitle';
@@ -16,7 +16,12 @@ export interface ScreenHeaderProps {
   help?: string;
 }
 
-export function ScreenHeader({ title, onBack, actions, help }: ScreenHeaderProps): ReactElement {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  onBack,
+  actions,
+  help,
+}: ScreenHeaderProps): ReactElement {
   const { colours } = useTheme();
   const { top } = useSafeAreaInsets();
   const [showsHelp, setShowsHelp] = useState(false);
@@ -54,7 +59,7 @@ export function ScreenHeader({ title, onBack, actions, help }: ScreenHeaderProps
       </Dialog>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },

@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from './Text';
 
-export function SectionLabel({ title, detail }: { title: string; detail?: string }): ReactElement {
+export const SectionLabel = memo(function SectionLabel({
+  title,
+  detail,
+}: {
+  title: string;
+  detail?: string;
+}): ReactElement {
   const { colours } = useTheme();
   return (
     <View style={styles.row}>
@@ -19,7 +25,7 @@ export function SectionLabel({ title, detail }: { title: string; detail?: string
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fonts } from '../../theme/fonts';
 import type { Tone } from '../../theme/palettes';
@@ -12,7 +12,12 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...rest
+}: Props): ReactElement {
   const { colours } = useTheme();
   return (
     <NativeText
@@ -21,7 +26,7 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { fontFamily: fonts.display, fontSize: 32, lineHeight: 42 },

@@ -2,9 +2,10 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
+import { usePaperTheme } from '../../theme/usePaperTheme';
 import { useTheme } from '../../theme/useTheme';
 
-export type InputProps = Omit<TextInputProps, 'label' | 'error' | 'ref'>;
+export type InputProps = Omit<TextInputProps, 'label' | 'error' | 'ref' | 'left' | 'right'>;
 
 /** A bare outlined text box, for a value that no form holds. It needs an aria-label. */
 export function Input({
@@ -16,6 +17,7 @@ export function Input({
   const { colours } = useTheme();
   return (
     <TextInput
+      theme={usePaperTheme()}
       mode="outlined"
       dense
       aria-invalid={isInvalid}

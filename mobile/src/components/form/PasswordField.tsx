@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextInput } from 'react-native-paper';
+import { IconButton } from '../common/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField<Values extends FieldValues, Parsed>(
@@ -13,11 +13,10 @@ export function PasswordField<Values extends FieldValues, Parsed>(
       autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
-      right={
-        <TextInput.Icon
+      trailing={
+        <IconButton
           icon={isShown ? 'hide' : 'show'}
-          size={28}
-          accessibilityLabel={isShown ? 'Hide what is typed' : 'Show what is typed'}
+          label={isShown ? 'Hide what is typed' : 'Show what is typed'}
           onPress={() => setIsShown(!isShown)}
         />
       }

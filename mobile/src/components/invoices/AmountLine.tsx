@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
@@ -21,7 +21,7 @@ export function spokenLine({ title, detail, amount }: AmountLineProps): string {
   return [title, detail, amount].filter(Boolean).join(', ');
 }
 
-export function AmountLine({
+export const AmountLine = memo(function AmountLine({
   title,
   detail,
   detailTone = 'secondary',
@@ -55,7 +55,7 @@ export function AmountLine({
       {action}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: space.md },

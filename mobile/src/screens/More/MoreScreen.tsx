@@ -2,7 +2,7 @@ import { initialsOf } from '@classbook/core/words';
 import { CommonActions } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Divider } from '../../components/common/Divider';
 import { HeadlineCard } from '../../components/common/HeadlineCard';
 import { Icon } from '../../components/common/Icon';
 import { MenuRow } from '../../components/common/MenuRow';

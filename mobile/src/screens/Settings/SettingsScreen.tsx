@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Divider } from 'react-native-paper';
+import { Divider } from '../../components/common/Divider';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { FormSection } from '../../components/form/FormSection';

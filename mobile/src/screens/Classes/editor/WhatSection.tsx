@@ -1,5 +1,5 @@
 import type { Studio } from '@classbook/core/studios/studio';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormSection } from '../../../components/form/FormSection';
 import { SegmentsField } from '../../../components/form/SegmentsField';
@@ -36,7 +36,10 @@ function StudioWithRecent({ form, studios }: Props): ReactElement {
   );
 }
 
-export function WhatSection({ isBlank, ...props }: Props & { isBlank: boolean }): ReactElement {
+export const WhatSection = memo(function WhatSection({
+  isBlank,
+  ...props
+}: Props & { isBlank: boolean }): ReactElement {
   const { control } = props.form;
   const person = NAME_FIELDS[useWatch({ control, name: 'type' })];
   return (
@@ -62,4 +65,4 @@ export function WhatSection({ isBlank, ...props }: Props & { isBlank: boolean })
       )}
     </FormSection>
   );
-}
+});

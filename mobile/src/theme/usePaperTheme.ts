@@ -1,13 +1,14 @@
-import type { ComponentProps } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { configureFonts, type PaperProvider } from 'react-native-paper';
 import { fonts } from './fonts';
 import { radius } from './metrics';
 import type { Theme } from './palettes';
+import { useTheme } from './useTheme';
 
 type PaperTheme = ComponentProps<typeof PaperProvider>['theme'];
 
 /** Only the colours that the components in use read: importing a stock theme bundles all of Paper. */
-export function paperThemeOf({ isDark, colours }: Theme): PaperTheme {
+function paperThemeOf({ isDark, colours }: Theme): PaperTheme {
   return {
     dark: isDark,
     roundness: radius.field,
@@ -31,4 +32,10 @@ export function paperThemeOf({ isDark, colours }: Theme): PaperTheme {
       elevation: { level0: 'transparent' },
     },
   };
+}
+
+/** For a Paper component's `theme`. A provider at the root would have every start wait for Paper. */
+export function usePaperTheme(): PaperTheme {
+  const theme = useTheme();
+  return useMemo(() => paperThemeOf(theme), [theme]);
 }
