@@ -7,6 +7,8 @@ import { TAB_PATHS } from './paths';
 import type { TabRoutes } from './routes';
 import { sceneOf } from './sceneOf';
 import { screenNamed } from './screens';
+import { TabsLayout } from './TabsLayout';
+import type { TabsLayoutProps } from './tabsLayoutProps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const NAMES = Object.keys(TAB_PATHS) as (keyof TabRoutes)[];
@@ -37,6 +39,8 @@ export function Tabs(): ReactNode {
       backBehavior="history"
       screenListeners={LISTENERS}
       screenOptions={{ headerShown: false }}
+      // Its types leave out the tabs' own events and actions.
+      layout={(props) => <TabsLayout {...(props as TabsLayoutProps)} />}
       screenLayout={sceneOf}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Offstage } from '../components/common/Offstage.web';
+import { layOutHiddenPages, Offstage } from '../components/common/Offstage.web';
 
 interface Layout {
   route: { name: string };
@@ -44,6 +44,7 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 /** Hides only the tab bar. Each tab hides itself, and hidden twice over would lose its layout. */
 function TabsScene({ children }: { children: ReactNode }): ReactElement {
   const visibility = useIsFocused() ? 'visible' : 'hidden';
+  useFocusEffect(layOutHiddenPages);
   return <div style={{ ...NO_BOX, visibility }}>{children}</div>;
 }
 

@@ -4,6 +4,13 @@ import type { OffstageProps } from './offstageProps';
 /** Waits for a burst of changes to end. */
 const LAY_OUT_AFTER_MS = 50;
 
+const hiddenPages = new Set<() => void>();
+
+/** For when something above them has changed, which costs each of them its styles. */
+export function layOutHiddenPages(): void {
+  hiddenPages.forEach((layOutSoon) => layOutSoon());
+}
+
 interface Props extends OffstageProps {
   style?: CSSProperties;
 }
@@ -27,7 +34,9 @@ export function Offstage({ isHidden, style, children }: Props): ReactElement {
     const changes = new MutationObserver(layOutSoon);
     changes.observe(element, { childList: true, subtree: true });
     layOutSoon();
+    hiddenPages.add(layOutSoon);
     return () => {
+      hiddenPages.delete(layOutSoon);
       clearTimeout(timer);
       changes.disconnect();
     };

@@ -92,7 +92,8 @@ function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
       <FlatList
         data={listed}
         keyExtractor={({ id }) => id}
-        initialNumToRender={6}
+        // With no source, the splits fill the first screen.
+        initialNumToRender={source ? 6 : 2}
         windowSize={5}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.list, styles.floor]}
