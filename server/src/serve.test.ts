@@ -1,6 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
 import { Agent, request } from 'node:http';
+import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
@@ -16,7 +18,7 @@ async function start(more = {}) {
   const program = await startProgram('classbook', { ...settings, ...more });
   const db = await openDatabase(settings);
   onTestFinished(() => Promise.all([program.stop(), db.destroy()]).then(drop));
-  return { ...program, db, ann: await signUpAt(program.url, { displayName: 'Ann' }) };
+  return { ...program, settings, db, ann: await signUpAt(program.url, { displayName: 'Ann' }) };
 }
 
 it('finishes a request in flight on SIGTERM, and then stops at once', async () => {
@@ -51,6 +53,21 @@ it('finishes a request in flight on SIGTERM, and then stops at once', async () =
   await exit;
   expect(await db.selectFrom('studios').select('name').execute()).toEqual([{ name: 'Last' }]);
 });
+
+it.skipIf(process.env.TEST_DATABASE_URL)(
+  'keeps a deleted account in none of its files',
+  async () => {
+    const { settings, ann } = await start();
+    await ann.addStudio({ name: 'Secret Garden' });
+    const filesNamingIt = () =>
+      readdirSync(settings.DATA_DIR).filter((name) =>
+        readFileSync(join(settings.DATA_DIR, name)).includes('Secret Garden'),
+      );
+    expect(filesNamingIt()).not.toEqual([]);
+    await ann.delete('/account', { password: PASSWORD });
+    expect(filesNamingIt()).toEqual([]);
+  },
+);
 
 const canLimitFiles = !process.env.TEST_DATABASE_URL && !spawnSync('prlimit', ['--version']).error;
 

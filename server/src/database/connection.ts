@@ -61,6 +61,13 @@ export function openSqlite(path: string, { alone = false }: { alone?: boolean } 
   return new Kysely({ dialect });
 }
 
+export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** SQLite's log keeps earlier copies of pages, and so of rows that have since been deleted. */
+export async function emptySqliteLog(db: Db): Promise<void> {
+  if (isSqlite(db)) await db.executeQuery(CompiledQuery.raw('pragma wal_checkpoint(truncate)'));
+}
+
 /** With `patienceMs`, a statement that has no answer by then fails, as does a stalled transaction. */
 export async function openPostgres(
   connectionString: string,

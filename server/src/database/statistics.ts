@@ -1,4 +1,5 @@
-import { sql, SqliteAdapter } from 'kysely';
+import { sql } from 'kysely';
+import { isSqlite } from './connection';
 import type { Db } from './tables';
 
 /** Rows in a table, then rows that share each longer prefix of an index. */
@@ -9,7 +10,7 @@ const TYPICAL = [100_000, 10_000, 20, 2];
  * look up twenty by id. Fixed statistics give every database the same plans, however new it is.
  */
 export async function guideSqlitePlanner(db: Db): Promise<void> {
-  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return;
+  if (!isSqlite(db)) return;
   const { rows } = await sql<{ table: string; name: string; width: number; isUnique: number }>`
     select t.name as "table", i.name, i."unique" as "isUnique",
       (select count(*) from pragma_index_info(i.name)) as width

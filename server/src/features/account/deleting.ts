@@ -1,4 +1,5 @@
 import type { Proof } from '@classbook/core/account/links';
+import { emptySqliteLog } from '../../database/connection';
 import type { Parts } from '../../parts';
 import { revokeLinks } from '../auth/linkStore';
 import { requireProof, whileSignedIn, type Caller } from '../auth/passwords';
@@ -12,4 +13,6 @@ export async function deleteAccount(parts: Parts, caller: Caller, proof: Proof):
     await revokeLinks(scope.db, (await getAccount(scope)).email);
     await eraseAccount(scope);
   });
+  // The account is gone even if a full disk stops this.
+  await emptySqliteLog(parts.db).catch(() => undefined);
 }
