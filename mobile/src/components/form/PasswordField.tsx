@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { TOUCH_TARGET } from '../../theme/metrics';
 import { IconButton } from '../common/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -13,6 +14,7 @@ export function PasswordField<Values extends FieldValues, Parsed>(
       autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
+      contentStyle={{ paddingRight: TOUCH_TARGET }}
       trailing={
         <IconButton
           icon={isShown ? 'hide' : 'show'}
