@@ -7,13 +7,10 @@ import { queryClient } from './src/data/client/cache';
 import { keepInSync } from './src/data/outbox/triggers';
 import { InputRoot } from './src/device/InputRoot';
 import { answerKeys } from './src/device/keys';
-import { settleNativeDriver } from './src/device/nativeDriver';
 import { restorePreferences } from './src/device/preferences';
 import { AppFrame } from './src/navigation/AppFrame';
 import { FONT_FILES } from './src/theme/fonts';
 import { ThemeProvider } from './src/theme/ThemeProvider';
-
-settleNativeDriver();
 
 export function App(): ReactNode {
   const [hasFonts, fontError] = useFonts(FONT_FILES);

@@ -12,14 +12,13 @@ import { useTheme } from '../theme/useTheme';
 import { hasLanded, landingOn } from './landing';
 import { linkingFrom, pathsAbove, type FirstScreen } from './linking';
 import type { StackRoutes } from './routes';
-import { SCENE_OPTIONS, sceneOf } from './sceneOf';
 import { screenNamed } from './screens';
+import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
 
-// Without flex on the card, a screen does not scroll in a browser.
-const SCREEN_OPTIONS = { ...SCENE_OPTIONS, headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = { headerShown: false };
 
 interface Props {
   first: FirstScreen;
@@ -56,7 +55,7 @@ export function AppNavigator({ first, children, footer }: Props): ReactNode {
     >
       {/* Its own provider, so that screens do not pad for a home bar that the footer covers. */}
       <SafeAreaProvider>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={sceneOf}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <StackLayout {...props} />}>
           {names.map((name) => (
             <Stack.Screen
               key={name}

@@ -3,12 +3,11 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar } from '../components/navigation/TabBar';
 import { announce } from '../hooks/announcements';
 import { fetchLaterParts } from './later';
+import type { TabsLayoutProps } from './layoutProps';
 import { TAB_PATHS } from './paths';
 import type { TabRoutes } from './routes';
-import { sceneOf } from './sceneOf';
 import { screenNamed } from './screens';
 import { TabsLayout } from './TabsLayout';
-import type { TabsLayoutProps } from './tabsLayoutProps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const NAMES = Object.keys(TAB_PATHS) as (keyof TabRoutes)[];
@@ -41,7 +40,6 @@ export function Tabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       // Its types leave out the tabs' own events and actions.
       layout={(props) => <TabsLayout {...(props as TabsLayoutProps)} />}
-      screenLayout={sceneOf}
       tabBar={(props) => <TabBar {...props} />}
     >
       {NAMES.map((name, index) => (

@@ -1,14 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar } from '../components/navigation/TabBar';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
-import type { TabsLayoutProps } from './tabsLayoutProps';
+import type { TabsLayoutProps } from './layoutProps';
+import { Scene } from './Scene.web';
 
 /** The navigator's own view switches each tab's pointer events, which has a browser restyle it whole. */
 export function TabsLayout({ state, descriptors, navigation }: TabsLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isUncovered = useIsFocused();
   const [opened, setOpened] = useState([state.index]);
   if (!opened.includes(state.index)) setOpened([...opened, state.index]);
 
@@ -17,23 +20,21 @@ export function TabsLayout({ state, descriptors, navigation }: TabsLayoutProps):
       <View style={styles.tabs}>
         <BottomTabBarHeightContext value={TAB_BAR_HEIGHT}>
           {state.routes.map(({ key }, index) => {
-            const [tab, isOpen] = [descriptors[key], index === state.index];
+            const tab = descriptors[key];
             if (tab?.options.lazy && !opened.includes(index)) return null;
             return (
-              <View
-                key={key}
-                aria-hidden={!isOpen}
-                style={[StyleSheet.absoluteFill, isOpen && styles.open]}
-              >
+              <Scene key={key} isInFront={isUncovered && index === state.index}>
                 {tab?.render()}
-              </View>
+              </Scene>
             );
           })}
         </BottomTabBarHeightContext>
       </View>
-      <TabBar {...{ state, descriptors, navigation, insets }} />
+      <div style={{ display: 'contents', visibility: isUncovered ? 'visible' : 'hidden' }}>
+        <TabBar {...{ state, descriptors, navigation, insets }} />
+      </div>
     </>
   );
 }
 
-const styles = StyleSheet.create({ tabs: { flex: 1 }, open: { zIndex: 1 } });
+const styles = StyleSheet.create({ tabs: { flex: 1 } });

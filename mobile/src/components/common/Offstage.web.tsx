@@ -4,13 +4,6 @@ import type { OffstageProps } from './offstageProps';
 /** Waits for a burst of changes to end. */
 const LAY_OUT_AFTER_MS = 50;
 
-const hiddenPages = new Set<() => void>();
-
-/** For when something above them has changed, which costs each of them its styles. */
-export function layOutHiddenPages(): void {
-  hiddenPages.forEach((layOutSoon) => layOutSoon());
-}
-
 interface Props extends OffstageProps {
   style?: CSSProperties;
 }
@@ -34,9 +27,7 @@ export function Offstage({ isHidden, style, children }: Props): ReactElement {
     const changes = new MutationObserver(layOutSoon);
     changes.observe(element, { childList: true, subtree: true });
     layOutSoon();
-    hiddenPages.add(layOutSoon);
     return () => {
-      hiddenPages.delete(layOutSoon);
       clearTimeout(timer);
       changes.disconnect();
     };
@@ -54,7 +45,4 @@ const BOX: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
-  // The navigators switch these two above each screen, which would restyle all that inherits them.
-  pointerEvents: 'auto',
-  visibility: 'visible',
 };

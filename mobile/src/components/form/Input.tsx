@@ -1,9 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { settleNativeDriver } from '../../device/nativeDriver';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
 import { usePaperTheme } from '../../theme/usePaperTheme';
 import { useTheme } from '../../theme/useTheme';
+
+settleNativeDriver();
 
 export type InputProps = Omit<TextInputProps, 'label' | 'error' | 'ref' | 'left' | 'right'>;
 
