@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { config } from 'zod/v4/core';
 
 // Neither Hermes nor the web build's content policy lets code be compiled at run time.
-z.config({ jitless: true });
+config({ jitless: true });

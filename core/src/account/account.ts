@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { emailSchema, idSchema, line, paragraph } from '../fields';
-import { amountSchema } from '../money/amount';
-import { currencySchema } from '../money/currency';
-import { daySchema, instantSchema, MINUTES_PER_DAY } from '../time/days';
-import { zoneSchema } from '../time/zones';
+import { amountSchema, currencySchema } from '../money/schemas';
+import { MINUTES_PER_DAY } from '../time/days';
+import { daySchema, instantSchema, zoneSchema } from '../time/schemas';
 
 export const handleSchema = z
   .string()

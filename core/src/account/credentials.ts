@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, idSchema } from '../fields';
-import { zoneSchema } from '../time/zones';
+import { zoneSchema } from '../time/schemas';
 
 // Normalised, since two keyboards may compose the same accent differently.
 export const typedPasswordSchema = z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema } from '../fields';
-import { zoneSchema } from '../time/zones';
+import { zoneSchema } from '../time/schemas';
 import { newPasswordSchema, typedPasswordSchema } from './credentials';
 
 /** How long a sign-in link lasts, and for how long afterwards it stands in for the password. */

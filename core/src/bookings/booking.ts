@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { handleSchema } from '../account/account';
 import { emailSchema, idSchema, line } from '../fields';
-import { amountSchema, toHundredths, type Amount } from '../money/amount';
-import { instantSchema } from '../time/days';
+import { toHundredths, type Amount } from '../money/amount';
+import { amountSchema } from '../money/schemas';
+import { instantSchema } from '../time/schemas';
 
 export const HOLD_MINUTES = 10;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../fields';
-import { amountSchema } from '../money/amount';
-import { instantSchema } from '../time/days';
+import { amountSchema } from '../money/schemas';
+import { instantSchema } from '../time/schemas';
 
 const spanSchema = z.object({ start: instantSchema, end: instantSchema });
 

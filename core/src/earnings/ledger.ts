@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { compareText, sumBy } from '../collections';
 import { applyChanges, type Change } from '../edits/change';
 import { idSchema } from '../fields';
-import { toHundredths, totalSchema, type Amount, type Hundredths } from '../money/amount';
+import { toHundredths, type Amount, type Hundredths } from '../money/amount';
+import { totalSchema } from '../money/schemas';
 import { lineFor } from '../invoices/lines';
 import type { Session } from '../sessions/session';
-import { daySchema } from '../time/days';
+import { daySchema } from '../time/schemas';
 import type { DayRange } from '../time/periods';
 
 const entrySchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../fields';
-import { toAmount, totalSchema, type Hundredths } from '../money/amount';
+import { toAmount, type Hundredths } from '../money/amount';
+import { totalSchema } from '../money/schemas';
 import type { Breakdown, Earnings } from './earnings';
 import type { OtherIncome } from './otherIncome';
 

@@ -36,12 +36,31 @@ export function startingIn<Item extends { start: Instant }>(
   return sessions.filter(({ start }) => isWithin(start, span));
 }
 
+/** The same for each of some ranges, which are in order and do not overlap, in one pass. */
+export function startingInEach<Item extends { start: Instant }>(
+  sessions: readonly Item[],
+  ranges: readonly DayRange[],
+  zone: string,
+): Item[][] {
+  const bins = ranges.map((range) => ({ span: spanOf(range, zone), items: [] as Item[] }));
+  let latest: (typeof bins)[number] | undefined;
+  for (const session of sessions) {
+    // A class is nearly always in the same range as the one before it.
+    if (!latest || !isWithin(session.start, latest.span))
+      latest = bins.find(({ span }) => isWithin(session.start, span));
+    latest?.items.push(session);
+  }
+  return bins.map(({ items }) => items);
+}
+
 export function trendOf(
   sessions: readonly Earner[],
   { range, step, zone, now }: TrendQuery,
 ): TrendStep[] {
-  return stepsOf(range, step).map((part) => ({
+  const steps = stepsOf(range, step);
+  const classes = startingInEach(sessions, steps, zone);
+  return steps.map((part, index) => ({
     range: part,
-    earnings: earningsOf(startingIn(sessions, part, zone), now),
+    earnings: earningsOf(classes[index] ?? [], now),
   }));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { byStart } from '../sessions/session';
+import { byStart } from '../sessions/standing';
 import { aSession, sessionsFrom } from '../testing/samples';
 import { add, applyChanges, mergeChange, remove, update } from './change';
 import { invertEdit, SESSION_KIND } from './edit';

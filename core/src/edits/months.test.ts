@@ -1,7 +1,17 @@
+import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { sessionSchema } from '../sessions/session';
+import { studioSchema } from '../studios/studio';
 import { aSession, at, sessionsFrom } from '../testing/samples';
-import { monthsIn, outstandingFrom, packSessions, spanOfMonth, unpackSessions } from './months';
+import {
+  monthsIn,
+  outstandingFrom,
+  packSessions,
+  RECORDS_FORMAT,
+  spanOfMonth,
+  unpackSessions,
+} from './months';
 
 const SAMPLES = [
   ...sessionsFrom('2027-01-04 09:00', { until: '2027-01-25' }),
@@ -34,4 +44,9 @@ it('says from when a month needs confirming or invoicing', () => {
   expect(outstandingFrom([paid])).toBeNull();
   expect(outstandingFrom([paid, second])).toBe(second.start);
   expect(outstandingFrom([{ ...first, status: 'taught' }, second])).toBe('');
+});
+
+it('changes the stored format whenever a class or a studio gains or loses a field', () => {
+  const fields = [...Object.keys(sessionSchema.shape), ...Object.keys(studioSchema.shape)].join();
+  expect(RECORDS_FORMAT).toBe(createHash('sha256').update(fields).digest('hex').slice(0, 8));
 });

@@ -1,4 +1,5 @@
-import { isBillable, type Session } from '../sessions/session';
+import type { Session } from '../sessions/session';
+import { isBillable } from '../sessions/standing';
 import { addMinutes, addMonths, type Instant } from '../time/days';
 import type { Span } from '../time/periods';
 import { changedFields } from './change';
@@ -32,6 +33,12 @@ export function outstandingFrom(inOrder: readonly Session[]): Instant | null {
   if (inOrder.some(isBillable)) return '';
   return inOrder.find(({ status }) => status === 'scheduled')?.start ?? null;
 }
+
+/**
+ * A digest of the fields of a class and a studio, which a test keeps true. A device whose copy was
+ * stored under another fetches it afresh.
+ */
+export const RECORDS_FORMAT = 'e2b5c308';
 
 type Packed = [like: number, differences: Partial<Session>][];
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { idSchema, line, paragraph } from '../fields';
-import { amountSchema, totalSchema } from '../money/amount';
+import { amountSchema, totalSchema } from '../money/schemas';
 import { conflict, invalid } from '../refusal';
-import { DAY_MS, instantSchema, type Instant } from '../time/days';
+import { DAY_MS, type Instant } from '../time/days';
+import { instantSchema } from '../time/schemas';
 import { countOf } from '../words';
 
 export const MAX_EVENTS = 2000;

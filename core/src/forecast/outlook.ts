@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '../collections';
 import { valueOf } from '../earnings/classValue';
 import { earningsOf, type Kind } from '../earnings/earnings';
-import { startingIn } from '../earnings/trend';
+import { startingInEach } from '../earnings/trend';
 import type { Hundredths } from '../money/amount';
 import { fallsIn } from '../sessions/planTimeOff';
 import type { Session } from '../sessions/session';
@@ -44,6 +44,14 @@ interface Doubt {
   drift: number;
 }
 
+/** A month, how far ahead it is, and its share of the prospects' classes. */
+interface MonthAhead {
+  month: DayRange;
+  ahead: number;
+  inSchedule: Session[];
+  carried: Session[];
+}
+
 const EIGHT_IN_TEN = 1.28;
 /** Time off is taken to be planned for this month and next, and not yet for those after. */
 const MONTHS_PLANNED = 2;
@@ -75,14 +83,14 @@ function withRange(range: DayRange, parts: Parts, { noise, drift }: Doubt): Esti
   return { range, parts, expected, low, high: Math.ceil((expected + margin) / 100) * 100 };
 }
 
-function estimateMonth(prospects: Prospects, month: DayRange, ahead: number): [Parts, Doubt] {
-  const { habits, timeOff, today, now, zone } = prospects;
-  const inSchedule = startingIn(prospects.scheduled, month, zone);
+function estimateMonth(
+  { habits, timeOff, today, now, zone }: Prospects,
+  { month, ahead, inSchedule, carried }: MonthAhead,
+): [Parts, Doubt] {
   const scheduled = sumBy(inSchedule, valueOf);
   if (!habits) return [{ ...NO_PARTS, scheduled }, NO_DOUBT];
 
   const toCome = inSchedule.filter(({ start }) => start > now);
-  const carried = startingIn(prospects.carried, month, zone);
   const absences = timeOff
     .filter(({ from, to }) => from <= month.to && to >= month.from)
     .map((absence) => fallsIn(absence, zone));
@@ -141,8 +149,15 @@ function estimateMonth(prospects: Prospects, month: DayRange, ahead: number): [P
 
 /** What she can expect to earn from classes. With too little history, only what is scheduled. */
 export function outlookOf(prospects: Prospects): Outlook {
+  const scheduled = startingInEach(prospects.scheduled, prospects.months, prospects.zone);
+  const carried = startingInEach(prospects.carried, prospects.months, prospects.zone);
   const [first, ...ahead] = prospects.months.map((range, index) => {
-    const [parts, doubt] = estimateMonth(prospects, range, index);
+    const [parts, doubt] = estimateMonth(prospects, {
+      month: range,
+      ahead: index,
+      inSchedule: scheduled[index] ?? [],
+      carried: carried[index] ?? [],
+    });
     return { doubt, estimate: withRange(range, parts, doubt) };
   });
   if (!first) throw new RangeError('An outlook starts with this month');

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { idSchema, line } from '../fields';
-import { amountSchema } from '../money/amount';
+import { amountSchema } from '../money/schemas';
 import { Refusal } from '../refusal';
 import { sessionTypeSchema } from '../sessions/session';
-import { addMonths, daySchema, instantSchema, type Day } from '../time/days';
+import { addMonths, type Day } from '../time/days';
+import { daySchema, instantSchema, zoneSchema } from '../time/schemas';
 import { periodOf, type DayRange } from '../time/periods';
-import { zoneSchema } from '../time/zones';
 
 export const MAX_CALENDAR_BYTES = 20 * 2 ** 20;
 export const MAX_OCCURRENCES = 10_000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../time/days';
+import { instantSchema } from '../time/schemas';
 
 /** How far back the subscription link reaches. It has every class ahead. */
 export const FEED_HISTORY_DAYS = 365;

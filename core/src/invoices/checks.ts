@@ -1,7 +1,8 @@
 import { toHundredths, type Hundredths } from '../money/amount';
 import { formatMoney } from '../money/currency';
 import { conflict, invalid, type Refusal } from '../refusal';
-import { isBillable, type Session } from '../sessions/session';
+import type { Session } from '../sessions/session';
+import { isBillable } from '../sessions/standing';
 import type { Day } from '../time/days';
 import { formatDate } from '../time/format';
 import { dayOf } from '../time/zones';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { groupBy, sumBy } from '../collections';
 import { idSchema } from '../fields';
-import { toAmount, toHundredths, totalSchema, type Hundredths } from '../money/amount';
+import { toAmount, toHundredths, type Hundredths } from '../money/amount';
+import { totalSchema } from '../money/schemas';
 import { formatMoney } from '../money/currency';
 import { formatDate } from '../time/format';
 import type { ClassChange, Invoice, InvoiceLine } from './invoice';

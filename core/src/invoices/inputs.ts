@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { emailSchema, idSchema, line, optionalEmailSchema, paragraph } from '../fields';
-import { signedAmountSchema, toHundredths } from '../money/amount';
-import { daySchema } from '../time/days';
+import { toHundredths } from '../money/amount';
+import { signedAmountSchema } from '../money/schemas';
+import { daySchema } from '../time/schemas';
 
 export const MAX_INVOICE_LINES = 1000;
 export const TOO_MANY_LINES = 'An invoice holds at most 1,000 lines.';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../fields';
-import { totalSchema } from '../money/amount';
-import { daySchema, instantSchema } from '../time/days';
+import { totalSchema } from '../money/schemas';
+import { daySchema, instantSchema } from '../time/schemas';
 
 export const invoiceStatusSchema = z.enum(['draft', 'sent', 'partPaid', 'paid', 'void']);
 export type InvoiceStatus = z.infer<typeof invoiceStatusSchema>;

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { compareText, groupBy, sumBy } from '../collections';
 import { toAmount, toHundredths, type Amount } from '../money/amount';
 import { searchKey } from '../sessions/search';
@@ -29,14 +28,6 @@ export interface PayerAccount extends PayerRef {
   credit: Amount;
   usualDaysToPay: number | null;
 }
-
-/** A private client's details as on their latest invoice. */
-export const clientSchema = z.object({
-  clientName: z.string(),
-  clientEmail: z.string(),
-  clientAddress: z.string(),
-});
-export type Client = z.infer<typeof clientSchema>;
 
 const RECENT_INVOICES = 12;
 

@@ -1,4 +1,5 @@
-import { byStart, type Session } from '../sessions/session';
+import type { Session } from '../sessions/session';
+import { byStart } from '../sessions/standing';
 import { addMonths, partsOf, type Day } from '../time/days';
 import { periodOf, spanOf, type DayRange } from '../time/periods';
 import { lineCountOf, planDraft, type DraftPlan, type Unbilled } from './ready';

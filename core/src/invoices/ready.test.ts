@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { byStart } from '../sessions/session';
+import { byStart } from '../sessions/standing';
 import { aSession, aStudio, LONDON, nextId } from '../testing/samples';
 import { endsWithLastMonth, lastMonthOf, planMonthEnd, splitByRange } from './ranges';
 import { gatherUnbilled, planDraft } from './ready';

@@ -1,7 +1,8 @@
 import { compareText, groupBy, indexById, sumBy } from '../collections';
 import { toHundredths, type Hundredths } from '../money/amount';
 import { searchKey } from '../sessions/search';
-import { isBillable, type Session } from '../sessions/session';
+import type { Session } from '../sessions/session';
+import { isBillable } from '../sessions/standing';
 import type { Studio } from '../studios/studio';
 import { differencesThatFit, type Difference } from './classChanges';
 import { MAX_INVOICE_LINES } from './inputs';

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** An exact amount as records and the API hold it: "105.00". */
 export type Amount = string;
 /** A whole number of hundredths, in which all arithmetic is done. */
@@ -26,23 +24,3 @@ export function prorate(
 ): Hundredths {
   return Math.floor((2 * hundredths * numerator + denominator) / (2 * denominator));
 }
-
-export const signedAmountSchema = z
-  .string({ error: 'Give the amount as text, such as "37.50".' })
-  .regex(/^-?\d+(\.\d{1,2})?$/, {
-    error: 'Enter an amount such as 37.50, with at most two decimal places.',
-    abort: true,
-  })
-  .refine((amount) => Math.abs(toHundredths(amount)) <= MAX_AMOUNT, {
-    error: 'The largest amount is 9,999,999.99.',
-    abort: true,
-  })
-  .overwrite((amount) => toAmount(toHundredths(amount)));
-
-export const amountSchema = signedAmountSchema.refine(
-  (amount) => toHundredths(amount) >= 0,
-  'The amount cannot be negative.',
-);
-
-/** A sum in a reply, which may pass the limit on a single amount. */
-export const totalSchema = z.string().regex(/^-?\d+\.\d\d$/);

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { toAmount, toHundredths, type Amount, type Hundredths } from './amount';
 
 export const CURRENCIES = [
@@ -19,12 +18,6 @@ export const CURRENCIES = [
   { code: 'INR', symbol: '₹', name: 'Indian rupee' },
   { code: 'ZAR', symbol: 'R', name: 'South African rand' },
 ] as const;
-
-export const currencySchema = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code such as GBP.');
 
 export function symbolOf(currency: string): string {
   return CURRENCIES.find(({ code }) => code === currency)?.symbol ?? currency;

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import '../testing/samples';
-import { amountSchema, MAX_AMOUNT, prorate, toAmount, toHundredths } from './amount';
+import { MAX_AMOUNT, prorate, toAmount, toHundredths } from './amount';
+import { amountSchema } from './schemas';
 import { formatMoney } from './currency';
 import { optionalTypedAmount, typedAmount } from './typedAmount';
 

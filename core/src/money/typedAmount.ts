@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { amountSchema, type Amount } from './amount';
+import type { Amount } from './amount';
+import { amountSchema } from './schemas';
 import { symbolOf } from './currency';
 
 export interface AmountStyle {

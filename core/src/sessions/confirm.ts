@@ -3,7 +3,8 @@ import { MAX_CHANGES } from '../edits/edit';
 import type { Instant } from '../time/days';
 import type { PriceList } from './pricing';
 import { revised } from './revise';
-import { needsConfirming, type Session } from './session';
+import type { Session } from './session';
+import { needsConfirming } from './standing';
 
 /** Those that wait for a headcount come first, so that none has to be hunted for in a long list. */
 export function toConfirm(sessions: readonly Session[], now: Instant): Session[] {

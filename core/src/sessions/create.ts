@@ -15,7 +15,8 @@ import type { Span } from '../time/periods';
 import { instantAt, wallClockOf } from '../time/zones';
 import { checkShape } from './checks';
 import { priceOf, type Price, type Priceable, type PriceList } from './pricing';
-import { byStart, MAX_SERIES_LENGTH, UNBILLED, type Session, type SessionInput } from './session';
+import { MAX_SERIES_LENGTH, UNBILLED, type Session, type SessionInput } from './session';
+import { byStart } from './standing';
 
 const UNTOUCHED = {
   status: 'scheduled',

@@ -8,7 +8,8 @@ import { wallClockOf } from '../time/zones';
 import { nextInSeries, weeksLater } from './create';
 import { aroundTimeOff } from './planTimeOff';
 import type { PriceList } from './pricing';
-import { byStart, MAX_SERIES_LENGTH, type Session } from './session';
+import { MAX_SERIES_LENGTH, type Session } from './session';
+import { byStart } from './standing';
 import type { TimeOff } from './timeOff';
 
 const ENDING_WITHIN_DAYS = 21;

@@ -2,7 +2,8 @@ import { add, remove, update } from '../edits/change';
 import type { Edit } from '../edits/edit';
 import { invalid } from '../refusal';
 import { isWithin, spanOf } from '../time/periods';
-import { isSettled, type Session } from './session';
+import type { Session } from './session';
+import { isSettled } from './standing';
 import type { TimeOff } from './timeOff';
 
 type Absence = Omit<TimeOff, 'id'>;

@@ -4,7 +4,8 @@ import { payUnder, ruleOn } from '../studios/payRule';
 import type { Studio } from '../studios/studio';
 import { minutesBetween, weekdayOf } from '../time/days';
 import { dayOf, wallClockOf } from '../time/zones';
-import { byStart, type Session } from './session';
+import type { Session } from './session';
+import { byStart } from './standing';
 
 /** What a class's rate is worked out from. */
 export interface PriceList {

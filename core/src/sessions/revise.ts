@@ -5,7 +5,8 @@ import { instantAt, wallClockOf } from '../time/zones';
 import { requirePrice } from './create';
 import { lastOf } from './extend';
 import { priceOf, type PriceList } from './pricing';
-import { isSettled, type Session, type SessionPatch } from './session';
+import type { Session, SessionPatch } from './session';
+import { isSettled } from './standing';
 
 export type Scope = 'this' | 'later' | 'series';
 

@@ -5,7 +5,8 @@ import { partsOf, type Day } from '../time/days';
 import { formatLongDate, monthName } from '../time/format';
 import { dayOf } from '../time/zones';
 import { countClasses } from '../words';
-import { byStart, type Session } from './session';
+import type { Session } from './session';
+import { byStart } from './standing';
 
 /** "£420.00", or "about £420.00" when any of the rates is an estimate. */
 export function describeWorth(sessions: readonly Session[], currency: string): string {

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { compareText } from '../collections';
 import { idSchema, line, paragraph } from '../fields';
-import { amountSchema } from '../money/amount';
+import { amountSchema } from '../money/schemas';
 import { headcountSchema } from '../studios/payRule';
-import { daySchema, instantSchema, type Instant } from '../time/days';
-import { zoneSchema } from '../time/zones';
+import { daySchema, instantSchema, zoneSchema } from '../time/schemas';
 
 export const MAX_SERIES_LENGTH = 104;
 
@@ -87,26 +85,3 @@ export const sessionInputSchema = sessionPatchSchema
   .required({ type: true, title: true, start: true, end: true })
   .extend({ id: idSchema.optional(), repeat: repeatSchema.nullish() });
 export type SessionInput = z.infer<typeof sessionInputSchema>;
-
-export function byStart(a: Session, b: Session): number {
-  return compareText(a.start, b.start) || compareText(a.id, b.id);
-}
-
-export function needsConfirming(session: Session, now: Instant): boolean {
-  return session.status === 'scheduled' && session.start <= now;
-}
-
-/** Taught, or cancelled for a fee, and not yet invoiced or paid any other way. */
-export function isBillable(session: Session): boolean {
-  const isOwed =
-    session.status === 'taught' ||
-    (session.status === 'cancelled' && session.cancellationFee !== null);
-  const isAccountedFor =
-    session.invoiceId !== null || session.paidDirectlyOn !== null || session.bookedAmount !== null;
-  return isOwed && !isAccountedFor;
-}
-
-/** Taught, invoiced or booked: a change to its series leaves it alone unless asked. */
-export function isSettled(session: Session): boolean {
-  return session.status === 'taught' || session.invoiceId !== null || session.bookingId !== null;
-}

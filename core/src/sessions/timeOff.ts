@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fields';
-import { daySchema } from '../time/days';
+import { daySchema } from '../time/schemas';
 
 export const timeOffFieldsSchema = z.object({
   from: daySchema,

@@ -1,6 +1,7 @@
 import { remove, update } from '../edits/change';
 import type { Edit } from '../edits/edit';
-import { isSettled, type Session } from '../sessions/session';
+import type { Session } from '../sessions/session';
+import { isSettled } from '../sessions/standing';
 import type { Instant } from '../time/days';
 import type { Studio } from './studio';
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { changedFields } from '../edits/change';
-import { amountSchema, prorate, toHundredths, type Amount, type Hundredths } from '../money/amount';
-import { daySchema, type Day } from '../time/days';
+import { prorate, toHundredths, type Amount, type Hundredths } from '../money/amount';
+import { amountSchema } from '../money/schemas';
+import type { Day } from '../time/days';
+import { daySchema } from '../time/schemas';
 
 export const headcountSchema = z
   .int('Enter a whole number of people.')

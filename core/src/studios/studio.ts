@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { compareText } from '../collections';
 import { idSchema, line, optionalEmailSchema, paragraph } from '../fields';
-import { amountSchema } from '../money/amount';
-import { searchKey } from '../sessions/search';
+import { amountSchema } from '../money/schemas';
 import type { Day } from '../time/days';
 import { flatRule, payRuleSchema, ruleOn, type PayRule } from './payRule';
 
@@ -71,10 +69,6 @@ export function newStudio(input: StudioInput & { id: string }, others: readonly 
     archived: false,
     ...input,
   };
-}
-
-export function byName(a: Studio, b: Studio): number {
-  return compareText(searchKey(a.name), searchKey(b.name)) || compareText(a.id, b.id);
 }
 
 /** What a studio pays on a day: its rule, else its default rate as one, else null. */

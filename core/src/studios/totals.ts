@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { totalSchema } from '../money/amount';
-import { instantSchema } from '../time/days';
+import { totalSchema } from '../money/schemas';
+import { instantSchema } from '../time/schemas';
 
 const tallySchema = z.object({ count: z.int(), total: totalSchema });
 

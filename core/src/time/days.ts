@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** A calendar date with no zone: "2027-03-28". */
 export type Day = string;
 /** A moment in UTC, always as toISOString writes it, so that text order is time order. */
@@ -10,28 +8,6 @@ export type ClockMinutes = number;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 export const MINUTES_PER_DAY = 1440;
-
-const OUT_OF_RANGE = 'Choose a date between 1900 and 2999.';
-const inRange = (text: string): boolean => text >= '1900' && text < '3000';
-
-export const daySchema = z.iso
-  .date({ error: 'Enter a real date as YYYY-MM-DD.', abort: true })
-  .refine(inRange, OUT_OF_RANGE);
-
-export const instantSchema = z
-  .string()
-  // ISO 8601 lets the seconds be left out.
-  .overwrite((text) => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
-  .check(
-    z.iso.datetime({
-      offset: true,
-      error: 'Enter a time with its zone, such as 2027-03-16T18:30:00Z.',
-      abort: true,
-    }),
-  )
-  .overwrite((text) => toInstant(Date.parse(text)))
-  // Checked in UTC, or an offset could carry a time past the end that it was accepted within.
-  .refine(inRange, { error: OUT_OF_RANGE, abort: true });
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
@@ -47,10 +23,20 @@ export function minutesBetween(start: Instant, end: Instant): number {
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
-/** The date in UTC. Several times faster than cutting it from toISOString. */
+const MAX_NAMED_DAYS = 50_000;
+const namedDays = new Map<number, Day>();
+
+/** The date in UTC. Each is spelt out once, since every class asks for its own. */
 export function utcDayAt(epochMs: number): Day {
-  const date = new Date(epochMs);
-  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+  const number = Math.floor(epochMs / DAY_MS);
+  let day = namedDays.get(number);
+  if (day === undefined) {
+    if (namedDays.size >= MAX_NAMED_DAYS) namedDays.clear();
+    const date = new Date(epochMs);
+    day = `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+    namedDays.set(number, day);
+  }
+  return day;
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anyInstant, LONDON, ZONES } from '../testing/samples';
-import { addMonths, instantSchema } from './days';
+import { addMonths } from './days';
+import { instantSchema, zoneSchema } from './schemas';
 import { formatClock, formatHours, formatRange } from './format';
 import { daysIn, periodOf, stepPeriod } from './periods';
 import { readTypedClock } from './typedClock';
 import { describeZoneGap } from './zoneGap';
-import { instantAt, wallClockOf, zoneSchema } from './zones';
+import { instantAt, wallClockOf } from './zones';
 
 describe('zones', () => {
   it('moves a missing time forward and takes the first of a repeated one', () => {

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import {
   DAY_MS,
   MINUTE_MS,
@@ -60,15 +59,10 @@ export function instantAt(day: Day, minutes: ClockMinutes, zone: string): Instan
   return toInstant(localMs - ([before, after].find(fits) ?? before));
 }
 
-function isZone(name: string): boolean {
+export function isZone(name: string): boolean {
   try {
     return /^[a-z][\w/+-]*$/i.test(name) && Number.isFinite(offsetAtWeek(0, name));
   } catch {
     return false;
   }
 }
-
-export const zoneSchema = z
-  .string()
-  .max(64)
-  .refine(isZone, 'That is not a time zone. Use a name such as Europe/London.');

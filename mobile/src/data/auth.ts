@@ -1,4 +1,4 @@
-import { grantSchema, type Grant, type SignIn } from '@classbook/core/account/credentials';
+import type { Grant, SignIn } from '@classbook/core/account/credentials';
 import type { Proof } from '@classbook/core/account/links';
 import type { Instant } from '@classbook/core/time/days';
 import { create } from 'zustand';
@@ -26,7 +26,11 @@ async function accept(grant: Grant, linkUsedAt: Instant | null = null): Promise<
 
 export async function restoreSignIn(): Promise<void> {
   try {
-    await begin(grantSchema.parse(JSON.parse((await readSecret(GRANT_KEY)) ?? 'null')));
+    const { token, accountId } = JSON.parse(
+      (await readSecret(GRANT_KEY)) ?? '{}',
+    ) as Partial<Grant>;
+    if (!token || !accountId) throw new Error('Nobody is signed in.');
+    await begin({ token, accountId });
   } catch {
     useGrantStore.setState({ grant: null });
   }

@@ -1,7 +1,7 @@
 import { totalOf } from '@classbook/core/invoices/lines';
 import { chargeFor, gatherUnbilled, type Unbilled } from '@classbook/core/invoices/ready';
 import type { Hundredths } from '@classbook/core/money/amount';
-import { isBillable } from '@classbook/core/sessions/session';
+import { isBillable } from '@classbook/core/sessions/standing';
 import { useMemo } from 'react';
 import { allOf, type Loadable } from '../loadable';
 import { useDifferences } from './invoices';

@@ -1,7 +1,8 @@
 import { firstKeptMonth, monthOf } from '@classbook/core/edits/months';
 import { MAX_PAGE_SIZE } from '@classbook/core/fields';
 import { matcherFor } from '@classbook/core/sessions/search';
-import { byStart, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { byStart } from '@classbook/core/sessions/standing';
 import { addDays } from '@classbook/core/time/days';
 import { instantAt } from '@classbook/core/time/zones';
 import { skipToken, useQuery } from '@tanstack/react-query';

@@ -1,12 +1,7 @@
 import { firstKeptMonth, monthOf, monthsIn } from '@classbook/core/edits/months';
 import { ESTIMATE_HISTORY_DAYS, type PriceList } from '@classbook/core/sessions/pricing';
-import {
-  byStart,
-  isBillable,
-  MAX_SERIES_LENGTH,
-  needsConfirming,
-  type Session,
-} from '@classbook/core/sessions/session';
+import { MAX_SERIES_LENGTH, type Session } from '@classbook/core/sessions/session';
+import { byStart, isBillable, needsConfirming } from '@classbook/core/sessions/standing';
 import { addDays, type Day } from '@classbook/core/time/days';
 import { isWithin, spanOf, type DayRange } from '@classbook/core/time/periods';
 import { instantAt } from '@classbook/core/time/zones';

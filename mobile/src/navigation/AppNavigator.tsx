@@ -4,7 +4,6 @@ import {
   NavigationContainer,
   type NavigationState,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { announce } from '../hooks/announcements';
@@ -13,10 +12,8 @@ import { hasLanded, landingOn } from './landing';
 import { linkingFrom, pathsAbove, type FirstScreen } from './linking';
 import type { StackRoutes } from './routes';
 import { screenNamed } from './screens';
-import { StackLayout } from './StackLayout';
+import { Stack } from './Stack';
 import { Tabs } from './Tabs';
-
-const Stack = createStackNavigator<StackRoutes>();
 
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -55,7 +52,7 @@ export function AppNavigator({ first, children, footer }: Props): ReactNode {
     >
       {/* Its own provider, so that screens do not pad for a home bar that the footer covers. */}
       <SafeAreaProvider>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <StackLayout {...props} />}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {names.map((name) => (
             <Stack.Screen
               key={name}

@@ -3,11 +3,11 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar } from '../components/navigation/TabBar';
 import { announce } from '../hooks/announcements';
 import { fetchLaterParts } from './later';
-import type { TabsLayoutProps } from './layoutProps';
 import { TAB_PATHS } from './paths';
 import type { TabRoutes } from './routes';
 import { screenNamed } from './screens';
 import { TabsLayout } from './TabsLayout';
+import type { TabsLayoutProps } from './tabsLayoutProps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const NAMES = Object.keys(TAB_PATHS) as (keyof TabRoutes)[];

@@ -1,4 +1,4 @@
 import type { ReactNode } from 'react';
-import type { TabsLayoutProps } from './layoutProps';
+import type { TabsLayoutProps } from './tabsLayoutProps';
 
 export const TabsLayout = ({ children }: TabsLayoutProps): ReactNode => children;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar } from '../components/navigation/TabBar';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
-import type { TabsLayoutProps } from './layoutProps';
 import { Scene } from './Scene.web';
+import type { TabsLayoutProps } from './tabsLayoutProps';
 
 /** The navigator's own view switches each tab's pointer events, which has a browser restyle it whole. */
 export function TabsLayout({ state, descriptors, navigation }: TabsLayoutProps): ReactNode {

@@ -1,4 +1,4 @@
-import { daySchema } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { z } from 'zod';
 
 /** A range of days in a query. Both are included, and either may be left open. */

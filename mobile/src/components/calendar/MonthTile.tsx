@@ -1,6 +1,7 @@
 import { counted, tallyOf } from '@classbook/core/calendar/tally';
 import { formatMoney } from '@classbook/core/money/currency';
-import { needsConfirming, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { needsConfirming } from '@classbook/core/sessions/standing';
 import type { Day } from '@classbook/core/time/days';
 import { formatPeriod, monthName } from '@classbook/core/time/format';
 import { daysIn, periodOf } from '@classbook/core/time/periods';

@@ -1,4 +1,5 @@
-import { needsConfirming, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { needsConfirming } from '@classbook/core/sessions/standing';
 import type { Instant } from '@classbook/core/time/days';
 import type { CapsuleTone } from '../common/Capsule';
 

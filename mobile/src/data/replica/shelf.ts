@@ -1,6 +1,4 @@
-import type { Month } from '@classbook/core/edits/months';
-import { sessionSchema } from '@classbook/core/sessions/session';
-import { studioSchema } from '@classbook/core/studios/studio';
+import { RECORDS_FORMAT, type Month } from '@classbook/core/edits/months';
 import type { Instant } from '@classbook/core/time/days';
 import {
   bytesIn,
@@ -31,10 +29,6 @@ export interface Shelf {
 
 type StoredHead = { format: string; head: Head; bytes: Record<string, number> };
 
-/** A release whose records have other fields fetches them afresh. */
-const formatOfRecords = (): string =>
-  [...Object.keys(sessionSchema.shape), ...Object.keys(studioSchema.shape)].join();
-
 /** The tags of the months with something to confirm or invoice, then the rest, nearest first. */
 function byImportance({ held }: Head, now: Instant): string[] {
   const distance = (month: Month): number => Math.abs(Date.parse(`${month}-15`) - Date.parse(now));
@@ -50,7 +44,7 @@ function byImportance({ held }: Head, now: Instant): string[] {
 function parseHead(row: string): StoredHead | null {
   try {
     const stored = JSON.parse(row) as StoredHead;
-    return stored.format === formatOfRecords() ? stored : null;
+    return stored.format === RECORDS_FORMAT ? stored : null;
   } catch {
     return null;
   }
@@ -96,7 +90,7 @@ export function shelfOn(disk: Disk, accountId: string, now: () => Instant): Shel
 
     async write(head, packs) {
       const bytes = await writeMonths(head, packs);
-      last = { format: formatOfRecords(), head, bytes };
+      last = { format: RECORDS_FORMAT, head, bytes };
       lastRow = JSON.stringify(last);
       // An old head would hide edits that are about to leave the outbox.
       if (!(await tryWrite(disk, headKey, lastRow))) await disk.multiRemove([headKey]);

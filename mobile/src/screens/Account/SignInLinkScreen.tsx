@@ -16,12 +16,13 @@ const SCREEN_FOR = { password: 'Password', delete: 'DeleteAccount' } as const;
 /** Only the press spends the link, since mail scanners open every link that they see. */
 export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'>): ReactElement {
   const token = route.params?.token ?? '';
-  const errand = errandSchema.safeParse(route.params?.errand).data;
   const { run, busy, problem } = useAction();
 
-  const enter = (): void =>
+  function enter(): void {
+    const errand = errandSchema.safeParse(route.params?.errand).data;
     void run(() => signInByLink(token, () => landAfterSignIn(errand && SCREEN_FOR[errand])));
-  const inApp = `${APP_SCHEME}sign-in-link?token=${encodeURIComponent(token)}&errand=${errand ?? ''}`;
+  }
+  const query = `token=${encodeURIComponent(token)}&errand=${encodeURIComponent(route.params?.errand ?? '')}`;
 
   return (
     <WelcomePage picture={<Logo />} title="Sign in to Classbook" text="This link works once.">
@@ -31,7 +32,7 @@ export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'
         <Button
           kind="outlined"
           label="Open in the phone app"
-          onPress={() => void Linking.openURL(inApp)}
+          onPress={() => void Linking.openURL(`${APP_SCHEME}sign-in-link?${query}`)}
         />
       )}
       {problem !== null && <Button kind="text" label="Back" onPress={navigation.goBack} />}

@@ -1,4 +1,4 @@
-import { signInSchema, signUpSchema } from '@classbook/core/account/credentials';
+import { signInSchema, signUpSchema, type SignIn } from '@classbook/core/account/credentials';
 import type { Errand, LinkDelivery } from '@classbook/core/account/links';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
@@ -15,15 +15,15 @@ import { LinkSender } from './LinkSender';
 import { Logo } from './Logo';
 import { WelcomePage } from './WelcomePage';
 
-const newAccountSchema = signUpSchema.omit({ timeZone: true });
-
 export function SignInScreen(): ReactElement {
   const [isNew, setIsNew] = useState(false);
   const { run, busy, problem } = useAction();
-  const { control, handleSubmit, setFocus, setError, trigger, getValues, clearErrors } = useForm({
-    resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
-  });
+  const { control, handleSubmit, setFocus, setError, trigger, getValues, clearErrors } =
+    useForm<SignIn>({
+      // Not before it is needed, so that the page opens without building its schemas.
+      resolver: (...typed) => zodResolver(signInSchema)(...typed),
+      defaultValues: { email: '', password: '' },
+    });
 
   const enter = handleSubmit((credentials) => {
     setIsNew(false);
@@ -32,7 +32,7 @@ export function SignInScreen(): ReactElement {
 
   const createAccount = handleSubmit(async (credentials) => {
     // The two buttons share their fields, and only a new password has a least length.
-    const [issue] = newAccountSchema.safeParse(credentials).error?.issues ?? [];
+    const [issue] = signUpSchema.safeParse(credentials).error?.issues ?? [];
     if (issue) return setError('password', { message: issue.message }, { shouldFocus: true });
     setIsNew(true);
     await run(() => signUp(credentials));

@@ -25,6 +25,7 @@ import { KINDS, MEASURES, sourceOf, stagesIn } from '../../components/earnings/m
 import { useSessions } from '../../data/sessions';
 import { useStudios } from '../../data/studios';
 import { useNow, useToday } from '../../device/clock';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { allOf } from '../../loadable';
 import { useNavigate, type ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
@@ -44,6 +45,7 @@ interface Props {
 function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
   const { push } = useNavigate();
   const money = useMoney();
+  const isPainted = useAfterFirstPaint();
   const now = useNow();
   const { rowOf, held } = useClassRows(studios, { showDate: true });
   const [wanted, setMeasure] = useState(asked.measure);
@@ -90,15 +92,19 @@ function Breakdown({ range, asked, sessions, studios }: Props): ReactElement {
   return (
     <>
       <FlatList
-        data={listed}
-        keyExtractor={({ id }) => id}
         // With no source, the splits fill the first screen.
-        initialNumToRender={source ? 6 : 2}
+        data={source || isPainted ? listed : []}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={6}
         windowSize={5}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.list, styles.floor]}
         ListHeaderComponent={heading}
-        ListEmptyComponent={<EmptyState icon="earnings" title="No classes in this figure" />}
+        ListEmptyComponent={
+          listed.length > 0 ? null : (
+            <EmptyState icon="earnings" title="No classes in this figure" />
+          )
+        }
         renderItem={({ item }) => (
           <>
             {rowOf(item)}

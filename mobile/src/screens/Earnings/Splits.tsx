@@ -11,10 +11,12 @@ import type { ReactElement } from 'react';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { KINDS, MEASURES, sourceOf, stagesIn } from '../../components/earnings/measures';
 import { MoneyRow, MoneyRows, type Cell } from '../../components/earnings/MoneyRow';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useMoney } from './useMoney';
 
 /** In a link, the row for private sessions that have no studio. */
 export const NO_STUDIO = 'none';
+const STUDIOS_IN_VIEW = 5;
 
 interface Props {
   earnings: Earnings;
@@ -27,6 +29,8 @@ interface Props {
 /** The same earnings twice over: by studio, then by type of work. */
 export function Splits({ earnings, studios, measure = 'all', onOpen }: Props): ReactElement {
   const money = useMoney();
+  const isPainted = useAfterFirstPaint();
+  const isShort = earnings[measure].byStudio.length < STUDIOS_IN_VIEW;
   const columns = measure === 'all' ? [...stagesIn(earnings), 'paid' as const] : [];
   const cellsOf = (amountOf: (part: Measure) => Hundredths): Cell[] =>
     columns
@@ -62,19 +66,23 @@ export function Splits({ earnings, studios, measure = 'all', onOpen }: Props): R
           );
         })}
       </MoneyRows>
-      <SectionLabel title="By type" />
-      <MoneyRows>
-        {KINDS.map(({ kind, name, colour }) => (
-          <MoneyRow
-            key={kind}
-            name={name}
-            colour={colour}
-            amount={money(earnings[measure][kind])}
-            cells={cellsOf((part) => earnings[part][kind])}
-            onPress={() => onOpen({ kind })}
-          />
-        ))}
-      </MoneyRows>
+      {(isPainted || isShort) && (
+        <>
+          <SectionLabel title="By type" />
+          <MoneyRows>
+            {KINDS.map(({ kind, name, colour }) => (
+              <MoneyRow
+                key={kind}
+                name={name}
+                colour={colour}
+                amount={money(earnings[measure][kind])}
+                cells={cellsOf((part) => earnings[part][kind])}
+                onPress={() => onOpen({ kind })}
+              />
+            ))}
+          </MoneyRows>
+        </>
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { addMonths, daySchema, type Day } from '@classbook/core/time/days';
+import { addMonths, type Day } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { periodOf, type DayRange } from '@classbook/core/time/periods';
 
 /** The days that a link names, when they are real and within a year; otherwise this week. */

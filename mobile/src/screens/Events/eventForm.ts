@@ -1,6 +1,6 @@
 import { eventFieldsSchema, type EventFields } from '@classbook/core/events/event';
 import { typedAmount, type AmountStyle } from '@classbook/core/money/typedAmount';
-import { daySchema } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { formatClock } from '@classbook/core/time/format';
 import { instantAt, wallClockOf } from '@classbook/core/time/zones';
 import { z } from 'zod';

@@ -1,4 +1,5 @@
-import { needsConfirming, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { needsConfirming } from '@classbook/core/sessions/standing';
 import { countOf } from '@classbook/core/words';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/common/Notice';

@@ -1,5 +1,5 @@
 import { shareLinkOf } from '@classbook/core/bookings/profile';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button } from '../../components/common/Button';
@@ -18,7 +18,7 @@ import { radius, space } from '../../theme/metrics';
 
 const sayCopied = (): void => announce({ message: 'Link copied' });
 
-function LinkCard({ link }: { link: string }): ReactElement {
+const LinkCard = memo(function LinkCard({ link }: { link: string }): ReactElement {
   const { run, problem } = useAction();
   const share = (): Promise<unknown> =>
     shareLink(link).then((way) => way === 'copied' && sayCopied());
@@ -39,7 +39,7 @@ function LinkCard({ link }: { link: string }): ReactElement {
       <ProblemText problem={problem} />
     </Card>
   );
-}
+});
 
 export function SharePanel({ onEdit }: { onEdit: () => void }): ReactElement {
   const { published, handle } = useAccount();

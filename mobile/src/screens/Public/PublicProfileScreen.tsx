@@ -14,7 +14,8 @@ export function PublicProfileScreen({
 }: ScreenProps<'PublicProfile'>): ReactElement {
   const handle = route.params.at.slice(1);
   const state = usePublicProfile(handle);
-  const [isFollowOpen, setFollowOpen] = useState(false);
+  // Null until it is first opened, so that the page does not wait for its form.
+  const [isFollowOpen, setFollowOpen] = useState<boolean | null>(null);
   // Beneath this screen a client would find only the instructors' sign-in.
   const isSignedIn = useContext(AccountContext) !== null;
   return (
@@ -42,11 +43,13 @@ export function PublicProfileScreen({
               profile={profile}
               onBook={(eventId) => navigation.navigate('Book', { handle, eventId })}
             />
-            <FollowDialog
-              profile={profile}
-              visible={isFollowOpen}
-              onClose={() => setFollowOpen(false)}
-            />
+            {isFollowOpen !== null && (
+              <FollowDialog
+                profile={profile}
+                visible={isFollowOpen}
+                onClose={() => setFollowOpen(false)}
+              />
+            )}
           </>
         )}
       </Visited>

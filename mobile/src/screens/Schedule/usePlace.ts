@@ -1,5 +1,6 @@
 import { NO_FILTER, type CalendarFilter } from '@classbook/core/calendar/filter';
-import { daySchema, type Day } from '@classbook/core/time/days';
+import type { Day } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { periodNumber, stepPeriod, type PeriodKind } from '@classbook/core/time/periods';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { Arrival } from '../../animations/SlideIn';

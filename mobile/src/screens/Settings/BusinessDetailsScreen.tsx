@@ -13,6 +13,7 @@ import { FormActions } from '../../components/form/FormActions';
 import { FormSection } from '../../components/form/FormSection';
 import { TextField } from '../../components/form/TextField';
 import { updateAccount, useAccount } from '../../data/account';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useFormSave } from '../../hooks/useFormSave';
 import type { ScreenProps } from '../../navigation/routes';
 import { currencyChoices } from '../Account/currencyChoices';
@@ -23,6 +24,7 @@ export function BusinessDetailsScreen({
   navigation,
 }: ScreenProps<'BusinessDetails'>): ReactElement {
   const account = useAccount();
+  const isPainted = useAfterFirstPaint();
   // Only what differs from this is sent, so another device's changes to other fields hold.
   const [opened] = useState(() => businessOf(account));
   const form = useForm<TypedBusiness, unknown, Business>({
@@ -95,45 +97,47 @@ export function BusinessDetailsScreen({
           currency={currency}
         />
       </FormSection>
-      <FormSection title="On your invoices">
-        <TextField
-          control={control}
-          name="invoicePrefix"
-          label="Invoice prefix"
-          hint="Goes before each new invoice’s number."
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          control={control}
-          name="nextInvoiceNo"
-          label="Next invoice number"
-          hint="Raise it to carry on from an old system. It can never go back."
-          inputMode="numeric"
-        />
-        <TextField
-          control={control}
-          name="tradingName"
-          label="Trading name"
-          hint="Leave blank to invoice under your own name."
-          autoCapitalize="words"
-        />
-        <TextField
-          control={control}
-          name="businessDetails"
-          label="Business details"
-          hint="Your address, and any tax or company number."
-          multiline
-        />
-        <TextField
-          control={control}
-          name="bankDetails"
-          label="Bank details"
-          hint="How studios should pay you."
-          autoCorrect={false}
-          multiline
-        />
-      </FormSection>
+      {isPainted && (
+        <FormSection title="On your invoices">
+          <TextField
+            control={control}
+            name="invoicePrefix"
+            label="Invoice prefix"
+            hint="Goes before each new invoice’s number."
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="nextInvoiceNo"
+            label="Next invoice number"
+            hint="Raise it to carry on from an old system. It can never go back."
+            inputMode="numeric"
+          />
+          <TextField
+            control={control}
+            name="tradingName"
+            label="Trading name"
+            hint="Leave blank to invoice under your own name."
+            autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="businessDetails"
+            label="Business details"
+            hint="Your address, and any tax or company number."
+            multiline
+          />
+          <TextField
+            control={control}
+            name="bankDetails"
+            label="Bank details"
+            hint="How studios should pay you."
+            autoCorrect={false}
+            multiline
+          />
+        </FormSection>
+      )}
       <DiscardGuard isDirty={formState.isDirty && !isSaved} />
     </Screen>
   );

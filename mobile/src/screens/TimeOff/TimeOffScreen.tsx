@@ -1,6 +1,7 @@
 import { classesDuring, planTimeOff } from '@classbook/core/sessions/planTimeOff';
 import { describeWorth } from '@classbook/core/sessions/seriesWords';
-import { daySchema, type Day } from '@classbook/core/time/days';
+import type { Day } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { formatRange } from '@classbook/core/time/format';
 import type { DayRange } from '@classbook/core/time/periods';
 import { countClasses } from '@classbook/core/words';

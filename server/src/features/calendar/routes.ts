@@ -10,7 +10,7 @@ import {
   type ImportPreview,
 } from '@classbook/core/imports/calendarImport';
 import { feedStatusSchema, newFeedSchema } from '@classbook/core/imports/feed';
-import { amountSchema } from '@classbook/core/money/amount';
+import { amountSchema } from '@classbook/core/money/schemas';
 import { invalid } from '@classbook/core/refusal';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';

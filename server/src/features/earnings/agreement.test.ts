@@ -5,7 +5,7 @@ import { toReport } from '@classbook/core/earnings/report';
 import { startingIn } from '@classbook/core/earnings/trend';
 import { applyChanges, remove, update } from '@classbook/core/edits/change';
 import { toAmount, toHundredths } from '@classbook/core/money/amount';
-import { isBillable } from '@classbook/core/sessions/session';
+import { isBillable } from '@classbook/core/sessions/standing';
 import { LONDON, ZONES } from '@classbook/core/testing/samples';
 import { addMinutes } from '@classbook/core/time/days';
 import { periodOf } from '@classbook/core/time/periods';

@@ -9,9 +9,9 @@ import {
 import { otherIncomeOf } from '@classbook/core/earnings/otherIncome';
 import { toReport, type EarningsReport } from '@classbook/core/earnings/report';
 import { toAmount } from '@classbook/core/money/amount';
-import { daySchema } from '@classbook/core/time/days';
+import { daySchema, zoneSchema } from '@classbook/core/time/schemas';
 import { spanOf, type DayRange } from '@classbook/core/time/periods';
-import { dayOf, zoneSchema } from '@classbook/core/time/zones';
+import { dayOf } from '@classbook/core/time/zones';
 import type { z } from 'zod';
 import type { Scope } from '../../database/scope';
 import { datesQuery } from '../../http/dates';

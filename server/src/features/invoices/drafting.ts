@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { indexById } from '@classbook/core/collections';
+import type { Client } from '@classbook/core/invoices/client';
 import { checkBillable, checkDates, checkLines } from '@classbook/core/invoices/checks';
 import type { InvoiceInput } from '@classbook/core/invoices/inputs';
 import type { InvoiceLine } from '@classbook/core/invoices/invoice';
 import { lineFor } from '@classbook/core/invoices/lines';
-import { payerKeyOf, payerOf, type Client } from '@classbook/core/invoices/payers';
+import { payerKeyOf, payerOf } from '@classbook/core/invoices/payers';
 import { conflict, invalid, missing } from '@classbook/core/refusal';
 import type { Session } from '@classbook/core/sessions/session';
 import { checkQuota } from '../../database/quotas';

@@ -1,7 +1,7 @@
 import { groupBy } from '@classbook/core/collections';
 import { idSchema, line, type Page } from '@classbook/core/fields';
 import { invoiceFilterSchema, type InvoiceSummary } from '@classbook/core/invoices/invoice';
-import type { Client } from '@classbook/core/invoices/payers';
+import type { Client } from '@classbook/core/invoices/client';
 import { invoiceMatcher } from '@classbook/core/invoices/search';
 import type { z } from 'zod';
 import type { Scope } from '../../database/scope';

@@ -3,7 +3,7 @@ import { totalOf } from '@classbook/core/invoices/lines';
 import { receivedIn } from '@classbook/core/invoices/settling';
 import { toHundredths } from '@classbook/core/money/amount';
 import { unpackSessions } from '@classbook/core/edits/months';
-import { isBillable } from '@classbook/core/sessions/session';
+import { isBillable } from '@classbook/core/sessions/standing';
 import { expect, it } from 'vitest';
 import { diceFrom } from '../../stand-in/sample/dice';
 import { NOW, startServer } from '../../testing/server';

@@ -9,7 +9,7 @@ import {
   invoiceSummarySchema,
   type Invoice,
 } from '@classbook/core/invoices/invoice';
-import { clientSchema } from '@classbook/core/invoices/payers';
+import { clientSchema } from '@classbook/core/invoices/client';
 import { creditInputSchema, refundInputSchema } from '@classbook/core/invoices/settling';
 import type { FastifyRequest } from 'fastify';
 import { inSnapshot, type Scope } from '../../database/scope';

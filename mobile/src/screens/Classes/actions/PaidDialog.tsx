@@ -1,6 +1,6 @@
 import { formatMoney } from '@classbook/core/money/currency';
 import type { Session } from '@classbook/core/sessions/session';
-import { daySchema } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

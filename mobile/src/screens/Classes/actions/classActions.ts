@@ -1,4 +1,5 @@
-import { isBillable, type Session, type SessionPatch } from '@classbook/core/sessions/session';
+import type { Session, SessionPatch } from '@classbook/core/sessions/session';
+import { isBillable } from '@classbook/core/sessions/standing';
 import type { Instant } from '@classbook/core/time/days';
 import type { IconName } from '../../../components/common/Icon';
 

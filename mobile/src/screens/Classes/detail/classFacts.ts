@@ -1,5 +1,6 @@
 import { formatMoney } from '@classbook/core/money/currency';
-import { isBillable, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { isBillable } from '@classbook/core/sessions/standing';
 import type { Studio } from '@classbook/core/studios/studio';
 import { minutesBetween } from '@classbook/core/time/days';
 import {

@@ -1,7 +1,8 @@
 import type { Change } from '@classbook/core/edits/change';
 import { invalid } from '@classbook/core/refusal';
 import type { PriceList } from '@classbook/core/sessions/pricing';
-import { isSettled, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { isSettled } from '@classbook/core/sessions/standing';
 import type { TimeOff } from '@classbook/core/sessions/timeOff';
 import { dayOf } from '@classbook/core/time/zones';
 import { countClasses } from '@classbook/core/words';

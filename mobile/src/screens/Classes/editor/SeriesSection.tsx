@@ -1,5 +1,6 @@
 import { inScope } from '@classbook/core/sessions/revise';
-import { isSettled, type Session } from '@classbook/core/sessions/session';
+import type { Session } from '@classbook/core/sessions/session';
+import { isSettled } from '@classbook/core/sessions/standing';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormSection } from '../../../components/form/FormSection';

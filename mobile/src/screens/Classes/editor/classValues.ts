@@ -1,11 +1,11 @@
 import type { Session } from '@classbook/core/sessions/session';
 import {
-  daySchema,
   minutesBetween,
   MINUTES_PER_DAY,
   type ClockMinutes,
   type Day,
 } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { formatClock } from '@classbook/core/time/format';
 import { instantAt, wallClockOf } from '@classbook/core/time/zones';
 import { deviceZone } from '../../../device/clock';

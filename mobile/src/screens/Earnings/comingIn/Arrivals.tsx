@@ -20,6 +20,7 @@ import { Figure, FigureRow, LeadFigure } from '../../../components/earnings/Figu
 import { sourceOf } from '../../../components/earnings/measures';
 import { MoneyRow, MoneyRows } from '../../../components/earnings/MoneyRow';
 import { useAccount } from '../../../data/account';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { useNavigate } from '../../../navigation/routes';
 import { tint } from '../../../theme/contrast';
 import { useTheme } from '../../../theme/useTheme';
@@ -44,6 +45,7 @@ export function Arrivals({ range, overdue, expected, studios }: Props): ReactEle
   const { currency } = useAccount();
   const { colours } = useTheme();
   const money = useMoney();
+  const isPainted = useAfterFirstPaint();
   const [step, setStep] = useState<'week' | 'month'>('week');
   const [tapped, setTapped] = useState<string | null>(null);
   if (overdue.length + expected.length === 0) {
@@ -113,7 +115,7 @@ export function Arrivals({ range, overdue, expected, studios }: Props): ReactEle
       ) : (
         <Text tone="secondary">Nothing is expected on these days.</Text>
       )}
-      {overdue.length > 0 && (
+      {isPainted && overdue.length > 0 && (
         <>
           <SectionLabel title="Overdue" detail={money(late)} />
           <MoneyRows>

@@ -4,7 +4,7 @@ import { inDateOrder, lineFor } from '@classbook/core/invoices/lines';
 import { formatMoney } from '@classbook/core/money/currency';
 import { searchKey } from '@classbook/core/sessions/search';
 import { countOf } from '@classbook/core/words';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
@@ -28,7 +28,11 @@ interface Props {
   onChange: (lines: InvoiceLine[]) => void;
 }
 
-export function AmendLines({ invoice, lines, onChange }: Props): ReactElement {
+export const AmendLines = memo(function AmendLines({
+  invoice,
+  lines,
+  onChange,
+}: Props): ReactElement {
   const { timeZone } = useAccount();
   const { currency } = invoice;
   const billable = useUnbilled().data?.find(({ key }) => key === invoice.payerKey)?.billable;
@@ -131,7 +135,7 @@ export function AmendLines({ invoice, lines, onChange }: Props): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },

@@ -1,6 +1,7 @@
 import { lineInputSchema } from '@classbook/core/invoices/inputs';
 import type { InvoiceLine } from '@classbook/core/invoices/invoice';
-import { amountSchema, toAmount, toHundredths } from '@classbook/core/money/amount';
+import { toAmount, toHundredths } from '@classbook/core/money/amount';
+import { amountSchema } from '@classbook/core/money/schemas';
 import { typedAmount } from '@classbook/core/money/typedAmount';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';

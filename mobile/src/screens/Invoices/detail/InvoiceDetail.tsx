@@ -9,6 +9,7 @@ import { ActionFooter } from '../../../components/invoices/ActionFooter';
 import { useAccount } from '../../../data/account';
 import { sharePdf } from '../../../data/invoiceSending';
 import { useAction } from '../../../hooks/useAction';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import type { Loadable } from '../../../loadable';
 import { useNavigate } from '../../../navigation/routes';
 import { PaymentDialog } from '../paying/PaymentDialog';
@@ -29,6 +30,7 @@ interface Props {
 export function InvoiceDetail({ invoice, state }: Props): ReactElement {
   const { canMail } = useAccount();
   const navigation = useNavigate();
+  const isPainted = useAfterFirstPaint();
   const { id, status } = invoice;
   const { run, busy, problem } = useAction();
   const sending = useSending(id, run);
@@ -82,13 +84,17 @@ export function InvoiceDetail({ invoice, state }: Props): ReactElement {
       <Loaded state={state}>{() => <InvoiceHeading invoice={invoice} />}</Loaded>
       <InvoiceNotices invoice={invoice} run={run} onRemind={sending.remind} />
       <InvoiceFacts invoice={invoice} />
-      <PaymentList invoice={invoice} />
-      <Revisions invoice={invoice} onOpen={openPdf} />
-      <History invoice={invoice} />
-      {canMail && canAmend(status) && invoice.recipient.to === '' && (
-        <Button kind="outlined" label="Send by e-mail" onPress={sending.mail} />
+      {isPainted && (
+        <>
+          <PaymentList invoice={invoice} />
+          <Revisions invoice={invoice} onOpen={openPdf} />
+          <History invoice={invoice} />
+          {canMail && canAmend(status) && invoice.recipient.to === '' && (
+            <Button kind="outlined" label="Send by e-mail" onPress={sending.mail} />
+          )}
+          {canAmend(status) && <VoidButton invoice={invoice} />}
+        </>
       )}
-      {canAmend(status) && <VoidButton invoice={invoice} />}
       {isPaying && <PaymentDialog invoices={[invoice]} onClose={() => setPaying(false)} />}
       {sending.dialogs}
     </Screen>

@@ -4,7 +4,7 @@ import { chargeFor } from '@classbook/core/invoices/ready';
 import { formatMoney } from '@classbook/core/money/currency';
 import { dayOf } from '@classbook/core/time/zones';
 import { countClasses } from '@classbook/core/words';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ConsequenceDialog } from '../../../components/common/ConsequenceDialog';
@@ -17,7 +17,11 @@ import { saveUndoable } from '../../../data/undo';
 import { wordsFor } from '../lineWords';
 import type { DraftChoices } from './useDraftChoices';
 
-export function BillableClasses({ choices }: { choices: DraftChoices }): ReactElement {
+export const BillableClasses = memo(function BillableClasses({
+  choices,
+}: {
+  choices: DraftChoices;
+}): ReactElement {
   const { currency, timeZone } = useAccount();
   const { payer, billable, ticks, plan } = choices;
   const [isSettling, setSettling] = useState(false);
@@ -112,7 +116,7 @@ export function BillableClasses({ choices }: { choices: DraftChoices }): ReactEl
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },

@@ -3,7 +3,7 @@ import { planDraft, type DraftPlan, type Unbilled } from '@classbook/core/invoic
 import type { Session } from '@classbook/core/sessions/session';
 import { periodOf, type DayRange } from '@classbook/core/time/periods';
 import { dayOf } from '@classbook/core/time/zones';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../../../data/account';
 import { useHomeToday } from '../../../data/invoices';
@@ -64,37 +64,39 @@ export function useDraftChoices(payers: Unbilled[], startingKey?: string): Draft
     if (payerKey === '' && onlyKey) form.setValue('payerKey', onlyKey);
   }, [form, payerKey, onlyKey]);
 
-  const payer = payers.find(({ key }) => key === payerKey);
-  const range = {
-    lastMonth: lastMonthOf(today),
-    thisMonth: periodOf('month', today),
-    everything: null,
-    custom: { from, to },
-  }[dates];
-  const billable = splitByRange(payer?.billable ?? [], range, timeZone);
-  const unconfirmed = splitByRange(payer?.unconfirmed ?? [], range, timeZone);
+  return useMemo(() => {
+    const payer = payers.find(({ key }) => key === payerKey);
+    const range = {
+      lastMonth: lastMonthOf(today),
+      thisMonth: periodOf('month', today),
+      everything: null,
+      custom: { from, to },
+    }[dates];
+    const billable = splitByRange(payer?.billable ?? [], range, timeZone);
+    const unconfirmed = splitByRange(payer?.unconfirmed ?? [], range, timeZone);
 
-  function includeEarlier(): void {
-    const [oldest] = billable.earlier;
-    if (!oldest || !range) return;
-    form.setValue('from', dayOf(oldest.start, timeZone));
-    form.setValue('to', range.to);
-    form.setValue('dates', 'custom');
-  }
+    function includeEarlier(): void {
+      const [oldest] = billable.earlier;
+      if (!oldest || !range) return;
+      form.setValue('from', dayOf(oldest.start, timeZone));
+      form.setValue('to', range.to);
+      form.setValue('dates', 'custom');
+    }
 
-  return {
-    form,
-    payer,
-    dates,
-    isBackwards: dates === 'custom' && to < from,
-    billable,
-    unconfirmed: [...unconfirmed.earlier, ...unconfirmed.within],
-    ticks,
-    plan: planDraft(
-      payer ?? NOBODY,
-      billable.within.filter(({ id }) => ticks.has(id)),
-      payer?.differences.filter(({ sessionId }) => ticks.has(sessionId)) ?? [],
-    ),
-    includeEarlier,
-  };
+    return {
+      form,
+      payer,
+      dates,
+      isBackwards: dates === 'custom' && to < from,
+      billable,
+      unconfirmed: [...unconfirmed.earlier, ...unconfirmed.within],
+      ticks,
+      plan: planDraft(
+        payer ?? NOBODY,
+        billable.within.filter(({ id }) => ticks.has(id)),
+        payer?.differences.filter(({ sessionId }) => ticks.has(sessionId)) ?? [],
+      ),
+      includeEarlier,
+    };
+  }, [form, payers, payerKey, dates, from, to, ticks, today, timeZone]);
 }

@@ -1,7 +1,7 @@
 import { paymentInputSchema } from '@classbook/core/invoices/inputs';
 import type { Amount } from '@classbook/core/money/amount';
 import { typedAmount } from '@classbook/core/money/typedAmount';
-import { daySchema } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';

@@ -1,6 +1,6 @@
 import { update } from '@classbook/core/edits/change';
 import { describeWorth } from '@classbook/core/sessions/seriesWords';
-import { isSettled } from '@classbook/core/sessions/session';
+import { isSettled } from '@classbook/core/sessions/standing';
 import { classesAhead, planArchive, type FutureChoice } from '@classbook/core/studios/archive';
 import type { Studio } from '@classbook/core/studios/studio';
 import { countClasses } from '@classbook/core/words';

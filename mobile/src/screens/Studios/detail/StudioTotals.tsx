@@ -4,7 +4,7 @@ import { payerAccounts } from '@classbook/core/invoices/payers';
 import { chargeFor } from '@classbook/core/invoices/ready';
 import { toHundredths } from '@classbook/core/money/amount';
 import { formatMoney } from '@classbook/core/money/currency';
-import { isBillable } from '@classbook/core/sessions/session';
+import { isBillable } from '@classbook/core/sessions/standing';
 import { classesAhead } from '@classbook/core/studios/archive';
 import type { Studio } from '@classbook/core/studios/studio';
 import type { StudioTotals as Totals } from '@classbook/core/studios/totals';

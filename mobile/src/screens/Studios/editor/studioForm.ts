@@ -11,7 +11,8 @@ import {
   type Studio,
   type StudioFields,
 } from '@classbook/core/studios/studio';
-import { daySchema, type Day } from '@classbook/core/time/days';
+import type { Day } from '@classbook/core/time/days';
+import { daySchema } from '@classbook/core/time/schemas';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { optionalTypedCount } from '../../../components/form/typedCount';

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@classbook/core/time/days';
-import { instantAt, zoneSchema } from '@classbook/core/time/zones';
+import { zoneSchema } from '@classbook/core/time/schemas';
+import { instantAt } from '@classbook/core/time/zones';
 import ical, { type VEvent } from 'node-ical';
 import type { Components } from './components';
 

@@ -1,0 +1,4 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { StackRoutes } from './routes';
+
+export const Stack = createStackNavigator<StackRoutes>();
