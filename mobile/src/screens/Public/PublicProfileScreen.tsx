@@ -1,12 +1,16 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useContext, useDeferredValue, useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { AccountContext } from '../../data/account';
 import { usePublicProfile } from '../../data/visitor';
+import { useRunAhead } from '../../hooks/useRunAhead';
 import type { ScreenProps } from '../../navigation/routes';
+import { BookingForm } from './BookingForm';
 import { FollowDialog } from './FollowDialog';
 import { ProfileView } from './ProfileView';
 import { PROFILE_GONE, Visited } from './Visited';
+
+const BOOKING_CODE = [() => BookingForm];
 
 export function PublicProfileScreen({
   route,
@@ -14,6 +18,7 @@ export function PublicProfileScreen({
 }: ScreenProps<'PublicProfile'>): ReactElement {
   const handle = route.params.at.slice(1);
   const state = usePublicProfile(handle);
+  useRunAhead(useDeferredValue(state.data) ? BOOKING_CODE : undefined);
   // Null until it is first opened, so that the page does not wait for its form.
   const [isFollowOpen, setFollowOpen] = useState<boolean | null>(null);
   // Beneath this screen a client would find only the instructors' sign-in.

@@ -1,21 +1,41 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import {
+  BottomTabBarHeightContext,
+  type BottomTabNavigationEventMap,
+  type BottomTabNavigationOptions,
+  type BottomTabNavigatorProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  createNavigatorFactory,
+  TabRouter,
+  useIsFocused,
+  useNavigationBuilder,
+  type ParamListBase,
+  type TabActionHelpers,
+  type TabNavigationState,
+  type TabRouterOptions,
+} from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TabBar } from '../components/navigation/TabBar';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
 import { Scene } from './Scene.web';
-import type { TabsLayoutProps } from './tabsLayoutProps';
+import type { Tab as PhoneTab } from './Tab';
 
-/** The navigator's own view switches each tab's pointer events, which has a browser restyle it whole. */
-export function TabsLayout({ state, descriptors, navigation }: TabsLayoutProps): ReactNode {
+/** The library's view switches each tab's pointer events, which has a browser restyle it whole. */
+function Pile({ tabBar, ...props }: BottomTabNavigatorProps): ReactNode {
+  const { state, descriptors, navigation, render } = useNavigationBuilder<
+    TabNavigationState<ParamListBase>,
+    TabRouterOptions,
+    TabActionHelpers<ParamListBase>,
+    BottomTabNavigationOptions,
+    BottomTabNavigationEventMap
+  >(TabRouter, props);
   const insets = useSafeAreaInsets();
   const isUncovered = useIsFocused();
   const [opened, setOpened] = useState([state.index]);
   if (!opened.includes(state.index)) setOpened([...opened, state.index]);
 
-  return (
+  return render(
     <>
       <View style={styles.tabs}>
         <BottomTabBarHeightContext value={TAB_BAR_HEIGHT}>
@@ -31,10 +51,12 @@ export function TabsLayout({ state, descriptors, navigation }: TabsLayoutProps):
         </BottomTabBarHeightContext>
       </View>
       <div style={{ display: 'contents', visibility: isUncovered ? 'visible' : 'hidden' }}>
-        <TabBar {...{ state, descriptors, navigation, insets }} />
+        {tabBar?.({ state, descriptors, navigation, insets })}
       </div>
-    </>
+    </>,
   );
 }
+
+export const Tab: typeof PhoneTab = createNavigatorFactory(Pile)();
 
 const styles = StyleSheet.create({ tabs: { flex: 1 } });
