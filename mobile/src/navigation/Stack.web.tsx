@@ -33,11 +33,13 @@ function Layer({ name, isInFront, children }: LayerProps): ReactNode {
 function Pile(props: Parameters<typeof useNavigationBuilder>[1]): ReactNode {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);
   return render(
-    state.routes.map(({ key, name }, index) => (
-      <Layer key={key} name={name} isInFront={index === state.index}>
-        {descriptors[key]?.render()}
-      </Layer>
-    )),
+    <View style={StyleSheet.absoluteFill}>
+      {state.routes.map(({ key, name }, index) => (
+        <Layer key={key} name={name} isInFront={index === state.index}>
+          {descriptors[key]?.render()}
+        </Layer>
+      ))}
+    </View>,
   );
 }
 

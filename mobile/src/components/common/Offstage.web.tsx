@@ -2,7 +2,7 @@ import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react'
 import type { OffstageProps } from './offstageProps';
 
 /** Waits for a burst of changes to end. */
-const LAY_OUT_AFTER_MS = 50;
+const LAY_OUT_AFTER_MS = 20;
 
 interface Props extends OffstageProps {
   style?: CSSProperties;

@@ -22,7 +22,7 @@ import { stopWarmingUp, warmUpSoon } from '../warmUp';
 import { OUTBOX_PREFIX } from './outbox';
 
 /** Leaves the start to the first screen. */
-const FIRST_SYNC_AFTER_MS = 200;
+const FIRST_SYNC_AFTER_MS = 500;
 /** Long enough for the tab that made an edit to send it first. */
 const OTHER_TAB_MS = 2000;
 
