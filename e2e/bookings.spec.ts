@@ -114,6 +114,18 @@ test('she publishes a profile, and a client follows its QR code, books and follo
   await expect(shown(client, 'You are unsubscribed')).toBeVisible();
 });
 
+test('a share link fetches one script, and nothing of the sign-in page', async ({ client, server }) => {
+  await publishedAt(server.url, { handle: 'ann' });
+  const fetched = [];
+  client.on('request', (request) => fetched.push(request.url()));
+  await client.goto(`${server.url}/@ann`, { waitUntil: 'networkidle' });
+  await expect(client.getByRole('button', { name: 'Book session' })).toBeVisible();
+  expect(fetched.filter((url) => /\.(js|png)$/.test(url))).toEqual([
+    expect.stringMatching(/index-\w+\.js$/),
+  ]);
+  await expect(client.locator('input')).toHaveCount(0);
+});
+
 test('an event survives a declined card, sells out, and frees a refunded seat', async ({
   page,
   client,

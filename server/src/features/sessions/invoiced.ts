@@ -32,6 +32,8 @@ function toColumns(line: Line | undefined): InvoicedColumns {
   return { invoiced: toMembers(fields), invoicedAmount: amount, invoicedPaid: paid };
 }
 
+const NOT_INVOICED = toColumns(undefined);
+
 /** Reads the lines that hold these classes, and gives what each class's row repeats of its own. */
 export async function readInvoiced(
   { db, instructorId }: Scope,
@@ -43,8 +45,8 @@ export async function readInvoiced(
     .where('instructorId', '=', instructorId)
     .where('heldSessionId', 'in', ids)
     .execute();
-  const lineOf = new Map(lines.map((line) => [line.heldSessionId, line]));
-  return (id) => toColumns(lineOf.get(id));
+  const columnsOf = new Map(lines.map((line) => [line.heldSessionId, toColumns(line)]));
+  return (id) => columnsOf.get(id) ?? NOT_INVOICED;
 }
 
 /** Must follow, under the same lock, any write to the lines of these classes. */
