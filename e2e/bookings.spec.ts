@@ -114,7 +114,10 @@ test('she publishes a profile, and a client follows its QR code, books and follo
   await expect(shown(client, 'You are unsubscribed')).toBeVisible();
 });
 
-test('a share link fetches one script, and nothing of the sign-in page', async ({ client, server }) => {
+test('a share link fetches one script, and nothing of the sign-in page', async ({
+  client,
+  server,
+}) => {
   await publishedAt(server.url, { handle: 'ann' });
   const fetched = [];
   client.on('request', (request) => fetched.push(request.url()));

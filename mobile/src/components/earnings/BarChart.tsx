@@ -2,6 +2,7 @@ import type { Hundredths } from '@classbook/core/money/amount';
 import { symbolOf } from '@classbook/core/money/currency';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
@@ -45,6 +46,7 @@ interface Props {
 export function BarChart({ label, bars, currency }: Props): ReactElement {
   const { colours } = useTheme();
   const { width } = useWindowDimensions();
+  const isPainted = useAfterFirstPaint();
   const scroller = useRef<ScrollView>(null);
   const scale = TRACK_HEIGHT / Math.max(1, ...bars.map(({ total }) => total));
   const marked = bars.findIndex(({ isMarked }) => isMarked);
@@ -55,6 +57,7 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
     width: fits ? TOUCH_TARGET : room / (Math.floor(room / TOUCH_TARGET - 0.5) + 0.5),
   };
   const offset = fits ? 0 : Math.max(0, (marked + 1.5) * slot.width - room);
+  const drawn = isPainted || offset > 0 ? bars : bars.slice(0, Math.ceil(room / slot.width));
 
   // Only when the bars themselves change, so that a tap on one does not move it.
   const names = bars.map((bar) => bar.label).join();
@@ -73,7 +76,7 @@ export function BarChart({ label, bars, currency }: Props): ReactElement {
       style={styles.scroller}
       contentContainerStyle={styles.bars}
     >
-      {bars.map((bar, place) => (
+      {drawn.map((bar, place) => (
         <Tappable key={place} label={bar.spoken} onPress={bar.onPress} style={[styles.slot, slot]}>
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} style={styles.small}>
             {bar.total > 0 ? roughly(bar.total, currency) : ' '}

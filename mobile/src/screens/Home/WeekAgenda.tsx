@@ -17,6 +17,7 @@ import { space } from '../../theme/metrics';
 import { useClassRows } from '../Classes/useClassRows';
 
 const QuickActions = later('QuickActions');
+const CLASSES_IN_VIEW = 3;
 
 interface Props {
   /** This week's classes, and on a Sunday, tomorrow's too. */
@@ -45,7 +46,7 @@ export function WeekAgenda({ sessions, studios, children }: Props): ReactElement
           title={(names[day] ?? '') + formatShortDay(day)}
           detail={length > 0 ? countClasses(length) : undefined}
         />
-        {classes.map(rowOf)}
+        {(isPainted ? classes : classes.slice(0, CLASSES_IN_VIEW)).map(rowOf)}
         {classes.length === 0 && (
           <Card>
             <Text tone="secondary">No classes today.</Text>

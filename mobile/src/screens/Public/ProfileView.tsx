@@ -18,6 +18,7 @@ import { RowSection } from '../../components/common/RowSection';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Text } from '../../components/common/Text';
 import { uses24Hours } from '../../device/locale';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Avatar } from './Avatar';
@@ -43,6 +44,7 @@ interface Props {
 
 export function ProfileView({ profile, onBook }: Props): ReactElement {
   const { colours } = useTheme();
+  const isPainted = useAfterFirstPaint();
   const { displayName, bio, disciplines, classes, events, timeZone } = profile;
   const zone = formatZoneTime(timeZone);
 
@@ -98,7 +100,8 @@ export function ProfileView({ profile, onBook }: Props): ReactElement {
       <RowSection
         title="Upcoming classes"
         detail={zone}
-        items={classes}
+        // Events push them off the first screen.
+        items={isPainted || events.length === 0 ? classes : []}
         rowOf={classRow}
         first={10}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Capsule } from '../../../components/common/Capsule';
 import { Icon } from '../../../components/common/Icon';
@@ -7,7 +7,7 @@ import { radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
 /** Asking another instructor to cover is planned, so this button is always disabled. */
-export function CoverRequest(): ReactElement {
+export const CoverRequest = memo(function CoverRequest(): ReactElement {
   const { colours } = useTheme();
   return (
     <Pressable
@@ -23,7 +23,7 @@ export function CoverRequest(): ReactElement {
       <Capsule label="Coming soon" tone="neutral" />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -73,11 +73,12 @@ interface Props extends Inputs {
 export function PlanProvider({ form, schema, children, ...inputs }: Props): ReactElement {
   const { session, series, prices, timeOff } = inputs;
   const today = useToday();
-  const values = useDeferredValue(
-    useWatch({ control: form.control, compute: (all) => ({ ...all, ...NO_WORDS }) }),
-  );
+  const typed = useWatch({ control: form.control, compute: (all) => ({ ...all, ...NO_WORDS }) });
+  // The form answers first, on opening too.
+  const values = useDeferredValue<typeof typed | null>(typed, null);
+  const zone = (values ?? typed).timeZone;
   const planned = useMemo(() => {
-    const entry = schema.safeParse(values).data;
+    const entry = values && schema.safeParse(values).data;
     return entry ? plannedBy(entry, { session, series, prices, timeOff }) : [];
   }, [schema, values, session, series, prices, timeOff]);
 
@@ -91,10 +92,10 @@ export function PlanProvider({ form, schema, children, ...inputs }: Props): Reac
     return {
       planned,
       clashes: findClashes(planned, around ?? []),
-      absence: timeOff.find((absence) => running.some(fallsIn(absence, values.timeZone))),
+      absence: timeOff.find((absence) => running.some(fallsIn(absence, zone))),
       studios: prices.studios,
     };
-  }, [planned, around, timeOff, values.timeZone, prices.studios]);
+  }, [planned, around, timeOff, zone, prices.studios]);
 
   return <PlanContext value={plan}>{children}</PlanContext>;
 }

@@ -9,10 +9,13 @@ import { BADGES } from '../../../components/classes/describeClass';
 import { Text } from '../../../components/common/Text';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { useAccount } from '../../../data/account';
+import { useAfterFirstPaint } from '../../../hooks/useAfterFirstPaint';
 import { PRIVATE_COLOUR, tint } from '../../../theme/contrast';
 import { PRESSED_OPACITY, radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { whereOf } from '../classWords';
+
+const CARDS_IN_VIEW = 3;
 
 interface Props {
   offered: readonly Session[];
@@ -25,6 +28,7 @@ interface Props {
 export function RecentClasses({ offered, model, studios, onTake }: Props): ReactElement | null {
   const { colours } = useTheme();
   const { currency } = useAccount();
+  const isPainted = useAfterFirstPaint();
   if (offered.length === 0) return null;
   const taken = { borderColor: colours.accentText, backgroundColor: tint(colours.accent, 0.14) };
   return (
@@ -36,7 +40,7 @@ export function RecentClasses({ offered, model, studios, onTake }: Props): React
         style={styles.strip}
         contentContainerStyle={styles.cards}
       >
-        {offered.map((session) => {
+        {(isPainted ? offered : offered.slice(0, CARDS_IN_VIEW)).map((session) => {
           const studio = studios.find(({ id }) => id === session.studioId);
           const where = session.clientName ?? whereOf(session, studio);
           const facts = [
