@@ -1,4 +1,4 @@
-import { config } from 'zod/v4/core';
+import { z } from 'zod';
 
-// Neither Hermes nor the web build's content policy lets code be compiled at run time.
-config({ jitless: true });
+// Hermes lets no code be compiled at run time.
+z.config({ jitless: true });
