@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSignIn } from './src/data/auth';
@@ -9,11 +8,11 @@ import { InputRoot } from './src/device/InputRoot';
 import { answerKeys } from './src/device/keys';
 import { restorePreferences } from './src/device/preferences';
 import { AppFrame } from './src/navigation/AppFrame';
-import { FONT_FILES } from './src/theme/fonts';
 import { ThemeProvider } from './src/theme/ThemeProvider';
+import { useFontsReady } from './src/theme/useFontsReady';
 
 export function App(): ReactNode {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const hasFonts = useFontsReady();
   useEffect(() => {
     // First, so that no screen shows in the wrong colours. Unreadable ones leave the defaults.
     void restorePreferences()
@@ -27,7 +26,7 @@ export function App(): ReactNode {
     <InputRoot>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <ThemeProvider>{(hasFonts || fontError) && <AppFrame />}</ThemeProvider>
+          <ThemeProvider>{hasFonts && <AppFrame />}</ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
     </InputRoot>

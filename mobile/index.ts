@@ -1,4 +1,3 @@
-import './src/configureZod';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 
