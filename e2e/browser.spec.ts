@@ -1,4 +1,5 @@
 import { expectAccessible, watchConsole } from './checks';
+import { button, field, radio, tab, tick } from './controls';
 import { expect, test } from './fixtures';
 
 test('the app works by keyboard, and keeps her place through Back and a reload', async ({
@@ -64,4 +65,44 @@ test('a message follows her back from a save, but not on to another screen', asy
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page).toHaveTitle('More · Classbook');
   expect(await saved.count()).toBe(0);
+});
+
+test('the app works by touch, and a tap on a control leaves the field she was typing in', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  const complaints = watchConsole(page);
+  await instructor.addClass('2027-01-13 09:00', { studioId: (await instructor.addStudio()).id });
+  await open();
+  await tab(page, 'Schedule').tap();
+  await radio(page, 'Week').tap();
+  await button(page, 'Next').tap();
+  await tick(page, 'Studio A').tap();
+  await expect(tick(page, 'Studio A')).toBeChecked();
+  await expect(button(page, /^Flow, Wed 13 Jan/)).toBeVisible();
+  await expect(page.locator(':focus')).toHaveCount(0);
+
+  await button(page, 'Add class').tap();
+  await field(page, 'Start').tap();
+  await expect(field(page, 'Start')).toBeFocused();
+  await field(page, 'Start').fill('730');
+  await radio(page, 'Cover').tap();
+  await expect(field(page, 'Covering for')).toBeVisible();
+  await expect(field(page, 'Start')).toHaveValue('07:30');
+  expect(complaints).toEqual([]);
+});
+
+test('the app opens in its own fonts, and without them when they cannot be had', async ({
+  page,
+  open,
+}) => {
+  const fontStates = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
+  await open();
+  await expect.poll(fontStates).toEqual(['loaded', 'loaded', 'loaded']);
+
+  await page.route('**/*.ttf', (route) => route.abort());
+  await page.reload();
+  await expect.poll(fontStates).toEqual(['error', 'error', 'error']);
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
 });
