@@ -17,7 +17,9 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
 }
 
 export function sumBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((total, item) => total + valueOf(item), 0);
+  let total = 0;
+  for (const item of items) total += valueOf(item);
+  return total;
 }
 
 export function inChunks<Item>(items: readonly Item[], size: number): Item[][] {

@@ -6,7 +6,14 @@ import type { PriceList } from '../sessions/pricing';
 import type { Session } from '../sessions/session';
 import { byStart } from '../sessions/standing';
 import { ruleOn } from '../studios/payRule';
-import { addDays, addMinutes, MINUTES_PER_DAY, weekdayOf, type Instant } from '../time/days';
+import {
+  addMinutes,
+  DAY_MS,
+  MINUTES_PER_DAY,
+  utcDayAt,
+  weekdayOf,
+  type Instant,
+} from '../time/days';
 import { wallClockOf } from '../time/zones';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -46,8 +53,11 @@ export function regularsOf(sessions: readonly Session[], now: Instant): Regular[
   return [...new Map(regulars.map((regular) => [slotOf(regular.usual), regular])).values()];
 }
 
-const weeksAfter = (instant: Instant, weeks: number): Instant =>
-  addDays(instant.slice(0, 10), 7 * weeks) + instant.slice(10);
+/** Moves an instant on by whole weeks. It is read once, since it is moved many times. */
+function weeklyFrom(instant: Instant): (weeks: number) => Instant {
+  const [epochMs, time] = [Date.parse(instant), instant.slice(10)];
+  return (weeks) => utcDayAt(epochMs + 7 * weeks * DAY_MS) + time;
+}
 
 /**
  * The classes that would follow a series' last, never to be saved. They are priced only when the
@@ -55,16 +65,15 @@ const weeksAfter = (instant: Instant, weeks: number): Instant =>
  */
 export function carryOn({ last, usual }: Regular, until: Instant, prices: PriceList): Session[] {
   const rules = prices.studios.find(({ id }) => id === usual.studioId)?.payRules ?? [];
-  const ruleAt = (start: Instant): unknown => ruleOn(rules, start.slice(0, 10));
+  const [startAfter, endAfter] = [weeklyFrom(usual.start), weeklyFrom(usual.end)];
   const classes: Session[] = [];
   let priced: Omit<Session, 'id'> | undefined;
+  let pricedBy: unknown;
   for (let weeks = (last.seriesIndex ?? 0) - (usual.seriesIndex ?? 0) + 1; ; weeks++) {
-    const start = weeksAfter(usual.start, weeks);
+    const start = startAfter(weeks);
     if (start >= until) return classes;
-    if (!priced || ruleAt(start) !== ruleAt(priced.start)) {
-      priced = repeatOf(usual, weeks, prices);
-    }
-    const end = weeksAfter(usual.end, weeks);
-    classes.push({ ...priced, id: `${last.id}+${weeks}`, start, end });
+    const rule = ruleOn(rules, start.slice(0, 10));
+    if (!priced || rule !== pricedBy) [priced, pricedBy] = [repeatOf(usual, weeks, prices), rule];
+    classes.push({ ...priced, id: `${last.id}+${weeks}`, start, end: endAfter(weeks) });
   }
 }

@@ -1,4 +1,3 @@
-import { groupBy } from '../collections';
 import { minutesBetween, type Instant } from '../time/days';
 import type { Session } from './session';
 
@@ -26,17 +25,21 @@ export function recentClasses(
 ): Session[] {
   const leads = ({ seriesId, type }: Session): boolean =>
     wanted.studioId === null ? seriesId === null : type === wanted.type;
+  const nowMs = Date.parse(now);
   const ranked = sessions
     .filter(({ status, bookingId }) => status !== 'cancelled' && bookingId === null)
     .filter((session) => suits(wanted, session))
     .map((session) => ({
       session,
       tier: leads(session) ? 0 : 1,
-      distance: Math.abs(minutesBetween(now, session.start)),
+      distance: Math.abs(Date.parse(session.start) - nowMs),
     }))
-    .sort((a, b) => a.tier - b.tier || a.distance - b.distance)
-    .map(({ session }) => session);
-  return [...groupBy(ranked, likenessOf).values()]
-    .slice(0, MOST_OFFERED)
-    .flatMap((alike) => alike.slice(0, 1));
+    .sort((a, b) => a.tier - b.tier || a.distance - b.distance);
+  const kinds = new Map<string, Session>();
+  for (const { session } of ranked) {
+    if (kinds.size === MOST_OFFERED) break;
+    const likeness = likenessOf(session);
+    if (!kinds.has(likeness)) kinds.set(likeness, session);
+  }
+  return [...kinds.values()];
 }
