@@ -1,6 +1,6 @@
 import type { BookingInput, ClientBooking, PaymentResult } from '@classbook/core/bookings/booking';
 import type { Following, PublicProfile } from '@classbook/core/bookings/profile';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { Loadable } from '../loadable';
 import { api } from './client/api';
 import { queryClient } from './client/cache';
@@ -19,7 +19,7 @@ function useVisit<Data>(
   options: { params?: object; keepsAsking?: (data: Data) => boolean } = {},
 ): Loadable<Data | null> {
   const { params, keepsAsking } = options;
-  const { data, error, refetch } = useQuery<Data | null>({
+  const query = queryOptions<Data | null>({
     queryKey: ['visit', url, params],
     queryFn: () =>
       api.get<Data>(url, params).catch((refusal: unknown) => {
@@ -31,6 +31,9 @@ function useVisit<Data>(
     gcTime: 0,
     refetchInterval: ({ state }) => (state.data && keepsAsking?.(state.data) ? POLL_MS : false),
   });
+  // Asks while the page is being drawn, rather than once it has been.
+  usePrefetchQuery(query);
+  const { data, error, refetch } = useQuery(query);
   return { data, problem: error && describeProblem(error).message, retry: refetch };
 }
 

@@ -2,7 +2,7 @@ import { addMonths, partsOf, type Day } from '@classbook/core/time/days';
 import { formatLongDay, formatPeriod, WEEKDAYS } from '@classbook/core/time/format';
 import { createContext, use, useMemo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Calendar from 'react-native-calendars/src/calendar';
+import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
 import { tint } from '../../theme/contrast';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -20,7 +20,6 @@ interface DayCalendarProps {
 
 const DISC = 38;
 const NAMES_HEIGHT = 28;
-const BARE = { weekVerticalMargin: 0, calendarBackground: 'transparent' };
 
 // The library redraws a day only when its own marks change, so the choice travels past it.
 const ChoiceContext = createContext<DayCalendarProps | null>(null);
@@ -94,8 +93,7 @@ export function DayCalendar(props: DayCalendarProps): ReactElement {
         hideExtraDays={false}
         customHeader={WeekdayNames}
         dayComponent={DayButton}
-        style={styles.grid}
-        theme={BARE}
+        theme={THEME}
       />
     ),
     [shown],
@@ -112,11 +110,19 @@ export function DayCalendar(props: DayCalendarProps): ReactElement {
   );
 }
 
+// The library makes its own styles as it draws, which has a browser sort all its rules again.
+const THEME: CalendarProps['theme'] & Record<string, unknown> = {
+  'stylesheet.calendar.main': StyleSheet.create({
+    // Room for six weeks, so that the arrows stay put from month to month.
+    container: { minHeight: 6 * TOUCH_TARGET + NAMES_HEIGHT },
+    monthView: {},
+    week: { flexDirection: 'row' },
+    dayContainer: { flex: 1 },
+  }),
+};
+
 const styles = StyleSheet.create({
-  // Room for six weeks, so that the arrows stay put from month to month.
-  grid: { minHeight: 6 * TOUCH_TARGET + NAMES_HEIGHT, paddingLeft: 0, paddingRight: 0 },
   day: {
-    alignSelf: 'stretch',
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

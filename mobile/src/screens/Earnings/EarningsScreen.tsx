@@ -1,6 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
 import { useExtras } from '../../data/earnings';
@@ -11,6 +10,7 @@ import { allOf } from '../../loadable';
 import type { ScreenProps } from '../../navigation/routes';
 import { AwayBanner } from '../Schedule/AwayBanner';
 import { DeeperViews } from './DeeperViews';
+import { TO_OUTLOOK } from './OutlookButton';
 import { PeriodEarnings } from './PeriodEarnings';
 import { PeriodPicker } from './PeriodPicker';
 import { usePeriod } from './usePeriod';
@@ -42,9 +42,7 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>): 
     <Screen
       title="Earnings"
       help={HELP}
-      actions={
-        <IconButton icon="rise" label="Outlook" onPress={() => navigation.navigate('Outlook')} />
-      }
+      actions={TO_OUTLOOK}
       onRefresh={() => Promise.all([state.retry(), extras.retry()])}
     >
       <AwayBanner />

@@ -5,7 +5,6 @@ import { addDays } from '@classbook/core/time/days';
 import { periodOf } from '@classbook/core/time/periods';
 import type { ReactElement } from 'react';
 import { AddButton } from '../../components/common/AddButton';
-import { IconButton } from '../../components/common/IconButton';
 import { Loaded } from '../../components/common/Loaded';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -17,6 +16,7 @@ import { deviceZone, useToday } from '../../device/clock';
 import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { allOf } from '../../loadable';
 import { useNavigate } from '../../navigation/routes';
+import { TO_OUTLOOK } from '../Earnings/OutlookButton';
 import { NextEvent } from '../Events/NextEvent';
 import { AwayBanner } from '../Schedule/AwayBanner';
 import { ConfirmNotice } from './ConfirmNotice';
@@ -85,7 +85,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       title="Home"
       help={HELP}
-      actions={<IconButton icon="rise" label="Outlook" onPress={() => navigate('Outlook')} />}
+      actions={TO_OUTLOOK}
       onRefresh={retry}
       floating={
         <AddButton label="Add class" onPress={() => navigate('ClassEditor', { day: today })} />

@@ -1,8 +1,10 @@
 import { useContext, useDeferredValue, useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { AccountContext } from '../../data/account';
 import { usePublicProfile } from '../../data/visitor';
+import { newId } from '../../device/newId';
 import { useRunAhead } from '../../hooks/useRunAhead';
 import type { ScreenProps } from '../../navigation/routes';
 import { BookingForm } from './BookingForm';
@@ -10,7 +12,7 @@ import { FollowDialog } from './FollowDialog';
 import { ProfileView } from './ProfileView';
 import { PROFILE_GONE, Visited } from './Visited';
 
-const BOOKING_CODE = [() => BookingForm];
+const BOOKING_CODE = [() => BookingForm, () => IconButton, newId];
 
 export function PublicProfileScreen({
   route,
