@@ -1,6 +1,8 @@
 import { expectAccessible, watchConsole } from './checks';
 import { button, field, radio, tab, tick } from './controls';
 import { expect, test } from './fixtures';
+import { expectStored } from './stored';
+import { hold } from './touch';
 
 test('the app works by keyboard, and keeps her place through Back and a reload', async ({
   page,
@@ -91,6 +93,28 @@ test('the app works by touch, and a tap on a control leaves the field she was ty
   await expect(field(page, 'Covering for')).toBeVisible();
   await expect(field(page, 'Start')).toHaveValue('07:30');
   expect(complaints).toEqual([]);
+});
+
+test('lifting a finger after a hold taps nothing in what the hold opened', async ({
+  page,
+  instructor,
+  open,
+}) => {
+  await instructor.addClass('2027-01-06 09:00', { studioId: (await instructor.addStudio()).id });
+  await open();
+  await page.evaluate(() => {
+    Object.assign(globalThis, { clicks: 0 });
+    addEventListener('click', () => (globalThis.clicks += 1), true);
+  });
+  await hold(button(page, /^09:00|^Flow/), button(page, 'Duplicate'));
+  await button(page, 'Mark taught').tap();
+  await expectStored(instructor, 'status', ['taught']);
+
+  await tab(page, 'Schedule').tap();
+  await hold(button(page, /^Tuesday 12 January/), field(page, 'Title'));
+  await radio(page, 'Cover').tap();
+  await expect(field(page, 'Covering for')).toBeVisible();
+  expect(await page.evaluate(() => globalThis.clicks)).toBe(3);
 });
 
 test('the app opens in its own fonts, and without them when they cannot be had', async ({

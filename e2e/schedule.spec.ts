@@ -3,36 +3,12 @@ import { at } from '../server/src/testing/client';
 import { expectAccessible } from './checks';
 import { button, press, returnToApp, shown } from './controls';
 import { expect, test } from './fixtures';
+import { boxOf, stroke } from './touch';
 
 const shownExactly = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 const drawn = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const showView = (page, name) => page.getByRole('radio', { name }).click();
-
-/** Where something is once the calendar has stopped sliding. */
-async function boxOf(locator) {
-  await locator.hover();
-  return locator.boundingBox();
-}
-
-/** A real touch, so that the browser's own scrolling competes for it. */
-async function stroke(locator, { x: right = 0, y: down = 0, holdsClass = false }) {
-  const page = locator.page();
-  const { x, y, width, height } = await boxOf(locator);
-  const browser = await page.context().newCDPSession(page);
-  const touch = (type, part) =>
-    browser.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints:
-        type === 'touchEnd'
-          ? []
-          : [{ x: x + width / 2 + right * part, y: y + Math.min(height / 2, 20) + down * part }],
-    });
-  await touch('touchStart', 0);
-  if (holdsClass) await expect(page.getByTestId('landing')).toBeVisible();
-  if (right || down) for (let step = 1; step <= 6; step++) await touch('touchMove', step / 6);
-  return () => touch('touchEnd');
-}
 
 test('the four views share one selected day, total their period and follow the legend', async ({
   page,
@@ -203,7 +179,7 @@ test('holding a class offers quick actions, and dragging moves it', async ({
   const startOf = async () => (await instructor.get(`/sessions/${id}`)).start;
   await open('schedule?view=week');
   const block = button(page, /^Flow, /);
-  const drag = async (by) => (await stroke(block, { ...by, holdsClass: true }))();
+  const drag = async (by) => (await stroke(block, { ...by, until: page.getByTestId('landing') }))();
 
   await drag({ x: 100 });
   await expect.poll(startOf).toBe(at('2027-01-09 09:40'));
@@ -214,7 +190,10 @@ test('holding a class offers quick actions, and dragging moves it', async ({
   await drag({ y: (await boxOf(block)).height * 1.85 });
   await expect.poll(startOf).toBe(at('2027-01-07 11:30'));
 
-  const letGo = await stroke(block, { y: 770 - (await boxOf(block)).y, holdsClass: true });
+  const letGo = await stroke(block, {
+    y: 770 - (await boxOf(block)).y,
+    until: page.getByTestId('landing'),
+  });
   await expect(page.getByTestId('landing')).toContainText(/2\d:\d\d/);
   await letGo();
   await expect.poll(async () => (await startOf()) >= at('2027-01-07 20:00')).toBe(true);

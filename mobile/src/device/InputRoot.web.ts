@@ -2,34 +2,45 @@ import { useEffect, type ReactNode } from 'react';
 
 const CONTROLS = '[role=button], [role=tab], [role=radio], [role=checkbox]';
 
+const controlOf = ({ target }: Event): Element | null => (target as Element).closest(CONTROLS);
+
+const mouse = matchMedia('(any-hover: hover)');
+let lastPressed: Element | null = null;
+
 /** A browser closes a screen at once, so a double tap on Save would also press what lay beneath. */
-function dropStrayTaps(): () => void {
-  let pressed: Element | null = null;
-  function onClick(event: MouseEvent): void {
-    if (event.detail > 1 && pressed?.isConnected === false) return event.stopPropagation();
-    pressed = (event.target as Element).closest('[role=button]');
-  }
-  document.addEventListener('click', onClick, true);
-  return () => document.removeEventListener('click', onClick, true);
+function dropSecondTap(event: MouseEvent): void {
+  if (event.detail > 1 && lastPressed?.isConnected === false) return event.stopPropagation();
+  lastPressed = (event.target as Element).closest('[role=button]');
+}
+
+/** A hold may open a sheet or a screen, and lifting the finger must not then tap that. */
+function dropTapAfterHold(event: TouchEvent): void {
+  const control = controlOf(event);
+  if (!control || !event.cancelable) return;
+  const dialog = [...document.querySelectorAll('[aria-modal=true]')].at(-1);
+  const isCovered = dialog ? !dialog.contains(control) : control.closest('[aria-hidden=true]');
+  if (isCovered) event.preventDefault();
 }
 
 /**
- * A tap on a control is a click and no more. Before it, a browser would act out a mouse and move
- * the focus, which redraws two controls. A field that has the focus is still left in that way.
+ * Before a tap's click, a browser would act out a mouse and move the focus, which redraws two
+ * controls. That is kept to leave a field that she is typing in, and beside a real mouse, whose
+ * next hold react-native-web would otherwise take for the acted one.
  */
-function skipMouseOnTouch(): () => void {
-  function onPointerDown(event: PointerEvent): void {
-    const isOnControl = (event.target as Element).closest(CONTROLS) !== null;
-    const isTyping = document.activeElement?.matches('input, textarea');
-    if (event.pointerType === 'touch' && isOnControl && !isTyping) event.preventDefault();
-  }
-  document.addEventListener('pointerdown', onPointerDown, true);
-  return () => document.removeEventListener('pointerdown', onPointerDown, true);
+function skipMouseOnTouch(event: PointerEvent): void {
+  const isKept = mouse.matches || document.activeElement?.matches('input, textarea');
+  if (event.pointerType === 'touch' && controlOf(event) && !isKept) event.preventDefault();
 }
 
-/** A browser needs neither of a phone's providers. */
+/** A browser needs neither of a phone's providers, only to treat taps as a phone does. */
 export function InputRoot({ children }: { children: ReactNode }): ReactNode {
-  useEffect(dropStrayTaps, []);
-  useEffect(skipMouseOnTouch, []);
+  useEffect(() => {
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    document.addEventListener('pointerdown', skipMouseOnTouch, options);
+    document.addEventListener('touchend', dropTapAfterHold, options);
+    document.addEventListener('click', dropSecondTap, options);
+    return () => listening.abort();
+  }, []);
   return children;
 }
