@@ -30,7 +30,8 @@ export function stageOf(session: Earner, now: Instant): Stage | null {
 /** What a class adds to earnings: its rate and any online booking, or nothing once cancelled. */
 export function valueOf(session: Earner): Hundredths {
   if (session.status === 'cancelled') return 0;
-  return toHundredths(session.rate) + toHundredths(session.bookedAmount ?? '0');
+  const { rate, bookedAmount } = session;
+  return toHundredths(rate) + (bookedAmount === null ? 0 : toHundredths(bookedAmount));
 }
 
 /** How much of a class's value is paid. A covered line pays the class in full, at its own value. */

@@ -95,8 +95,13 @@ function estimateMonth(
     .filter(({ from, to }) => from <= month.to && to >= month.from)
     .map((absence) => fallsIn(absence, zone));
   const isAway = (session: Session): boolean => absences.some((covers) => covers(session));
-  const regular = [...toCome.filter(isRegular), ...carried.filter((one) => !isAway(one))];
-  const regularValue = sumBy(regular, valueOf);
+  const missed = absences.length > 0 ? carried.filter(isAway) : [];
+  const kept = missed.length > 0 ? carried.filter((one) => !isAway(one)) : carried;
+  const regular = toCome.filter(isRegular).concat(kept);
+  const bySeries = [...groupBy(regular, ({ seriesId }) => seriesId).values()].map((series) =>
+    sumBy(series, valueOf),
+  );
+  const regularValue = sumBy(bySeries, Number);
   const dropped = sumBy(regular.filter(wasDropped), rateOf);
   const cancellations = Math.max(0, habits.cancelledShare * (regularValue + dropped) - dropped);
 
@@ -126,8 +131,7 @@ function estimateMonth(
   // A break may still be taken at short notice.
   const awayRisk = ahead === 1 ? (SHORT_NOTICE * habits.daysOffTaken) / 365 : awayShare;
   const monthsOff = Math.max(0, daysBetween(today, rest.from) + days / 2) / 30;
-  const bySeries = [...groupBy(regular, ({ seriesId }) => seriesId).values()];
-  const squares = sumBy(bySeries, (series) => sumBy(series, valueOf) ** 2);
+  const squares = sumBy(bySeries, (value) => value ** 2);
   // Rounded down, so that deductions never come to more than there is.
   const deduct = (amount: number): Hundredths => 0 - Math.floor(amount / 100) * 100;
   return [
@@ -135,7 +139,7 @@ function estimateMonth(
       scheduled,
       carryingOn: sumBy(carried, valueOf),
       cancellations: deduct(cancellations),
-      timeOff: deduct(awayShare * working) - sumBy(carried.filter(isAway), valueOf),
+      timeOff: deduct(awayShare * working) - sumBy(missed, valueOf),
       ...unbooked,
     },
     {
