@@ -1,11 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 
 const CONTROLS = '[role=button], [role=tab], [role=radio], [role=checkbox]';
+/** Less than any control takes to answer a hold. */
+const HOLD_MS = 200;
 
 const controlOf = ({ target }: Event): Element | null => (target as Element).closest(CONTROLS);
 
 const mouse = matchMedia('(any-hover: hover)');
 let lastPressed: Element | null = null;
+let touchedAt = 0;
 
 /** A browser closes a screen at once, so a double tap on Save would also press what lay beneath. */
 function dropSecondTap(event: MouseEvent): void {
@@ -16,7 +19,7 @@ function dropSecondTap(event: MouseEvent): void {
 /** A hold may open a sheet or a screen, and lifting the finger must not then tap that. */
 function dropTapAfterHold(event: TouchEvent): void {
   const control = controlOf(event);
-  if (!control || !event.cancelable) return;
+  if (!control || !event.cancelable || event.timeStamp - touchedAt < HOLD_MS) return;
   const dialog = [...document.querySelectorAll('[aria-modal=true]')].at(-1);
   const isCovered = dialog ? !dialog.contains(control) : control.closest('[aria-hidden=true]');
   if (isCovered) event.preventDefault();
@@ -38,6 +41,7 @@ export function InputRoot({ children }: { children: ReactNode }): ReactNode {
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };
     document.addEventListener('pointerdown', skipMouseOnTouch, options);
+    document.addEventListener('pointerdown', ({ timeStamp }) => (touchedAt = timeStamp), options);
     document.addEventListener('touchend', dropTapAfterHold, options);
     document.addEventListener('click', dropSecondTap, options);
     return () => listening.abort();
