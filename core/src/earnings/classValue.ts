@@ -31,7 +31,7 @@ export function stageOf(session: Earner, now: Instant): Stage | null {
 export function valueOf(session: Earner): Hundredths {
   if (session.status === 'cancelled') return 0;
   const { rate, bookedAmount } = session;
-  return toHundredths(rate) + (bookedAmount === null ? 0 : toHundredths(bookedAmount));
+  return toHundredths(rate) + (bookedAmount ? toHundredths(bookedAmount) : 0);
 }
 
 /** How much of a class's value is paid. A covered line pays the class in full, at its own value. */
