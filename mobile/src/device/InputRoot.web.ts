@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { isTyping } from './isTyping.web';
 
 const CONTROLS = '[role=button], [role=tab], [role=radio], [role=checkbox]';
 /** Less than any control takes to answer a hold. */
@@ -31,8 +32,8 @@ function dropTapAfterHold(event: TouchEvent): void {
  * next hold react-native-web would otherwise take for the acted one.
  */
 function skipMouseOnTouch(event: PointerEvent): void {
-  const isKept = mouse.matches || document.activeElement?.matches('input, textarea');
-  if (event.pointerType === 'touch' && controlOf(event) && !isKept) event.preventDefault();
+  if (event.pointerType !== 'touch' || mouse.matches || isTyping()) return;
+  if (controlOf(event)) event.preventDefault();
 }
 
 /** A browser needs neither of a phone's providers, only to treat taps as a phone does. */

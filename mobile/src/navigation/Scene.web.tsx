@@ -1,5 +1,6 @@
 import { useEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import { Offstage } from '../components/common/Offstage.web';
+import { isTyping } from '../device/isTyping.web';
 
 interface Props {
   isInFront: boolean;
@@ -18,7 +19,7 @@ export function Scene({ isInFront, children }: Props): ReactElement {
     const isOnTabBar = document.activeElement?.matches('[role=tab]');
     if (isInFront && !isOnTabBar) lastFocused.current?.focus({ preventScroll: true });
     // A caret left by a closed field has the browser search the hidden screens on every change.
-    if (!document.activeElement?.matches('input, textarea')) getSelection()?.removeAllRanges();
+    if (!isTyping()) getSelection()?.removeAllRanges();
   }, [isInFront]);
 
   return (
