@@ -106,7 +106,7 @@ test('lifting a finger after a hold taps nothing in what the hold opened', async
     Object.assign(globalThis, { clicks: 0 });
     addEventListener('click', () => (globalThis.clicks += 1), true);
   });
-  await hold(button(page, /^09:00|^Flow/), button(page, 'Duplicate'));
+  await hold(button(page, /^Flow, /), button(page, 'Duplicate'));
   await button(page, 'Mark taught').tap();
   await expectStored(instructor, 'status', ['taught']);
 
